@@ -1,0 +1,23 @@
+package estimate
+
+import "time"
+
+// Parameters describe what the line tables omit: waiting, and the local buses that are not listed.
+type Parameters struct {
+	// WaitFraction is the expected wait as a fraction of a line's headway.
+	WaitFraction float64
+	// TransferTime is added at each change of vehicle.
+	TransferTime time.Duration
+	// FeederWait is the expected wait for a local bus.
+	FeederWait time.Duration
+	// FeederSpeedKPH is a local bus's speed along the straight line, in kilometres per hour.
+	FeederSpeedKPH float64
+}
+
+// DefaultParameters are calibrated on Adelaide only, so the other cities remain a test of the model.
+var DefaultParameters = Parameters{
+	WaitFraction:   0.5,
+	TransferTime:   2 * time.Minute,
+	FeederWait:     10 * time.Minute,
+	FeederSpeedKPH: 16,
+}

@@ -1,0 +1,26 @@
+package commute
+
+import (
+	"verandah/server/internal/commute/geo"
+	"verandah/server/internal/commute/journey"
+)
+
+// These aliases let callers import this package alone.
+type (
+	// Point is a WGS 84 coordinate in degrees.
+	Point = geo.Point
+	// Journey is a door-to-door journey.
+	Journey = journey.Journey
+	// Leg is one walk or ride of a journey.
+	Leg = journey.Leg
+	// Mode is the means of travel on a leg.
+	Mode = journey.Mode
+	// Source is the data that a journey was computed from.
+	Source = journey.Source
+)
+
+// The sources of a journey.
+const (
+	SourceEstimate  = journey.SourceEstimate
+	SourceTimetable = journey.SourceTimetable
+)
