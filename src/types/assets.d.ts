@@ -1,0 +1,12 @@
+declare module '*.svg' {
+  import type { ComponentType } from 'react';
+  import type { SvgProps } from 'react-native-svg';
+
+  const SvgComponent: ComponentType<SvgProps>;
+  export default SvgComponent;
+}
+
+declare module '*.jpg' {
+  const assetId: number;
+  export default assetId;
+}
