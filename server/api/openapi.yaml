@@ -1,0 +1,727 @@
+openapi: 3.0.3
+info:
+  title: Verandah API
+  version: 1.0.0
+  description: |
+    Each operation's `x-access` names who may call it:
+
+    - `public`: anyone
+    - `account`: any signed-in user, also while suspended
+    - `member`: a signed-in user who is not suspended
+    - `verified`: a member whose ID is verified
+    - `moderator`: a member with the moderator role
+
+    Amounts are whole Australian dollars. A `date` has no time zone.
+security:
+  - bearerToken: []
+
+paths:
+  /healthz:
+    get:
+      operationId: getHealth
+      summary: Report that the process is running
+      x-access: public
+      security: []
+      responses:
+        '200':
+          description: The process is running.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Health' } } }
+        default: { $ref: '#/components/responses/Problem' }
+  /readyz:
+    get:
+      operationId: getReadiness
+      summary: Report that the database is reachable
+      x-access: public
+      security: []
+      responses:
+        '200':
+          description: The instance can serve requests.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Health' } } }
+        default: { $ref: '#/components/responses/Problem' }
+  /campuses:
+    get:
+      operationId: listCampuses
+      summary: List every campus
+      x-access: public
+      security: []
+      responses:
+        '200':
+          description: All campuses, in one page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/CampusPage' } } }
+        default: { $ref: '#/components/responses/Problem' }
+  /suburbs:
+    get:
+      operationId: listSuburbs
+      summary: Find suburbs by name or postcode
+      description: Best matches first, then nearest to `campusId`. Without `query`, the suburbs nearest to `campusId`.
+      x-access: member
+      parameters:
+        - { name: query, in: query, schema: { type: string, maxLength: 100 } }
+        - { name: state, in: query, schema: { $ref: '#/components/schemas/State' } }
+        - { name: campusId, in: query, schema: { type: string, format: uuid } }
+      responses:
+        '200':
+          description: At most 30 suburbs, in one page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/SuburbPage' } } }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /auth/phone:
+    post:
+      operationId: requestSignInCode
+      summary: Send a sign-in code by SMS
+      description: Known and unknown numbers get the same response.
+      x-access: public
+      security: []
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/SignInCodeRequest' } } }
+      responses:
+        '200':
+          description: The code was sent.
+          content: { application/json: { schema: { $ref: '#/components/schemas/PhoneCodeDelivery' } } }
+        default: { $ref: '#/components/responses/Problem' }
+  /auth/verify:
+    post:
+      operationId: verifySignInCode
+      summary: Exchange a sign-in code for a session token
+      description: Creates the account on first use.
+      x-access: public
+      security: []
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/SignInRequest' } } }
+      responses:
+        '200':
+          description: The new session.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Session' } } }
+        default: { $ref: '#/components/responses/Problem' }
+  /auth/sign-out:
+    post:
+      operationId: signOut
+      summary: Revoke the caller's session
+      x-access: account
+      responses:
+        '204': { description: The session is revoked. }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /me:
+    get:
+      operationId: getCurrentUser
+      summary: Get the caller's account
+      x-access: account
+      responses:
+        '200':
+          description: The account.
+          content: { application/json: { schema: { $ref: '#/components/schemas/User' } } }
+        default: { $ref: '#/components/responses/Problem' }
+    patch:
+      operationId: updateCurrentUser
+      summary: Change the given profile fields
+      x-access: member
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/UserUpdate' } } }
+      responses:
+        '200':
+          description: The changed account.
+          content: { application/json: { schema: { $ref: '#/components/schemas/User' } } }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /listings:
+    get:
+      operationId: searchListings
+      summary: Search live listings
+      description: With `campusId`, only listings within 100 km of that campus. Positions are approximate locations.
+      x-access: member
+      parameters:
+        - { name: campusId, in: query, schema: { type: string, format: uuid } }
+        - { name: state, in: query, schema: { $ref: '#/components/schemas/State' } }
+        - { name: suburbId, in: query, schema: { $ref: '#/components/schemas/SuburbID' } }
+        - { name: maxRentWeekly, in: query, schema: { type: integer, minimum: 50, maximum: 2000 } }
+        - name: maxCommuteMinutes
+          in: query
+          description: Requires `campusId`. Excludes listings without a commute.
+          schema: { type: integer, minimum: 1, maximum: 300 }
+        - { name: roomType, in: query, schema: { $ref: '#/components/schemas/RoomType' } }
+        - { name: billsIncluded, in: query, schema: { type: boolean } }
+        - { name: furnished, in: query, schema: { type: boolean } }
+        - { name: householdGender, in: query, schema: { $ref: '#/components/schemas/HouseholdGender' } }
+        - name: moveIn
+          in: query
+          description: The room is available on this date.
+          schema: { type: string, format: date }
+        - name: bounds
+          in: query
+          description: South, west, north, east.
+          explode: false
+          schema: { type: array, minItems: 4, maxItems: 4, items: { type: number, format: double, minimum: -180, maximum: 180 } }
+        - name: sort
+          in: query
+          description: Defaults to `newest`. `commute` requires `campusId`; `distance` requires `lat` and `lng`, or `campusId`.
+          schema: { $ref: '#/components/schemas/ListingSort' }
+        - { name: lat, in: query, schema: { type: number, format: double, minimum: -90, maximum: 90 } }
+        - { name: lng, in: query, schema: { type: number, format: double, minimum: -180, maximum: 180 } }
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page of results.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ListingPage' } } }
+        default: { $ref: '#/components/responses/Problem' }
+  /listings/{id}:
+    parameters: [{ $ref: '#/components/parameters/ID' }]
+    get:
+      operationId: getListing
+      summary: Get a listing
+      description: Counts one view per viewer and day.
+      x-access: member
+      parameters:
+        - name: campusId
+          in: query
+          description: The commute's destination. Defaults to the caller's campus.
+          schema: { type: string, format: uuid }
+      responses:
+        '200':
+          description: The listing.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Listing' } } }
+        default: { $ref: '#/components/responses/Problem' }
+  /listings/{id}/address:
+    parameters: [{ $ref: '#/components/parameters/ID' }]
+    get:
+      operationId: getListingAddress
+      summary: Get a listing's street address
+      description: 403 unless the caller is the host or holds a confirmed or completed inspection.
+      x-access: member
+      responses:
+        '200':
+          description: The address.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ListingAddress' } } }
+        default: { $ref: '#/components/responses/Problem' }
+  /listings/{id}/translation:
+    parameters: [{ $ref: '#/components/parameters/ID' }]
+    get:
+      operationId: getListingTranslation
+      summary: Get a listing's text in the caller's language
+      x-access: member
+      responses:
+        '200':
+          description: The text. Parts that could not be translated are the originals.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ListingTranslation' } } }
+        default: { $ref: '#/components/responses/Problem' }
+
+  /host/listings:
+    get:
+      operationId: listHostListings
+      summary: List the caller's listings, newest first
+      x-access: member
+      parameters:
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page, without removed listings.
+          content: { application/json: { schema: { $ref: '#/components/schemas/HostListingPage' } } }
+        default: { $ref: '#/components/responses/Problem' }
+  /host/listings/{id}:
+    parameters: [{ $ref: '#/components/parameters/ID' }]
+    get:
+      operationId: getHostListing
+      summary: Get one of the caller's listings
+      x-access: member
+      responses:
+        '200': &hostListingResponse
+          description: The listing as its host sees it.
+          content: { application/json: { schema: { $ref: '#/components/schemas/HostListing' } } }
+        default: { $ref: '#/components/responses/Problem' }
+    put:
+      operationId: saveHostListing
+      summary: Create a draft or replace a listing's content
+      description: |
+        The client generates `id`. A draft may be incomplete. Any other listing must pass the automated checks,
+        or nothing changes; a live one is `pending` until the background checks finish.
+      x-access: member
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ListingContent' } } }
+      responses:
+        '200': *hostListingResponse
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: removeHostListing
+      summary: Remove a listing and cancel its inspections
+      x-access: member
+      responses:
+        '204': { description: The listing is removed. }
+        default: { $ref: '#/components/responses/Problem' }
+  /host/listings/{id}/publish:
+    parameters: [{ $ref: '#/components/parameters/ID' }]
+    post:
+      operationId: publishHostListing
+      summary: Submit a draft, or resume a paused or filled listing
+      description: A failed automated check is a 422 that names each field. Otherwise the listing is `pending`, then `live`.
+      x-access: verified
+      responses:
+        '200': *hostListingResponse
+        default: { $ref: '#/components/responses/Problem' }
+  /host/listings/{id}/pause:
+    parameters: [{ $ref: '#/components/parameters/ID' }]
+    post:
+      operationId: pauseHostListing
+      summary: Take a listing out of search
+      x-access: member
+      responses:
+        '200': *hostListingResponse
+        default: { $ref: '#/components/responses/Problem' }
+  /host/listings/{id}/fill:
+    parameters: [{ $ref: '#/components/parameters/ID' }]
+    post:
+      operationId: fillHostListing
+      summary: Mark a listing as filled, cancel its inspections and notify everyone who enquired
+      x-access: member
+      responses:
+        '200': *hostListingResponse
+        default: { $ref: '#/components/responses/Problem' }
+  /host/listings/{id}/confirm-availability:
+    parameters: [{ $ref: '#/components/parameters/ID' }]
+    post:
+      operationId: confirmHostListingAvailability
+      summary: Answer "Still available?" with yes
+      x-access: member
+      responses:
+        '200': *hostListingResponse
+        default: { $ref: '#/components/responses/Problem' }
+  /host/listings/{id}/duplicate:
+    parameters: [{ $ref: '#/components/parameters/ID' }]
+    post:
+      operationId: duplicateHostListing
+      summary: Start a draft for another room in the same house
+      description: Copies everything except the video.
+      x-access: member
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ListingDuplicateRequest' } } }
+      responses:
+        '200': *hostListingResponse
+        default: { $ref: '#/components/responses/Problem' }
+
+components:
+  securitySchemes:
+    bearerToken: { type: http, scheme: bearer, bearerFormat: JWT }
+
+  parameters:
+    ID: { name: id, in: path, required: true, schema: { type: string, format: uuid } }
+    Cursor:
+      name: cursor
+      in: query
+      description: The previous page's `nextCursor`.
+      schema: { type: string, maxLength: 512 }
+    Limit:
+      name: limit
+      in: query
+      description: The page size, 20 when absent.
+      schema: { type: integer, minimum: 1, maximum: 100 }
+
+  responses:
+    Problem:
+      description: RFC 9457 problem details.
+      content:
+        application/problem+json:
+          schema: { $ref: '#/components/schemas/Problem' }
+
+  schemas:
+    ErrorCode:
+      type: string
+      enum:
+        - account_suspended
+        - address_hidden
+        - address_locked
+        - adult_confirmation_required
+        - available_until_too_early
+        - bond_exceeds_cap
+        - campus_required
+        - code_attempts_exhausted
+        - code_expired
+        - code_incorrect
+        - code_resend_too_soon
+        - conflict
+        - field_invalid
+        - field_required
+        - field_too_large
+        - field_too_long
+        - field_too_many
+        - field_too_short
+        - field_too_small
+        - forbidden
+        - internal_error
+        - invalid_cursor
+        - listing_not_found
+        - listing_status_conflict
+        - malformed_request
+        - not_found
+        - phone_invalid
+        - phone_not_mobile
+        - photo_required
+        - pin_outside_suburb
+        - rate_limited
+        - request_too_large
+        - service_unavailable
+        - sms_unavailable
+        - text_contains_address
+        - text_contains_contact_details
+        - text_contains_scam_pattern
+        - unauthenticated
+        - validation_failed
+        - verification_required
+        - verified_name_locked
+        - video_confirmation_required
+
+    Problem:
+      type: object
+      required: [title, status, code, detail, parameters, errors]
+      properties:
+        title: { type: string }
+        status: { type: integer }
+        code: { $ref: '#/components/schemas/ErrorCode' }
+        detail: { type: string, description: For programmers. The app localises `code` instead. }
+        parameters: { $ref: '#/components/schemas/ErrorParameters' }
+        errors: { type: array, items: { $ref: '#/components/schemas/FieldError' } }
+    FieldError:
+      type: object
+      required: [field, code, parameters]
+      properties:
+        field: { type: string, description: The top-level property or parameter name. }
+        code: { $ref: '#/components/schemas/ErrorCode' }
+        parameters: { $ref: '#/components/schemas/ErrorParameters' }
+    ErrorParameters:
+      type: object
+      description: |
+        Values for the localised message: `minimum` for field_too_small and field_too_short; `maximum` for
+        field_too_large, field_too_long and field_too_many; `retryAfterSeconds` for every 429.
+      additionalProperties: true
+    Health:
+      type: object
+      required: [status]
+      properties:
+        status: { type: string }
+    State: { type: string, enum: [NSW, VIC, QLD, SA, WA] }
+    Language: { type: string, enum: [en, zh, hi, ne, es, vi, ko, pt, th, id] }
+    Coordinates:
+      type: object
+      required: [lat, lng]
+      properties:
+        lat: { type: number, format: double, minimum: -90, maximum: 90 }
+        lng: { type: number, format: double, minimum: -180, maximum: 180 }
+    Campus:
+      type: object
+      required: [id, name, university, shortName, campusName, suburb, state, lat, lng]
+      properties:
+        id: { type: string, format: uuid }
+        name: { type: string, example: UNSW Kensington }
+        university: { type: string, example: University of New South Wales }
+        shortName: { type: string, example: UNSW }
+        campusName: { type: string, example: Kensington }
+        suburb: { type: string }
+        state: { $ref: '#/components/schemas/State' }
+        lat: { type: number, format: double }
+        lng: { type: number, format: double }
+    CampusPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Campus' } }
+        nextCursor: { type: string, nullable: true }
+    SuburbID: { type: integer, minimum: 1, maximum: 1000000 }
+    Suburb:
+      type: object
+      required: [id, name, state, postcode, lat, lng]
+      properties:
+        id: { $ref: '#/components/schemas/SuburbID' }
+        name: { type: string }
+        state: { $ref: '#/components/schemas/State' }
+        postcode: { type: string }
+        lat: { type: number, format: double }
+        lng: { type: number, format: double }
+    SuburbPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Suburb' } }
+        nextCursor: { type: string, nullable: true }
+
+    TypedPhone:
+      type: string
+      description: A mobile number as typed. Without a country code it is read as Australian.
+      maxLength: 64
+    TypedCode:
+      type: string
+      description: Six digits as typed or pasted; spaces and dashes are ignored.
+      maxLength: 32
+    SignInCodeRequest:
+      type: object
+      required: [phone]
+      properties:
+        phone: { $ref: '#/components/schemas/TypedPhone' }
+        language: { $ref: '#/components/schemas/Language' }
+    PhoneCodeDelivery:
+      type: object
+      required: [phone, resendAfterSeconds]
+      properties:
+        phone: { type: string, description: The number in E.164 form. }
+        resendAfterSeconds: { type: integer }
+    SignInRequest:
+      type: object
+      required: [phone, code]
+      properties:
+        phone: { $ref: '#/components/schemas/TypedPhone' }
+        code: { $ref: '#/components/schemas/TypedCode' }
+        language: { $ref: '#/components/schemas/Language' }
+    Session:
+      type: object
+      required: [token, user]
+      properties:
+        token: { type: string }
+        user: { $ref: '#/components/schemas/User' }
+
+    Role: { type: string, enum: [student, host, moderator] }
+    IDStatus: { type: string, enum: [none, pending, verified, rejected] }
+    Gender: { type: string, enum: [unspecified, female, male, non_binary] }
+    DisplayName: { type: string, minLength: 1, maxLength: 60 }
+    User:
+      type: object
+      description: The caller's own account. Other users receive PublicUser.
+      required:
+        [id, phone, email, role, language, displayName, photoKey, bio, gender, phoneVerified, studentEmailVerified, idStatus, campusId, isOnboarded, isSuspended, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        phone: { type: string }
+        email: { type: string, nullable: true }
+        role: { $ref: '#/components/schemas/Role' }
+        language: { $ref: '#/components/schemas/Language' }
+        displayName: { type: string }
+        photoKey: { type: string, format: uuid, nullable: true }
+        bio: { type: string }
+        gender: { $ref: '#/components/schemas/Gender' }
+        phoneVerified: { type: boolean }
+        studentEmailVerified: { type: boolean }
+        idStatus: { $ref: '#/components/schemas/IDStatus' }
+        campusId: { type: string, format: uuid, nullable: true }
+        isOnboarded: { type: boolean, description: The user has a name and has confirmed being 18 or over. }
+        isSuspended: { type: boolean }
+        createdAt: { type: string, format: date-time }
+    PublicUser:
+      type: object
+      required: [id, displayName, photoKey, role, idVerified, studentEmailVerified]
+      properties:
+        id: { type: string, format: uuid }
+        displayName: { type: string }
+        photoKey: { type: string, format: uuid, nullable: true }
+        role: { $ref: '#/components/schemas/Role' }
+        idVerified: { type: boolean }
+        studentEmailVerified: { type: boolean }
+    UserUpdate:
+      type: object
+      properties:
+        displayName: { $ref: '#/components/schemas/DisplayName' }
+        language: { $ref: '#/components/schemas/Language' }
+        role: { type: string, enum: [student, host] }
+        campusId: { type: string, format: uuid }
+        isAdult: { type: boolean, description: Must be true. }
+        bio: { type: string, maxLength: 500 }
+        gender: { $ref: '#/components/schemas/Gender' }
+
+    RoomType: { type: string, enum: [private, shared, ensuite] }
+    HouseholdGender: { type: string, enum: [female, male, mixed] }
+    Amenity: { type: string, enum: [wifi, air_conditioning, heating, laundry, desk, bedroom_lock, parking] }
+    HouseRulePreset:
+      type: string
+      enum: [no_smoking, no_pets, no_parties, quiet_after_10pm, no_overnight_guests, shoes_off, shared_cleaning, no_alcohol, vegetarian_kitchen]
+    ListingStatus: { type: string, enum: [draft, pending, live, paused, filled, removed] }
+    ListingSort: { type: string, enum: [newest, commute, rent, distance] }
+    CommuteSource: { type: string, enum: [estimate, timetable] }
+    ListingPreview:
+      type: object
+      description: Identifies a listing inside another resource.
+      required: [id, title, suburb, state, rentWeekly, photoKey, status]
+      properties:
+        id: { type: string, format: uuid }
+        title: { type: string }
+        suburb: { type: string }
+        state: { $ref: '#/components/schemas/State' }
+        rentWeekly: { type: integer }
+        photoKey: { type: string, format: uuid, nullable: true }
+        status: { $ref: '#/components/schemas/ListingStatus' }
+    ListingSummary:
+      type: object
+      required:
+        [id, title, suburb, state, status, rentWeekly, roomType, furnished, billsIncluded, availableFrom, verifiedBadge, photos, approximateLocation, commuteMinutes]
+      properties:
+        id: { type: string, format: uuid }
+        title: { type: string }
+        suburb: { type: string }
+        state: { $ref: '#/components/schemas/State' }
+        status: { $ref: '#/components/schemas/ListingStatus' }
+        rentWeekly: { type: integer }
+        roomType: { $ref: '#/components/schemas/RoomType' }
+        furnished: { type: boolean }
+        billsIncluded: { type: boolean }
+        availableFrom: { type: string, format: date }
+        verifiedBadge: { type: boolean }
+        photos: { type: array, items: { type: string }, description: Media keys, cover first. }
+        approximateLocation: { $ref: '#/components/schemas/Coordinates' }
+        commuteMinutes: { type: integer, nullable: true, description: Null without a campus or a journey. }
+        commuteSource: { $ref: '#/components/schemas/CommuteSource' }
+    ListingPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/ListingSummary' } }
+        nextCursor: { type: string, nullable: true }
+        totalCount: { type: integer, description: 'On the first page only, capped at 1,000.' }
+    Listing:
+      type: object
+      required:
+        [id, title, description, language, suburb, postcode, state, status, rentWeekly, bondAmount, roomType, furnished, billsIncluded, billsNote, billsWeeklyEstimate, amenities, houseRulePresets, houseRules, availableFrom, availableUntil, minimumStayWeeks, occupantCount, householdGender, isHostResident, verifiedBadge, photos, approximateLocation, timeZone, host]
+      properties:
+        id: { type: string, format: uuid }
+        title: { type: string }
+        description: { type: string }
+        language: { $ref: '#/components/schemas/Language' }
+        suburb: { type: string }
+        postcode: { type: string }
+        state: { $ref: '#/components/schemas/State' }
+        status: { $ref: '#/components/schemas/ListingStatus' }
+        rentWeekly: { type: integer }
+        bondAmount: { type: integer }
+        roomType: { $ref: '#/components/schemas/RoomType' }
+        furnished: { type: boolean }
+        billsIncluded: { type: boolean }
+        billsNote: { type: string }
+        billsWeeklyEstimate: { type: integer, nullable: true }
+        amenities: { type: array, items: { $ref: '#/components/schemas/Amenity' } }
+        houseRulePresets: { type: array, items: { $ref: '#/components/schemas/HouseRulePreset' } }
+        houseRules: { type: array, items: { type: string }, description: Rules in the host's own words. }
+        availableFrom: { type: string, format: date }
+        availableUntil: { type: string, format: date, nullable: true }
+        minimumStayWeeks: { type: integer, nullable: true }
+        occupantCount: { type: integer, description: People who live there now. }
+        householdGender: { $ref: '#/components/schemas/HouseholdGender' }
+        isHostResident: { type: boolean }
+        verifiedBadge: { type: boolean }
+        photos: { type: array, items: { type: string } }
+        approximateLocation: { $ref: '#/components/schemas/Coordinates' }
+        timeZone: { type: string, example: Australia/Sydney }
+        host: { $ref: '#/components/schemas/PublicUser' }
+        video: { $ref: '#/components/schemas/ListingVideo' }
+        commute: { $ref: '#/components/schemas/Commute' }
+        address: { $ref: '#/components/schemas/ListingAddress' }
+    ListingVideo:
+      type: object
+      description: A walkthrough that a moderator has verified.
+      required: [key, durationSec]
+      properties:
+        key: { type: string, format: uuid }
+        durationSec: { type: integer }
+    ListingAddress:
+      type: object
+      description: Only for the host and for holders of a confirmed or completed inspection.
+      required: [addressLine, suburb, state, postcode, lat, lng]
+      properties:
+        addressLine: { type: string }
+        suburb: { type: string }
+        state: { $ref: '#/components/schemas/State' }
+        postcode: { type: string }
+        lat: { type: number, format: double }
+        lng: { type: number, format: double }
+    Commute:
+      type: object
+      description: The public transport journey from the approximate location, leaving at 08:00 on a weekday.
+      required: [minutes, source, walkingMinutes, transferCount, legs]
+      properties:
+        minutes: { type: integer }
+        source: { $ref: '#/components/schemas/CommuteSource' }
+        walkingMinutes: { type: integer }
+        transferCount: { type: integer }
+        legs: { type: array, items: { $ref: '#/components/schemas/CommuteLeg' } }
+    CommuteLeg:
+      type: object
+      required: [mode, line, minutes]
+      properties:
+        mode: { type: string, enum: [walk, bus, train, metro, tram, ferry] }
+        line: { type: string, description: Empty for a walk and for an unnamed local bus. }
+        minutes: { type: integer }
+    ListingTranslation:
+      type: object
+      required: [status, title, description, billsNote, houseRules]
+      properties:
+        status:
+          type: string
+          description: '`original` when the text is already in the caller''s language.'
+          enum: [translated, original, unavailable]
+        title: { type: string }
+        description: { type: string }
+        billsNote: { type: string }
+        houseRules: { type: array, items: { type: string } }
+
+    ListingContent:
+      type: object
+      description: |
+        What a host edits. Publishing also requires `title`, `description`, `rentWeekly`, `bondAmount`, `availableFrom`,
+        `suburbId`, `addressLine`, `location` and one photo, and `isVideoFilmedByHost` with a video.
+      properties:
+        title: { type: string, maxLength: 80 }
+        description: { type: string, maxLength: 2000 }
+        roomType: { $ref: '#/components/schemas/RoomType' }
+        rentWeekly: { type: integer, minimum: 50, maximum: 2000 }
+        bondAmount: { type: integer, minimum: 0, maximum: 100000 }
+        availableFrom: { type: string, format: date }
+        availableUntil: { type: string, format: date }
+        minimumStayWeeks: { type: integer, minimum: 1, maximum: 104 }
+        furnished: { type: boolean }
+        billsIncluded: { type: boolean }
+        billsNote: { type: string, maxLength: 200 }
+        billsWeeklyEstimate: { type: integer, minimum: 0, maximum: 500 }
+        amenities: { type: array, uniqueItems: true, items: { $ref: '#/components/schemas/Amenity' } }
+        houseRulePresets: { type: array, uniqueItems: true, items: { $ref: '#/components/schemas/HouseRulePreset' } }
+        houseRules: { type: array, maxItems: 10, items: { type: string, maxLength: 120 } }
+        occupantCount: { type: integer, minimum: 0, maximum: 20 }
+        householdGender: { $ref: '#/components/schemas/HouseholdGender' }
+        isHostResident: { type: boolean }
+        photos: { type: array, maxItems: 12, uniqueItems: true, items: { type: string, format: uuid } }
+        videoKey: { type: string, format: uuid }
+        isVideoFilmedByHost: { type: boolean }
+        suburbId: { $ref: '#/components/schemas/SuburbID' }
+        addressLine: { type: string, maxLength: 120 }
+        location: { $ref: '#/components/schemas/Coordinates' }
+    HostListing:
+      type: object
+      required:
+        [id, status, content, verifiedBadge, isInReview, isAddressLocked, viewCount, threadCount, unreadThreadCount, pausesAt, updatedAt]
+      properties:
+        id: { type: string, format: uuid }
+        status: { $ref: '#/components/schemas/ListingStatus' }
+        content: { $ref: '#/components/schemas/ListingContent' }
+        suburb: { $ref: '#/components/schemas/Suburb' }
+        videoStatus: { type: string, enum: [processing, failed, pending, verified, rejected] }
+        verifiedBadge: { type: boolean }
+        isInReview: { type: boolean, description: The listing stays pending until a moderator decides. }
+        isAddressLocked: { type: boolean, description: An inspection has been confirmed. }
+        viewCount: { type: integer }
+        threadCount: { type: integer }
+        unreadThreadCount: { type: integer }
+        pausesAt:
+          type: string
+          format: date-time
+          nullable: true
+          description: Set while "Still available?" is unanswered.
+        updatedAt: { type: string, format: date-time }
+    HostListingPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/HostListing' } }
+        nextCursor: { type: string, nullable: true }
+    ListingDuplicateRequest:
+      type: object
+      required: [id]
+      properties:
+        id: { type: string, format: uuid, description: The new draft's client-generated ID. }
