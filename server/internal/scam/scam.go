@@ -1,0 +1,77 @@
+// Package scam flags rental scam patterns in text. The vocabulary of each language
+// is data under terms/, and the rules that combine it are language-independent.
+package scam
+
+import "slices"
+
+// Flag names one scam pattern.
+type Flag string
+
+// The flags, in the order in which results list them.
+const (
+	FlagPaymentBeforeInspection Flag = "payment_before_inspection"
+	FlagUntraceablePayment      Flag = "untraceable_payment"
+	FlagOffPlatformContact      Flag = "off_platform_contact"
+	FlagOverseasLandlord        Flag = "overseas_landlord"
+	FlagUnknownLink             Flag = "unknown_link"
+)
+
+// Message is a chat message with the context that the rules depend on.
+type Message struct {
+	Text string
+	// EnglishTranslation is optional. It can add flags and never removes one.
+	EnglishTranslation    string
+	IsSenderHost          bool
+	IsInspectionConfirmed bool
+}
+
+// Result is the outcome of Check.
+type Result struct {
+	// Flags is never nil.
+	Flags []Flag
+	// HasPaymentRequest is set whether or not the inspection is confirmed.
+	HasPaymentRequest bool
+}
+
+// Check applies the rules to a chat message. After a confirmed inspection,
+// payment requests and contact details are not flagged.
+func Check(message Message) Result {
+	documents := []*document{parseDocument(message.Text)}
+	if message.EnglishTranslation != "" && message.EnglishTranslation != message.Text {
+		documents = append(documents, parseDocument(message.EnglishTranslation))
+	}
+	matchesRule := func(rule func(*document) bool) bool { return slices.ContainsFunc(documents, rule) }
+
+	hasPaymentRequest := matchesRule(requestsPayment)
+	return Result{
+		HasPaymentRequest: hasPaymentRequest,
+		Flags: collectFlags(map[Flag]bool{
+			FlagPaymentBeforeInspection: hasPaymentRequest && !message.IsInspectionConfirmed,
+			FlagUntraceablePayment:      matchesRule(proposesUntraceablePayment),
+			FlagOffPlatformContact:      !message.IsInspectionConfirmed && matchesRule(movesOffPlatform),
+			FlagOverseasLandlord:        message.IsSenderHost && matchesRule(claimsOverseasLandlord),
+			// An engine can respace a URL, so only the original's links count.
+			FlagUnknownLink: hasUnknownLink(documents[0].text),
+		}),
+	}
+}
+
+// CheckListingText applies the rules to public listing or profile text. Such text
+// states payment terms, so only a demand for early payment is flagged.
+func CheckListingText(text string) []Flag {
+	parsed := parseDocument(text)
+	return collectFlags(map[Flag]bool{
+		FlagPaymentBeforeInspection: demandsEarlyPayment(parsed),
+		FlagUntraceablePayment:      proposesUntraceablePayment(parsed),
+		FlagOffPlatformContact:      movesOffPlatform(parsed),
+		FlagOverseasLandlord:        claimsOverseasLandlord(parsed),
+		FlagUnknownLink:             hasUnknownLink(parsed.text),
+	})
+}
+
+func collectFlags(isRaised map[Flag]bool) []Flag {
+	flags := []Flag{
+		FlagPaymentBeforeInspection, FlagUntraceablePayment, FlagOffPlatformContact, FlagOverseasLandlord, FlagUnknownLink,
+	}
+	return slices.DeleteFunc(flags, func(flag Flag) bool { return !isRaised[flag] })
+}
