@@ -1,0 +1,84 @@
+// Package receipt decides whether a bond receipt agrees with a listing. It has no database access.
+package receipt
+
+import (
+	"cmp"
+	"context"
+	"errors"
+	"time"
+
+	"verandah/server/internal/bond/extraction"
+)
+
+// Timeout bounds the text extraction of one file.
+const Timeout = 90 * time.Second
+
+// Expectation is what the receipt should show. Amounts are in whole dollars.
+type Expectation struct {
+	State         string
+	LodgeBody     string
+	BondAmount    int
+	MaxBondAmount int
+}
+
+var findingCodeByError = map[error]FindingCode{
+	extraction.ErrEncrypted:    FindingFileEncrypted,
+	extraction.ErrCorrupt:      FindingFileCorrupt,
+	extraction.ErrTooLarge:     FindingFileTooLarge,
+	extraction.ErrTooManyPages: FindingTooManyPages,
+	context.DeadlineExceeded:   FindingCheckFailed,
+}
+
+// CheckFile reads content, a PDF or an image, and assesses it. A fault of the file is a warn outcome
+// that names the cause; an error is a fault of the host, for which a retry may succeed.
+func CheckFile(ctx context.Context, content []byte, expectation Expectation) (Outcome, error) {
+	ctx, cancel := context.WithTimeout(ctx, Timeout)
+	defer cancel()
+
+	var passes []facts
+	for pass, err := range extraction.ExtractPasses(ctx, content) {
+		if errors.Is(err, context.DeadlineExceeded) && len(passes) > 0 {
+			break
+		}
+		if err != nil {
+			return getErrorOutcome(err)
+		}
+		current := parseText(pass.Text, expectation)
+		isConfirmed := len(passes) > 0 && current == passes[len(passes)-1] && (current.bondCents > 0 || pass.IsReliable)
+		passes = append(passes, current)
+		if isConfirmed || (pass.IsReliable && current.bondCents > 0) || assess(mergePasses(passes), expectation).Result == ResultPass {
+			break
+		}
+	}
+	return assess(mergePasses(passes), expectation), nil
+}
+
+func getErrorOutcome(err error) (Outcome, error) {
+	for cause, code := range findingCodeByError {
+		if errors.Is(err, cause) {
+			return NewWarning(code), nil
+		}
+	}
+	return Outcome{}, err
+}
+
+// mergePasses takes each fact from the first pass that found it, and the amount that most passes read.
+// The earlier pass wins a tie, so one stray reading cannot turn a mismatch into a match.
+func mergePasses(passes []facts) facts {
+	var merged facts
+	voteCounts := map[int]int{}
+	for _, pass := range passes {
+		merged.hasText = merged.hasText || pass.hasText
+		merged.mentionsBond = merged.mentionsBond || pass.mentionsBond
+		merged.deniesLodging = merged.deniesLodging || pass.deniesLodging
+		merged.bodyState = cmp.Or(merged.bodyState, pass.bodyState)
+		merged.bondNumber = cmp.Or(merged.bondNumber, pass.bondNumber)
+		if pass.bondCents > 0 {
+			voteCounts[pass.bondCents]++
+		}
+		if voteCounts[pass.bondCents] > voteCounts[merged.bondCents] {
+			merged.bondCents = pass.bondCents
+		}
+	}
+	return merged
+}
