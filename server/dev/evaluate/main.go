@@ -11,7 +11,10 @@ import (
 	_ "time/tzdata"
 )
 
-var subcommands = map[string]func(arguments []string) error{}
+var subcommands = map[string]func(arguments []string) error{
+	"arrivals": evaluateArrivals,
+	"receipts": evaluateReceipts,
+}
 
 func main() {
 	if err := runSubcommand(os.Args[1:]); err != nil {
