@@ -1,0 +1,88 @@
+import GraduationCap from 'lucide-react-native/icons/graduation-cap';
+import House from 'lucide-react-native/icons/house';
+import { StyleSheet, View } from 'react-native';
+
+import { Icon } from '@/components/ui/icon';
+import { Text } from '@/components/ui/text';
+import { colors, radii, shadows, spacing } from '@/constants/theme';
+
+export function PriceMarkerView({ label, isSelected }: { label: string; isSelected: boolean }) {
+  return (
+    <View style={styles.shadowMargin}>
+      <View style={[styles.price, isSelected && styles.selectedPrice]}>
+        <Text
+          variant={isSelected ? 'bodyLarge' : 'body'}
+          weight="bold"
+          color={isSelected ? 'lime300' : 'gray900'}
+          maxFontSizeMultiplier={1.3}
+        >
+          {label}
+        </Text>
+      </View>
+    </View>
+  );
+}
+
+export function CampusMarkerView({ label }: { label: string }) {
+  return (
+    <View style={[styles.shadowMargin, styles.campus]}>
+      <View style={[styles.disc, styles.campusDisc]}>
+        <Icon icon={GraduationCap} size={16} color="white" />
+      </View>
+      <Text weight="bold" color="blue800" maxFontSizeMultiplier={1.3}>
+        {label}
+      </Text>
+    </View>
+  );
+}
+
+export function CircleLabelView({ label }: { label: string }) {
+  return (
+    <Text weight="bold" maxFontSizeMultiplier={1.3}>
+      {label}
+    </Text>
+  );
+}
+
+/** The coordinates are at the centre of the bottom edge. */
+export function PinMarkerView() {
+  return (
+    <View style={styles.pin}>
+      <View style={[styles.disc, styles.pinDisc]}>
+        <Icon icon={House} color="lime300" />
+      </View>
+      <View style={styles.pinStem} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  // Google Maps rasterises a marker within its bounds. The margin also enlarges the touch target.
+  shadowMargin: { padding: spacing.sm },
+  price: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: 6,
+    borderRadius: radii.pill,
+    backgroundColor: colors.white,
+    boxShadow: shadows.floating,
+  },
+  selectedPrice: { paddingHorizontal: 14, backgroundColor: colors.gray800 },
+  campus: { alignItems: 'center' },
+  disc: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.pill,
+    borderWidth: 2,
+    borderColor: colors.white,
+  },
+  campusDisc: { width: 32, height: 32, backgroundColor: colors.blue700 },
+  pin: { alignItems: 'center' },
+  pinDisc: { width: 44, height: 44, backgroundColor: colors.gray800 },
+  pinStem: {
+    width: 3,
+    height: 12,
+    marginTop: -2,
+    borderRadius: radii.pill,
+    backgroundColor: colors.gray800,
+  },
+});

@@ -1,0 +1,58 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactNode } from 'react';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { colors, gradients, radii, sizes, spacing } from '@/constants/theme';
+import { useStatusBarStyle } from '@/hooks/use-status-bar-style';
+
+import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
+
+type PanelScreenProps = ScreenHeaderProps & {
+  /** Content on the slate, below the title row. */
+  headerContent?: ReactNode;
+  panelStyle?: StyleProp<ViewStyle>;
+  children: ReactNode;
+};
+
+/** A slate header under a white, round-topped panel. The panel has no padding of its own. */
+export function PanelScreen({
+  headerContent,
+  panelStyle,
+  children,
+  navigation = 'none',
+  ...headerProps
+}: PanelScreenProps) {
+  const insets = useSafeAreaInsets();
+  useStatusBarStyle('light');
+
+  return (
+    <View style={styles.screen}>
+      <LinearGradient
+        {...gradients.slate}
+        style={[styles.header, { paddingTop: Math.max(insets.top + spacing.sm, spacing.lg) }]}
+      >
+        <ScreenHeader {...headerProps} navigation={navigation} isOnDark />
+        {headerContent}
+      </LinearGradient>
+      <View style={[styles.panel, panelStyle]}>{children}</View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.white },
+  header: {
+    gap: spacing.md,
+    paddingHorizontal: spacing.gutter,
+    paddingBottom: sizes.panelOverlap + spacing.lg,
+  },
+  panel: {
+    flex: 1,
+    marginTop: -sizes.panelOverlap,
+    borderTopLeftRadius: radii.panel,
+    borderTopRightRadius: radii.panel,
+    backgroundColor: colors.white,
+    overflow: 'hidden',
+  },
+});

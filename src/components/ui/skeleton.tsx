@@ -1,0 +1,108 @@
+import { useEffect, type ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import {
+  StyleSheet,
+  View,
+  type DimensionValue,
+  type StyleProp,
+  type ViewStyle,
+} from 'react-native';
+import Animated, {
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+
+import { colors, motion, radii, spacing } from '@/constants/theme';
+
+import { Card } from './card';
+import { Column, Row } from './stack';
+
+const MIN_PULSE_OPACITY = 0.55;
+
+/** Pulses its blocks and announces the loading state once. */
+export function SkeletonGroup({
+  children,
+  style,
+}: {
+  children: ReactNode;
+  style?: StyleProp<ViewStyle>;
+}) {
+  const { t } = useTranslation('ui');
+  const opacity = useSharedValue(1);
+  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+
+  useEffect(() => {
+    opacity.set(
+      withRepeat(withTiming(MIN_PULSE_OPACITY, { duration: motion.pulseDurationMs }), -1, true),
+    );
+  }, [opacity]);
+
+  return (
+    <Animated.View
+      accessible
+      role="progressbar"
+      aria-label={t('loading')}
+      style={[styles.group, style, pulseStyle]}
+    >
+      {children}
+    </Animated.View>
+  );
+}
+
+type SkeletonBlockProps = { width?: DimensionValue; height?: number; radius?: number };
+
+export function SkeletonBlock({
+  width = '100%',
+  height = 14,
+  radius = radii.small,
+}: SkeletonBlockProps) {
+  return <View style={[styles.block, { width, height, borderRadius: radius }]} />;
+}
+
+export function SkeletonRow() {
+  return (
+    <Row gap="md">
+      <SkeletonBlock width={52} height={52} radius={radii.field} />
+      <Column gap="sm" isFlexible>
+        <SkeletonBlock width="60%" height={16} />
+        <SkeletonBlock width="85%" />
+      </Column>
+    </Row>
+  );
+}
+
+export function SkeletonCard() {
+  return (
+    <Card>
+      <SkeletonRow />
+      <SkeletonBlock width="70%" />
+      <SkeletonBlock height={44} radius={radii.control} />
+    </Card>
+  );
+}
+
+type SkeletonListProps = { variant?: 'row' | 'card'; count?: number; style?: StyleProp<ViewStyle> };
+
+export function SkeletonList({
+  variant = 'row',
+  count = variant === 'row' ? 6 : 3,
+  style,
+}: SkeletonListProps) {
+  const Item = variant === 'row' ? SkeletonRow : SkeletonCard;
+
+  return (
+    <SkeletonGroup style={[styles.list, style]}>
+      {Array.from({ length: count }, (_, index) => (
+        <Item key={index} />
+      ))}
+    </SkeletonGroup>
+  );
+}
+
+const styles = StyleSheet.create({
+  group: { flexShrink: 1, gap: spacing.lg, overflow: 'hidden' },
+  list: { padding: spacing.gutter },
+  block: { backgroundColor: colors.gray200 },
+});

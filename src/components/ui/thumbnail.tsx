@@ -1,0 +1,36 @@
+import { Image, type ImageSource } from 'expo-image';
+import House from 'lucide-react-native/icons/house';
+import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+
+import { colors, radii } from '@/constants/theme';
+
+import { Icon } from './icon';
+
+type ThumbnailProps = { source?: ImageSource | null; size?: number; style?: StyleProp<ViewStyle> };
+
+/** A decorative square photo over a placeholder icon. */
+export function Thumbnail({ source, size = 52, style }: ThumbnailProps) {
+  return (
+    <View aria-hidden style={[styles.thumbnail, { width: size, height: size }, style]}>
+      <Icon icon={House} color="gray500" />
+      {source && (
+        <Image
+          source={source}
+          recyclingKey={source.uri}
+          accessibilityLabel=""
+          style={StyleSheet.absoluteFill}
+        />
+      )}
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  thumbnail: {
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.field,
+    backgroundColor: colors.gray100,
+    overflow: 'hidden',
+  },
+});

@@ -1,0 +1,21 @@
+import { useQuery } from '@tanstack/react-query';
+
+import { listCampuses, type Campus } from '@/api/generated';
+
+import { placeKeys } from './keys/places';
+
+const STALE_TIME_MS = 60 * 60 * 1000;
+
+export function useCampuses() {
+  return useQuery({
+    queryKey: placeKeys.campuses,
+    queryFn: async ({ signal }) => (await listCampuses({ signal })).data.items,
+    staleTime: STALE_TIME_MS,
+    meta: { isPersisted: true },
+  });
+}
+
+/** Returns undefined until the campuses have loaded. */
+export function useCampus(campusId: string | null | undefined): Campus | undefined {
+  return useCampuses().data?.find((campus) => campus.id === campusId);
+}

@@ -1,0 +1,15 @@
+import { keepPreviousData, useQuery } from '@tanstack/react-query';
+
+import { listSuburbs, type ListSuburbsData } from '@/api/generated';
+
+import { placeKeys } from './keys/places';
+
+export function useSuburbs(parameters: ListSuburbsData['query'], isEnabled: boolean) {
+  return useQuery({
+    queryKey: placeKeys.suburbs(parameters),
+    queryFn: async ({ signal }) => (await listSuburbs({ query: parameters, signal })).data.items,
+    enabled: isEnabled,
+    staleTime: Infinity,
+    placeholderData: keepPreviousData,
+  });
+}

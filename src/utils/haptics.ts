@@ -1,0 +1,9 @@
+import * as Haptics from 'expo-haptics';
+
+export function playSelectionHaptic() {
+  void Haptics.selectionAsync();
+}
+
+export function playImpactHaptic() {
+  void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
+}
