@@ -23,6 +23,7 @@ const config: ExpoConfig = {
   },
   android: {
     package: APPLICATION_ID,
+    googleServicesFile: process.env.GOOGLE_SERVICES_FILE,
     // Stored data includes confirmed inspection addresses and unsent messages.
     allowBackup: false,
     adaptiveIcon: {
@@ -33,7 +34,7 @@ const config: ExpoConfig = {
     blockedPermissions: ['android.permission.SYSTEM_ALERT_WINDOW'],
   },
   plugins: [
-    'expo-router',
+    ['expo-router', { sitemap: false }],
     'expo-font',
     'expo-image',
     'expo-video',

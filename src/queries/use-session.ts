@@ -1,0 +1,63 @@
+import { useMutation, useQueryClient, type QueryClient } from '@tanstack/react-query';
+import { useCallback } from 'react';
+
+import { requestSignInCode, signOut, verifySignInCode, type Session } from '@/api/generated';
+import { getCurrentLanguage } from '@/i18n/i18n';
+import { meKeys } from '@/queries/keys/me';
+import { useDeviceStore } from '@/stores/device-store';
+import { setSessionToken } from '@/stores/session-store';
+import { clearUserStores } from '@/stores/user-store';
+
+async function clearUserData(queryClient: QueryClient): Promise<void> {
+  useDeviceStore.setState({ userId: null });
+  queryClient.removeQueries();
+  await clearUserStores();
+}
+
+async function startSession(queryClient: QueryClient, { token, user }: Session): Promise<void> {
+  if (user.id === useDeviceStore.getState().userId) {
+    await queryClient.invalidateQueries({ refetchType: 'none' });
+  } else {
+    await clearUserData(queryClient);
+  }
+  useDeviceStore.setState({ userId: user.id });
+  queryClient.setQueryData(meKeys.current, user);
+  setSessionToken(token);
+}
+
+export function useRequestSignInCode() {
+  return useMutation({
+    mutationFn: async (phone: string) =>
+      (await requestSignInCode({ body: { phone, language: getCurrentLanguage() } })).data,
+  });
+}
+
+export function useSignIn() {
+  const queryClient = useQueryClient();
+
+  return useMutation({
+    mutationFn: async ({ phone, code }: { phone: string; code: string }) =>
+      (await verifySignInCode({ body: { phone, code, language: getCurrentLanguage() } })).data,
+    onSuccess: (session) => startSession(queryClient, session),
+  });
+}
+
+/** Returns a function that removes the session and the user's data from this device only. */
+export function useClearSession() {
+  const queryClient = useQueryClient();
+
+  return useCallback(async () => {
+    setSessionToken(null);
+    await clearUserData(queryClient);
+  }, [queryClient]);
+}
+
+/** Revokes the session if the API is reachable, and clears this device in either case. */
+export function useSignOut() {
+  const clearSession = useClearSession();
+
+  return useMutation({
+    mutationFn: () => signOut({ isBackground: true, throwOnError: false }),
+    onSettled: clearSession,
+  });
+}
