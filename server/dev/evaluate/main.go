@@ -14,6 +14,7 @@ import (
 var subcommands = map[string]func(arguments []string) error{
 	"arrivals": evaluateArrivals,
 	"receipts": evaluateReceipts,
+	"scam":     evaluateScam,
 }
 
 func main() {
