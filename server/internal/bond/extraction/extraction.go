@@ -36,6 +36,8 @@ type Pass struct {
 	Text string
 	// IsReliable reports that another pass is unlikely to read anything differently.
 	IsReliable bool
+	// IsTextLayer reports text that a PDF contains as characters. It lacks whatever is in an image, such as a logo.
+	IsTextLayer bool
 }
 
 // ExtractPasses yields passes over content, cheapest first. A pass is computed only when the caller

@@ -8,6 +8,8 @@ import (
 
 const (
 	inkThreshold = 150
+	// Thin rules are fainter than text.
+	ruleThreshold = 205
 	// Bounds of the longer side of a glyph, in pixels.
 	minGlyphSize = 7
 	maxGlyphSize = 120
@@ -23,13 +25,13 @@ func (c component) getSize() int {
 	return max(c.bounds.Dx(), c.bounds.Dy())
 }
 
-func findComponents(source raster) []component {
+func findComponents(source raster, threshold uint8) []component {
 	var components []component
 	isVisited := make([]bool, len(source.pixels))
 	width := source.width
 	neighborOffsets := []int{-width - 1, -width, -width + 1, -1, 1, width - 1, width, width + 1}
 	for startIndex, pixel := range source.pixels {
-		if pixel >= inkThreshold || isVisited[startIndex] {
+		if pixel >= threshold || isVisited[startIndex] {
 			continue
 		}
 		isVisited[startIndex] = true
@@ -40,7 +42,7 @@ func findComponents(source raster) []component {
 			current.bounds = current.bounds.Union(image.Rect(x, y, x+1, y+1))
 			for _, offset := range neighborOffsets {
 				neighbor := index + offset
-				if neighbor >= 0 && neighbor < len(isVisited) && !isVisited[neighbor] && source.pixels[neighbor] < inkThreshold {
+				if neighbor >= 0 && neighbor < len(isVisited) && !isVisited[neighbor] && source.pixels[neighbor] < threshold {
 					isVisited[neighbor] = true
 					current.indexes = append(current.indexes, neighbor)
 				}
@@ -98,35 +100,35 @@ func findTextAngle(source raster, glyphs []component, glyphSize int) float64 {
 // keeps the strokes of characters that touch them.
 func eraseRules(target raster, glyphSize int) {
 	var ruleIndexes []int
-	for _, candidate := range findComponents(target) {
-		if candidate.getSize() < 6*glyphSize {
+	minRuleLength := 3 * glyphSize
+	for _, candidate := range findComponents(target, ruleThreshold) {
+		if candidate.getSize() < minRuleLength {
 			continue
 		}
 		for _, index := range candidate.indexes {
-			runWidth := measureRun(target, index, 1, 2*glyphSize)
-			runHeight := measureRun(target, index, target.width, 3*glyphSize)
-			isHorizontalRule := runWidth >= glyphSize && runHeight <= glyphSize/3
-			if isHorizontalRule || runHeight >= 3*glyphSize {
-				ruleIndexes = append(ruleIndexes, index)
+			for _, strides := range [][2]int{{1, target.width}, {target.width, 1}} {
+				along, across := strides[0], strides[1]
+				isThin := measureRun(target, index, across, 0, glyphSize) <= glyphSize/2
+				if isThin && measureRun(target, index, along, across, minRuleLength) >= minRuleLength {
+					ruleIndexes = append(ruleIndexes, index)
+				}
 			}
 		}
 	}
 	for _, index := range ruleIndexes {
-		// The neighbours hold the anti-aliased fringe of the rule.
-		for _, neighbor := range []int{index - target.width, index - 1, index + 1, index + target.width} {
-			if neighbor >= 0 && neighbor < len(target.pixels) && target.pixels[neighbor] >= inkThreshold {
-				target.pixels[neighbor] = white
-			}
-		}
 		target.pixels[index] = white
 	}
 }
 
 // measureRun counts the consecutive ink pixels through index at the given stride, up to maxLength.
-func measureRun(source raster, index, stride, maxLength int) int {
+// Ink that is tolerance indexes to either side also counts, which follows a slightly slanted rule.
+func measureRun(source raster, index, stride, tolerance, maxLength int) int {
 	length := 1
 	for _, step := range []int{-stride, stride} {
-		for next := index + step; length < maxLength && next >= 0 && next < len(source.pixels) && source.pixels[next] < inkThreshold; next += step {
+		for next := index + step; length < maxLength && next >= tolerance && next+tolerance < len(source.pixels); next += step {
+			if min(source.pixels[next-tolerance], source.pixels[next], source.pixels[next+tolerance]) >= ruleThreshold {
+				break
+			}
 			length++
 		}
 	}

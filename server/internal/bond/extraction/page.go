@@ -45,7 +45,7 @@ type page struct {
 
 func newPage(original raster) *page {
 	cleaned := removeBackground(original)
-	glyphs := selectGlyphs(findComponents(cleaned))
+	glyphs := selectGlyphs(findComponents(cleaned, inkThreshold))
 	if len(glyphs) < minGlyphCount {
 		return &page{}
 	}

@@ -21,7 +21,7 @@ func extractPDF(ctx context.Context, content []byte, yield func(Pass) bool) erro
 	if err != nil {
 		return err
 	}
-	textLayer := Pass{Text: strings.Join(pageTexts, "\n"), IsReliable: true}
+	textLayer := Pass{Text: strings.Join(pageTexts, "\n"), IsReliable: true, IsTextLayer: true}
 	for _, pageText := range pageTexts {
 		if len(strings.Fields(pageText)) < minTextLayerWordCount {
 			textLayer.IsReliable = false

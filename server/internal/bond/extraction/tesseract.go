@@ -86,7 +86,8 @@ func areWordsReliable(words []word) bool {
 // formatLayout arranges words as `pdftotext -layout` does, so that one parser serves both sources.
 func formatLayout(words []word) string {
 	words = slices.DeleteFunc(slices.Clone(words), func(current word) bool {
-		return current.confidence < maxNoiseConfidence && utf8.RuneCountInString(current.text) <= 2 && !current.hasDigit()
+		isRuleFragment := strings.Trim(current.text, `|!\/_—~`) == ""
+		return isRuleFragment || current.confidence < maxNoiseConfidence && utf8.RuneCountInString(current.text) <= 2 && !current.hasDigit()
 	})
 	if len(words) == 0 {
 		return ""

@@ -46,11 +46,24 @@ func CheckFile(ctx context.Context, content []byte, expectation Expectation) (Ou
 		current := parseText(pass.Text, expectation)
 		isConfirmed := len(passes) > 0 && current == passes[len(passes)-1] && (current.bondCents > 0 || pass.IsReliable)
 		passes = append(passes, current)
-		if isConfirmed || (pass.IsReliable && current.bondCents > 0) || assess(mergePasses(passes), expectation).Result == ResultPass {
+		if isConfirmed || isConclusive(pass, mergePasses(passes), expectation) {
 			break
 		}
 	}
 	return assess(mergePasses(passes), expectation), nil
+}
+
+// isConclusive reports whether no further pass could change the result. OCR can skip a line without
+// any loss of confidence, so only a text layer is trusted about a missing bond number.
+func isConclusive(pass extraction.Pass, stated facts, expectation Expectation) bool {
+	switch assess(stated, expectation).Result {
+	case ResultPass:
+		return true
+	case ResultFail:
+		return pass.IsReliable
+	default:
+		return pass.IsReliable && stated.bondCents > 0 && stated.bodyState != "" && (stated.bondNumber != "" || pass.IsTextLayer)
+	}
 }
 
 func getErrorOutcome(err error) (Outcome, error) {
