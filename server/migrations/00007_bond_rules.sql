@@ -1,15 +1,86 @@
 -- +goose Up
+-- notes maps a language code to the state's exceptions, one on each line.
 CREATE TABLE bond_rules (
     state           state_code PRIMARY KEY,
     max_weeks       integer NOT NULL CHECK (max_weeks > 0),
     lodge_body      text NOT NULL,
     lodge_days      integer NOT NULL CHECK (lodge_days > 0),
-    lodge_days_unit text NOT NULL CHECK (lodge_days_unit IN ('business', 'calendar'))
+    lodge_days_unit text NOT NULL CHECK (lodge_days_unit IN ('business', 'calendar')),
+    website_url     text NOT NULL,
+    notes           jsonb NOT NULL,
+    updated_at      timestamptz NOT NULL DEFAULT '2027-01-10T00:00:00Z'
 );
 
-INSERT INTO bond_rules (state, max_weeks, lodge_body, lodge_days, lodge_days_unit) VALUES
-    ('NSW', 4, 'NSW Fair Trading', 10, 'business'),
-    ('VIC', 4, 'Residential Tenancies Bond Authority', 10, 'business'),
-    ('QLD', 4, 'Residential Tenancies Authority', 10, 'calendar'),
-    ('SA', 4, 'Consumer and Business Services', 14, 'calendar'),
-    ('WA', 4, 'Bond Administrator', 14, 'calendar');
+-- rule is the whole row as the moderator saved it.
+CREATE TABLE bond_rule_changes (
+    id           uuid PRIMARY KEY DEFAULT gen_random_uuid(),
+    state        state_code NOT NULL REFERENCES bond_rules,
+    moderator_id uuid REFERENCES users ON DELETE SET NULL,
+    rule         jsonb NOT NULL,
+    created_at   timestamptz NOT NULL
+);
+CREATE INDEX bond_rule_changes_state_index ON bond_rule_changes (state, created_at);
+CREATE INDEX bond_rule_changes_moderator_index ON bond_rule_changes (moderator_id);
+
+-- The notes do not repeat the other columns, so an edit of those cannot contradict them.
+INSERT INTO bond_rules (state, max_weeks, lodge_body, lodge_days, lodge_days_unit, website_url, notes) VALUES
+    ('NSW', 4, 'NSW Fair Trading', 10, 'business', 'https://www.nsw.gov.au', $notes${
+        "en": "In a registered boarding house, the most you can be asked for is 2 weeks’ rent.\nFor agents, the time to lodge starts at the end of the month in which you paid.\nRent in advance is separate from the bond and is limited to 2 weeks.\nFor advice, contact Tenants’ Union of NSW. Disputes go to NCAT.",
+        "zh": "在注册寄宿公寓，押金最多为 2 周房租。\n中介的存管期限从你付款当月的月底起算。\n预付房租与押金分开计算，最多 2 周。\n如需咨询，请联系 Tenants’ Union of NSW。纠纷由 NCAT 处理。",
+        "hi": "पंजीकृत बोर्डिंग हाउस में आपसे अधिकतम 2 हफ़्ते का किराया ही बॉन्ड के रूप में माँगा जा सकता है।\nएजेंटों के लिए बॉन्ड जमा करने की अवधि आपके भुगतान वाले महीने के अंत से शुरू होती है।\nअग्रिम किराया बॉन्ड से अलग है और अधिकतम 2 हफ़्ते का हो सकता है।\nसलाह के लिए Tenants’ Union of NSW से संपर्क करें। विवाद NCAT में जाते हैं।",
+        "ne": "दर्ता भएको बोर्डिङ हाउसमा बढीमा 2 हप्ताको भाडा मात्र बन्ड माग्न पाइन्छ।\nएजेन्टका लागि बन्ड दाखिला गर्ने म्याद तपाईंले तिरेको महिनाको अन्त्यदेखि सुरु हुन्छ।\nअग्रिम भाडा बन्डभन्दा छुट्टै हो र बढीमा 2 हप्ताको हुन्छ।\nसल्लाहका लागि Tenants’ Union of NSW मा सम्पर्क गर्नुहोस्। विवाद NCAT मा जान्छ।",
+        "es": "En una pensión registrada (boarding house), la fianza máxima es de 2 semanas de alquiler.\nPara las inmobiliarias, el plazo de depósito empieza al final del mes en que pagaste.\nEl alquiler por adelantado es aparte de la fianza y no puede superar 2 semanas.\nPara asesorarte, contacta con Tenants’ Union of NSW. Las disputas van a NCAT.",
+        "vi": "Ở nhà trọ có đăng ký (boarding house), tiền cọc tối đa là 2 tuần tiền thuê.\nVới đại lý, thời hạn nộp tiền cọc tính từ cuối tháng bạn trả tiền.\nTiền thuê trả trước tách biệt với tiền cọc và tối đa là 2 tuần.\nĐể được tư vấn, hãy liên hệ Tenants’ Union of NSW. Tranh chấp do NCAT giải quyết.",
+        "ko": "등록된 하숙집(boarding house)의 보증금은 최대 2주 치 임대료예요.\n중개인의 예치 기한은 보증금을 낸 달의 말일부터 계산해요.\n선불 임대료는 보증금과 별개이며 최대 2주 치예요.\n상담은 Tenants’ Union of NSW에 문의하세요. 분쟁은 NCAT에서 다뤄요.",
+        "pt": "Em uma pensão registrada (boarding house), a caução máxima é de 2 semanas de aluguel.\nPara imobiliárias, o prazo de depósito começa no fim do mês em que você pagou.\nO aluguel adiantado é separado da caução e limitado a 2 semanas.\nPara orientação, procure Tenants’ Union of NSW. Disputas vão para NCAT.",
+        "th": "บ้านพักแบบ boarding house ที่จดทะเบียน เรียกเงินประกันได้ไม่เกินค่าเช่า 2 สัปดาห์\nสำหรับนายหน้า กำหนดนำฝากจะเริ่มนับจากสิ้นเดือนที่คุณจ่ายเงิน\nค่าเช่าล่วงหน้าแยกจากเงินประกัน และเรียกได้ไม่เกิน 2 สัปดาห์\nขอคำปรึกษาได้ที่ Tenants’ Union of NSW ส่วนข้อพิพาทยื่นที่ NCAT",
+        "id": "Di rumah kos terdaftar (boarding house), uang jaminan paling banyak 2 minggu sewa.\nUntuk agen, batas waktu penyetoran dihitung dari akhir bulan saat kamu membayar.\nSewa di muka terpisah dari uang jaminan dan paling banyak 2 minggu.\nUntuk saran, hubungi Tenants’ Union of NSW. Sengketa ditangani oleh NCAT."
+    }$notes$),
+    ('VIC', 4, 'Residential Tenancies Bond Authority', 10, 'business', 'https://rentalbonds.vic.gov.au', $notes${
+        "en": "Victorian law allows a bond of up to one month’s rent when the rent is $900 a week or less. At $300 a week, that is $1,303.\nIn a rooming house, the most is 14 days’ rent, or 28 days’ with a fixed-term agreement.\nRent in advance is limited to 2 weeks if you pay weekly, and otherwise usually to one month.\nFor advice, contact Tenants Victoria. Disputes go to Rental Dispute Resolution Victoria.",
+        "zh": "周租不超过 $900 时，维州法律允许收取最多一个月房租的押金。周租 $300 对应 $1,303。\n在分租公寓（rooming house），押金最多为 14 天房租；固定期限合同为 28 天。\n按周付租时，预付房租最多 2 周；其他情况通常最多一个月。\n如需咨询，请联系 Tenants Victoria。纠纷由 Rental Dispute Resolution Victoria 处理。",
+        "hi": "किराया $900 प्रति हफ़्ता या कम हो तो विक्टोरिया का कानून एक महीने के किराये तक का बॉन्ड लेने देता है। $300 प्रति हफ़्ते पर यह $1,303 है।\nरूमिंग हाउस में अधिकतम बॉन्ड 14 दिन का किराया है, या तय अवधि के अनुबंध में 28 दिन का।\nहर हफ़्ते किराया देने पर अग्रिम किराया अधिकतम 2 हफ़्ते का है, वरना आम तौर पर एक महीने का।\nसलाह के लिए Tenants Victoria से संपर्क करें। विवाद Rental Dispute Resolution Victoria में जाते हैं।",
+        "ne": "भाडा हप्ताको $900 वा कम भए भिक्टोरियाको कानुनले एक महिनाको भाडासम्म बन्ड लिन दिन्छ। हप्ताको $300 मा यो $1,303 हुन्छ।\nरुमिङ हाउसमा बढीमा 14 दिनको भाडा, वा निश्चित अवधिको सम्झौतामा 28 दिनको भाडा बन्ड लिन पाइन्छ।\nहप्तैपिच्छे तिर्दा अग्रिम भाडा बढीमा 2 हप्ताको, नत्र सामान्यतया एक महिनाको हुन्छ।\nसल्लाहका लागि Tenants Victoria मा सम्पर्क गर्नुहोस्। विवाद Rental Dispute Resolution Victoria मा जान्छ।",
+        "es": "La ley de Victoria permite una fianza de hasta un mes de alquiler si este es de $900 por semana o menos. Con $300 por semana, son $1,303.\nEn una casa de habitaciones (rooming house), el máximo es 14 días de alquiler, o 28 con contrato a plazo fijo.\nEl alquiler por adelantado se limita a 2 semanas si pagas cada semana y, si no, normalmente a un mes.\nPara asesorarte, contacta con Tenants Victoria. Las disputas van a Rental Dispute Resolution Victoria.",
+        "vi": "Luật Victoria cho phép tiền cọc tối đa một tháng tiền thuê nếu giá thuê từ $900 một tuần trở xuống. Với $300 một tuần, mức này là $1,303.\nỞ nhà cho thuê theo phòng (rooming house), mức tối đa là 14 ngày tiền thuê, hoặc 28 ngày nếu hợp đồng có thời hạn.\nTiền thuê trả trước tối đa 2 tuần nếu bạn trả theo tuần, nếu không thì thường là một tháng.\nĐể được tư vấn, hãy liên hệ Tenants Victoria. Tranh chấp do Rental Dispute Resolution Victoria giải quyết.",
+        "ko": "빅토리아주 법은 주당 임대료가 $900 이하이면 한 달 치까지 보증금을 허용해요. 주당 $300이면 $1,303이에요.\n루밍 하우스(rooming house)는 최대 14일 치, 기간을 정한 계약이면 28일 치 임대료예요.\n선불 임대료는 매주 내는 경우 최대 2주 치, 그 외에는 보통 한 달 치예요.\n상담은 Tenants Victoria에 문의하세요. 분쟁은 Rental Dispute Resolution Victoria에서 다뤄요.",
+        "pt": "A lei de Victoria permite caução de até um mês de aluguel quando ele é de até $900 por semana. Com $300 por semana, são $1,303.\nEm uma casa de quartos (rooming house), o máximo é 14 dias de aluguel, ou 28 com contrato de prazo fixo.\nO aluguel adiantado é limitado a 2 semanas se você paga por semana; caso contrário, em geral a um mês.\nPara orientação, procure Tenants Victoria. Disputas vão para Rental Dispute Resolution Victoria.",
+        "th": "กฎหมายรัฐวิกตอเรียให้เรียกเงินประกันได้ถึงค่าเช่าหนึ่งเดือน หากค่าเช่าไม่เกินสัปดาห์ละ $900 เช่น สัปดาห์ละ $300 คือ $1,303\nบ้านแบ่งห้องเช่า (rooming house) เรียกได้ไม่เกินค่าเช่า 14 วัน หรือ 28 วันหากเป็นสัญญาแบบมีกำหนดเวลา\nค่าเช่าล่วงหน้าไม่เกิน 2 สัปดาห์หากจ่ายรายสัปดาห์ กรณีอื่นโดยทั่วไปไม่เกินหนึ่งเดือน\nขอคำปรึกษาได้ที่ Tenants Victoria ส่วนข้อพิพาทยื่นที่ Rental Dispute Resolution Victoria",
+        "id": "Hukum Victoria mengizinkan uang jaminan hingga satu bulan sewa jika sewanya $900 per minggu atau kurang. Untuk $300 per minggu, jumlahnya $1,303.\nDi rumah sewa per kamar (rooming house), paling banyak 14 hari sewa, atau 28 hari untuk kontrak berjangka tetap.\nSewa di muka paling banyak 2 minggu jika kamu membayar mingguan, selain itu biasanya satu bulan.\nUntuk saran, hubungi Tenants Victoria. Sengketa ditangani oleh Rental Dispute Resolution Victoria."
+    }$notes$),
+    ('QLD', 4, 'Residential Tenancies Authority', 10, 'calendar', 'https://www.rta.qld.gov.au', $notes${
+        "en": "Your bond must be lodged even if you are a boarder or lodger.\nRent in advance is limited to 2 weeks for rooming and periodic agreements, and to one month for a fixed term.\nFor advice, contact QSTARS. Disputes go to RTA.",
+        "zh": "即使你是寄宿者，押金也必须存管。\n分租和不定期合同的预付房租最多 2 周，固定期限合同最多一个月。\n如需咨询，请联系 QSTARS。纠纷由 RTA 处理。",
+        "hi": "आप बोर्डर या लॉजर हों, तब भी आपका बॉन्ड जमा कराना ज़रूरी है।\nरूमिंग और बिना तय अवधि के अनुबंध में अग्रिम किराया अधिकतम 2 हफ़्ते का है, और तय अवधि में एक महीने का।\nसलाह के लिए QSTARS से संपर्क करें। विवाद RTA में जाते हैं।",
+        "ne": "तपाईं बोर्डर वा लजर भए पनि बन्ड दाखिला गर्नैपर्छ।\nरुमिङ र अवधि नतोकिएको सम्झौतामा अग्रिम भाडा बढीमा 2 हप्ताको, र निश्चित अवधिमा एक महिनाको हुन्छ।\nसल्लाहका लागि QSTARS मा सम्पर्क गर्नुहोस्। विवाद RTA मा जान्छ।",
+        "es": "La fianza debe depositarse aunque seas huésped (boarder o lodger).\nEl alquiler por adelantado se limita a 2 semanas en contratos por habitación o sin plazo, y a un mes a plazo fijo.\nPara asesorarte, contacta con QSTARS. Las disputas van a RTA.",
+        "vi": "Tiền cọc vẫn phải được nộp kể cả khi bạn ở trọ cùng chủ nhà (boarder hoặc lodger).\nTiền thuê trả trước tối đa 2 tuần với hợp đồng thuê phòng hoặc không thời hạn, và một tháng với hợp đồng có thời hạn.\nĐể được tư vấn, hãy liên hệ QSTARS. Tranh chấp do RTA giải quyết.",
+        "ko": "하숙인(boarder, lodger)의 보증금도 반드시 예치해야 해요.\n선불 임대료는 방 단위 계약과 기간을 정하지 않은 계약은 최대 2주 치, 기간을 정한 계약은 한 달 치예요.\n상담은 QSTARS에 문의하세요. 분쟁은 RTA에서 다뤄요.",
+        "pt": "A caução deve ser depositada mesmo que você seja pensionista (boarder ou lodger).\nO aluguel adiantado é limitado a 2 semanas em contratos por quarto ou sem prazo, e a um mês com prazo fixo.\nPara orientação, procure QSTARS. Disputas vão para RTA.",
+        "th": "ต้องนำฝากเงินประกันแม้คุณจะเป็นผู้พักอาศัยแบบ boarder หรือ lodger\nค่าเช่าล่วงหน้าไม่เกิน 2 สัปดาห์สำหรับสัญญาเช่ารายห้องหรือไม่มีกำหนดเวลา และหนึ่งเดือนสำหรับสัญญาแบบมีกำหนดเวลา\nขอคำปรึกษาได้ที่ QSTARS ส่วนข้อพิพาทยื่นที่ RTA",
+        "id": "Uang jaminan tetap wajib disetor meskipun kamu anak kos (boarder atau lodger).\nSewa di muka paling banyak 2 minggu untuk kontrak per kamar atau tanpa jangka waktu, dan satu bulan untuk jangka tetap.\nUntuk saran, hubungi QSTARS. Sengketa ditangani oleh RTA."
+    }$notes$),
+    ('SA', 4, 'Consumer and Business Services', 14, 'calendar', 'https://www.sa.gov.au/topics/housing/renting-and-letting', $notes${
+        "en": "If the rent is above $800 a week, the law allows a bond of up to 6 weeks’ rent.\nRent in advance is separate from the bond and is limited to 2 weeks.\nIn a rooming house, the most is 2 weeks’ rent as bond and 1 week’s rent in advance.\nRegistered agents have 4 weeks to lodge the bond.\nFor advice, contact RentRight SA. Disputes go to SACAT.",
+        "zh": "周租高于 $800 时，法律允许收取最多 6 周房租的押金。\n预付房租与押金分开计算，最多 2 周。\n在分租公寓（rooming house），押金最多为 2 周房租，预付房租最多 1 周。\n注册中介须在 4 周内存管押金。\n如需咨询，请联系 RentRight SA。纠纷由 SACAT 处理。",
+        "hi": "किराया $800 प्रति हफ़्ते से ज़्यादा हो तो कानून 6 हफ़्ते के किराये तक का बॉन्ड लेने देता है।\nअग्रिम किराया बॉन्ड से अलग है और अधिकतम 2 हफ़्ते का हो सकता है।\nरूमिंग हाउस में अधिकतम 2 हफ़्ते का किराया बॉन्ड और 1 हफ़्ते का अग्रिम किराया लिया जा सकता है।\nपंजीकृत एजेंटों के पास बॉन्ड जमा करने के लिए 4 हफ़्ते होते हैं।\nसलाह के लिए RentRight SA से संपर्क करें। विवाद SACAT में जाते हैं।",
+        "ne": "भाडा हप्ताको $800 भन्दा बढी भए कानुनले 6 हप्ताको भाडासम्म बन्ड लिन दिन्छ।\nअग्रिम भाडा बन्डभन्दा छुट्टै हो र बढीमा 2 हप्ताको हुन्छ।\nरुमिङ हाउसमा बढीमा 2 हप्ताको भाडा बन्ड र 1 हप्ताको अग्रिम भाडा लिन पाइन्छ।\nदर्ता भएका एजेन्टले 4 हप्ताभित्र बन्ड दाखिला गर्नुपर्छ।\nसल्लाहका लागि RentRight SA मा सम्पर्क गर्नुहोस्। विवाद SACAT मा जान्छ।",
+        "es": "Si el alquiler supera $800 por semana, la ley permite una fianza de hasta 6 semanas.\nEl alquiler por adelantado es aparte de la fianza y no puede superar 2 semanas.\nEn una casa de habitaciones (rooming house), el máximo es 2 semanas de fianza y 1 semana por adelantado.\nLos agentes registrados tienen 4 semanas para depositar la fianza.\nPara asesorarte, contacta con RentRight SA. Las disputas van a SACAT.",
+        "vi": "Nếu giá thuê trên $800 một tuần, luật cho phép tiền cọc tối đa 6 tuần tiền thuê.\nTiền thuê trả trước tách biệt với tiền cọc và tối đa là 2 tuần.\nỞ nhà cho thuê theo phòng (rooming house), tối đa là 2 tuần tiền cọc và 1 tuần tiền thuê trả trước.\nĐại lý có đăng ký có 4 tuần để nộp tiền cọc.\nĐể được tư vấn, hãy liên hệ RentRight SA. Tranh chấp do SACAT giải quyết.",
+        "ko": "주당 임대료가 $800을 넘으면 법적으로 6주 치까지 보증금을 받을 수 있어요.\n선불 임대료는 보증금과 별개이며 최대 2주 치예요.\n루밍 하우스(rooming house)는 보증금 최대 2주 치, 선불 임대료 최대 1주 치예요.\n등록된 중개인은 4주 안에 보증금을 예치하면 돼요.\n상담은 RentRight SA에 문의하세요. 분쟁은 SACAT에서 다뤄요.",
+        "pt": "Se o aluguel passa de $800 por semana, a lei permite caução de até 6 semanas.\nO aluguel adiantado é separado da caução e limitado a 2 semanas.\nEm uma casa de quartos (rooming house), o máximo é 2 semanas de caução e 1 semana de aluguel adiantado.\nCorretores registrados têm 4 semanas para depositar a caução.\nPara orientação, procure RentRight SA. Disputas vão para SACAT.",
+        "th": "หากค่าเช่าเกินสัปดาห์ละ $800 กฎหมายให้เรียกเงินประกันได้ถึงค่าเช่า 6 สัปดาห์\nค่าเช่าล่วงหน้าแยกจากเงินประกัน และเรียกได้ไม่เกิน 2 สัปดาห์\nบ้านแบ่งห้องเช่า (rooming house) เรียกเงินประกันได้ไม่เกิน 2 สัปดาห์ และค่าเช่าล่วงหน้า 1 สัปดาห์\nนายหน้าที่จดทะเบียนมีเวลา 4 สัปดาห์ในการนำฝากเงินประกัน\nขอคำปรึกษาได้ที่ RentRight SA ส่วนข้อพิพาทยื่นที่ SACAT",
+        "id": "Jika sewa di atas $800 per minggu, hukum mengizinkan uang jaminan hingga 6 minggu sewa.\nSewa di muka terpisah dari uang jaminan dan paling banyak 2 minggu.\nDi rumah sewa per kamar (rooming house), paling banyak 2 minggu uang jaminan dan 1 minggu sewa di muka.\nAgen terdaftar punya waktu 4 minggu untuk menyetor uang jaminan.\nUntuk saran, hubungi RentRight SA. Sengketa ditangani oleh SACAT."
+    }$notes$),
+    ('WA', 4, 'Bond Administrator', 14, 'calendar', 'https://www.consumerprotection.wa.gov.au', $notes${
+        "en": "The legal limit does not apply if the rent is above $1,200 a week. A pet bond of up to $350 can be added.\nIf you are a boarder or lodger, lodging the bond is optional. Always ask for a receipt.\nRent in advance is separate from the bond and is limited to 2 weeks.\nFor advice, contact Circle Green. Disputes go to Commissioner for Consumer Protection.",
+        "zh": "周租高于 $1,200 时不适用法定上限。另可加收最多 $350 的宠物押金。\n如果你是寄宿者，押金可以不存管。请务必索要收据。\n预付房租与押金分开计算，最多 2 周。\n如需咨询，请联系 Circle Green。纠纷由 Commissioner for Consumer Protection 处理。",
+        "hi": "किराया $1,200 प्रति हफ़्ते से ज़्यादा हो तो कानूनी सीमा लागू नहीं होती। पालतू जानवर के लिए $350 तक का बॉन्ड जोड़ा जा सकता है।\nआप बोर्डर या लॉजर हैं तो बॉन्ड जमा कराना वैकल्पिक है। रसीद हमेशा माँगें।\nअग्रिम किराया बॉन्ड से अलग है और अधिकतम 2 हफ़्ते का हो सकता है।\nसलाह के लिए Circle Green से संपर्क करें। विवाद Commissioner for Consumer Protection में जाते हैं।",
+        "ne": "भाडा हप्ताको $1,200 भन्दा बढी भए कानुनी सीमा लागू हुँदैन। घरपालुवा जनावरका लागि $350 सम्म बन्ड थप्न पाइन्छ।\nतपाईं बोर्डर वा लजर हुनुहुन्छ भने बन्ड दाखिला गर्नु ऐच्छिक हो। सधैँ रसिद माग्नुहोस्।\nअग्रिम भाडा बन्डभन्दा छुट्टै हो र बढीमा 2 हप्ताको हुन्छ।\nसल्लाहका लागि Circle Green मा सम्पर्क गर्नुहोस्। विवाद Commissioner for Consumer Protection मा जान्छ।",
+        "es": "El límite legal no se aplica si el alquiler supera $1,200 por semana. Pueden sumar hasta $350 de fianza por mascota.\nSi eres huésped (boarder o lodger), depositar la fianza es opcional. Pide siempre un recibo.\nEl alquiler por adelantado es aparte de la fianza y no puede superar 2 semanas.\nPara asesorarte, contacta con Circle Green. Las disputas van a Commissioner for Consumer Protection.",
+        "vi": "Giới hạn theo luật không áp dụng nếu giá thuê trên $1,200 một tuần. Có thể thu thêm tối đa $350 tiền cọc thú cưng.\nNếu bạn ở trọ cùng chủ nhà (boarder hoặc lodger), việc nộp tiền cọc không bắt buộc. Hãy luôn xin biên nhận.\nTiền thuê trả trước tách biệt với tiền cọc và tối đa là 2 tuần.\nĐể được tư vấn, hãy liên hệ Circle Green. Tranh chấp do Commissioner for Consumer Protection giải quyết.",
+        "ko": "주당 임대료가 $1,200을 넘으면 법정 한도가 적용되지 않아요. 반려동물 보증금은 $350까지 추가될 수 있어요.\n하숙인(boarder, lodger)은 보증금 예치가 의무가 아니에요. 영수증을 꼭 받아 두세요.\n선불 임대료는 보증금과 별개이며 최대 2주 치예요.\n상담은 Circle Green에 문의하세요. 분쟁은 Commissioner for Consumer Protection에서 다뤄요.",
+        "pt": "O limite legal não vale se o aluguel passa de $1,200 por semana. Pode haver uma caução extra de até $350 para animais.\nSe você é pensionista (boarder ou lodger), o depósito da caução é opcional. Peça sempre um recibo.\nO aluguel adiantado é separado da caução e limitado a 2 semanas.\nPara orientação, procure Circle Green. Disputas vão para Commissioner for Consumer Protection.",
+        "th": "เพดานตามกฎหมายไม่ใช้กับค่าเช่าที่เกินสัปดาห์ละ $1,200 และอาจเรียกเงินประกันสัตว์เลี้ยงเพิ่มได้ไม่เกิน $350\nหากคุณเป็นผู้พักอาศัยแบบ boarder หรือ lodger จะนำฝากเงินประกันหรือไม่ก็ได้ ควรขอใบเสร็จทุกครั้ง\nค่าเช่าล่วงหน้าแยกจากเงินประกัน และเรียกได้ไม่เกิน 2 สัปดาห์\nขอคำปรึกษาได้ที่ Circle Green ส่วนข้อพิพาทยื่นที่ Commissioner for Consumer Protection",
+        "id": "Batas hukum tidak berlaku jika sewa di atas $1,200 per minggu. Jaminan hewan peliharaan hingga $350 bisa ditambahkan.\nJika kamu anak kos (boarder atau lodger), penyetoran uang jaminan tidak wajib. Selalu minta kuitansi.\nSewa di muka terpisah dari uang jaminan dan paling banyak 2 minggu.\nUntuk saran, hubungi Circle Green. Sengketa ditangani oleh Commissioner for Consumer Protection."
+    }$notes$);

@@ -14,6 +14,7 @@ import (
 	"time"
 
 	"verandah/server/internal/bond/receipt"
+	"verandah/server/internal/model"
 )
 
 // The labels of a receipt set assume the cap that the migrations seed for every state.
@@ -52,7 +53,7 @@ func evaluateReceipts(arguments []string) error {
 			continue
 		}
 		fmt.Fprintf(os.Stderr, "%s: expected %s, actual %s\n", row["file"], row["expected_result"], outcome.Result)
-		if outcome.Result == receipt.ResultPass {
+		if outcome.Result == model.ReceiptPass {
 			wrongPassCount++
 		}
 	}
@@ -73,7 +74,7 @@ func checkReceiptRow(receiptDirectory string, row map[string]string) (receipt.Ou
 		return receipt.Outcome{}, err
 	}
 	return receipt.CheckFile(context.Background(), content, receipt.Expectation{
-		State: row["state"], BondAmount: bondAmount, MaxBondAmount: rentWeekly * receiptCapWeekCount,
+		State: model.State(row["state"]), BondAmount: bondAmount, MaxBondAmount: rentWeekly * receiptCapWeekCount,
 	})
 }
 

@@ -7,8 +7,6 @@ import (
 	"strings"
 )
 
-const maxTableRowCount = 12
-
 type labelledAmount struct {
 	cents int
 	kind  amountKind
@@ -21,6 +19,7 @@ var (
 		`(?:(?:pet |key |holding )?` + bondWords + `(?:` + conjunction + rentWords + `)?|` + rentWords + `(?: in advance)?(?:` + conjunction + bondWords + `)?|(?:\w+ )?fee\b|in advance|(?:in )?total\b)`)
 	// The end of a label that directly introduces its amount.
 	directLabelPattern = regexp.MustCompile(`\b(?:bond|deposit|rent|advance|total|fee|amount|held|lodged)(?: (?:amount|paid|received|money|of|is|was|aud))*(?: ?\([^()]*\))?[ :=-]*$`)
+	nextAmountPattern  = regexp.MustCompile(`^(?::| \$| (?:of|is) \$)`)
 	multiplierPattern  = regexp.MustCompile(`(?:\b(\d{1,2}|two|three|four|five|six|eight) ?(?:weeks?|wks?)?'?(?: rent)?,? ?(?:@|x|at) ?)$`)
 	multipliedPattern  = regexp.MustCompile(`^(?: ?(?:per week|/ ?w(?:ee)?k|p/?w))? ?x ?(\d{1,2})\b`)
 	bondMentionPattern = regexp.MustCompile(`\bbonds?\b|\b(?:security|rental|room) deposit\b`)
@@ -38,7 +37,7 @@ func findBondCents(lines document, hasBody bool) int {
 		}
 	}
 	// Of several bond amounts the largest is the whole, and it is the one that can exceed the cap.
-	if bonds := centsByKind[kindBond]; len(bonds) > 0 {
+	if bonds := removeSumsWithCharges(centsByKind[kindBond], centsByKind[kindOtherCharge]); len(bonds) > 0 {
 		return slices.Max(bonds)
 	}
 
@@ -66,6 +65,16 @@ func findBondCents(lines document, hasBody bool) int {
 	return totalCents
 }
 
+// removeSumsWithCharges drops a "Total held" that adds a charge, such as a pet bond, to the bond.
+func removeSumsWithCharges(bonds, charges []int) []int {
+	return slices.DeleteFunc(slices.Clone(bonds), func(bondCents int) bool {
+		return slices.ContainsFunc(charges, func(chargeCents int) bool {
+			// Two equal halves are instalments that happen to equal the rent in advance.
+			return bondCents-chargeCents > chargeCents && slices.Contains(bonds, bondCents-chargeCents)
+		})
+	})
+}
+
 // isSumWithRent detects a total that is, or includes, an item labelled just "Rent".
 func isSumWithRent(totalCents int, centsByKind map[amountKind][]int) bool {
 	items := slices.Concat(centsByKind[kindUnlabelled], centsByKind[kindPayment], centsByKind[kindBondDue], []int{0})
@@ -91,7 +100,7 @@ func labelLineAmounts(lines document, line []cell) []labelledAmount {
 				rowKind = kindUnlabelled
 			}
 			fillsCell := amount.start == 0 && after == ""
-			if len(line) == 1 && isProse(text) {
+			if len(line) == 1 && isProse(text) && !classifyLabel(before).isSpecific() {
 				after += " " + getLineText(lines, current.lineIndex+1)
 			}
 			kind, trailingLength := classifyInSentence(before, after)
@@ -124,7 +133,8 @@ func labelLineAmounts(lines document, line []cell) []labelledAmount {
 func classifyInSentence(before, after string) (kind amountKind, trailingLength int) {
 	kind = classifyLabel(before)
 	if trailingLabel := trailingLabelPattern.FindString(after); trailingLabel != "" && kind != kindUnrelated {
-		if !kind.isSpecific() || !directLabelPattern.MatchString(before) {
+		labelsNextAmount := nextAmountPattern.MatchString(after[len(trailingLabel):])
+		if !kind.isSpecific() || !(labelsNextAmount || directLabelPattern.MatchString(before)) {
 			return classifyLabel(trailingLabel), len(trailingLabel)
 		}
 	}
@@ -150,51 +160,6 @@ func applyRate(amount labelledAmount, before, after string) labelledAmount {
 		amount.kind = kindRentRate
 	}
 	return amount
-}
-
-// combineKinds resolves a table cell that has both a row label and a column heading.
-func combineKinds(rowKind, headingKind amountKind) amountKind {
-	isExcludedColumn := headingKind == kindUnrelated || headingKind == kindRentRate
-	if rowKind == kindUnlabelled || isExcludedColumn || (!rowKind.isSpecific() && headingKind.isSpecific()) {
-		return headingKind
-	}
-	return rowKind
-}
-
-// classifyHeading returns the kind of the heading above an amount, or else of the caption below it.
-func classifyHeading(lines document, amountCell cell) amountKind {
-	isInRow := len(lines[amountCell.lineIndex]) > 1
-	for offset := 1; offset <= maxTableRowCount; offset++ {
-		heading, isFound := lines.findAlignedCell(amountCell, -offset)
-		if isFound && hasMarkedMoney(heading.text) && isInRow {
-			continue
-		}
-		if !isFound || hasMarkedMoney(joinCells(lines[heading.lineIndex])) {
-			break
-		}
-		headingLine := lines[heading.lineIndex]
-		// In a list of labels and values, the cell above a value is another value, not a heading.
-		if isInRow && (len(headingLine) == 1 || isLabelValuePair(lines[amountCell.lineIndex])) {
-			return kindUnlabelled
-		}
-		if kind := classifyLabel(heading.text); kind != kindUnlabelled && !isProse(heading.text) {
-			return kind
-		}
-		break
-	}
-	caption, isFound := lines.findAlignedCell(amountCell, 1)
-	if !isFound || isProse(caption.text) || hasMarkedMoney(joinCells(lines[caption.lineIndex])) || isLabelValuePair(lines[amountCell.lineIndex]) {
-		return kindUnlabelled
-	}
-	return classifyLabel(caption.text)
-}
-
-func isLabelValuePair(line []cell) bool {
-	return len(line) == 2 && classifyLabel(line[0].text) != kindUnlabelled && !hasMarkedMoney(line[0].text)
-}
-
-func hasMarkedMoney(text string) bool {
-	return slices.ContainsFunc(findMoney(text), func(amount money) bool { return amount.isMarked })
 }
 
 // getWrappedText returns the unfinished sentence that line continues, after its last amount.

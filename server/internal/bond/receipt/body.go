@@ -4,11 +4,13 @@ import (
 	"regexp"
 	"slices"
 	"strings"
+
+	"verandah/server/internal/model"
 )
 
 // bodyAlias is a name by which a receipt refers to a state's lodgement body.
 type bodyAlias struct {
-	state string
+	state model.State
 	name  string
 	// isWeak marks an acronym or a general term, which yields to another body's full name.
 	isWeak bool
@@ -58,7 +60,7 @@ var (
 
 // findBodyState returns the state of the lodgement body that the document names, or "". Of several
 // bodies it takes the first one named in full, which is the letterhead.
-func findBodyState(lines document, extraAliases []bodyAlias) string {
+func findBodyState(lines document, extraAliases []bodyAlias) model.State {
 	aliases := slices.Concat(bodyAliases, extraAliases)
 	// A name that wraps inside a column is contiguous only when the column is read downwards.
 	texts := []string{lines.joinText()}

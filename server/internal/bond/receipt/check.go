@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"verandah/server/internal/bond/extraction"
+	"verandah/server/internal/model"
 )
 
 // Timeout bounds the text extraction of one file.
@@ -15,13 +16,13 @@ const Timeout = 90 * time.Second
 
 // Expectation is what the receipt should show. Amounts are in whole dollars.
 type Expectation struct {
-	State         string
+	State         model.State
 	LodgeBody     string
 	BondAmount    int
 	MaxBondAmount int
 }
 
-var findingCodeByError = map[error]FindingCode{
+var findingCodeByError = map[error]string{
 	extraction.ErrEncrypted:    FindingFileEncrypted,
 	extraction.ErrCorrupt:      FindingFileCorrupt,
 	extraction.ErrTooLarge:     FindingFileTooLarge,
@@ -57,9 +58,9 @@ func CheckFile(ctx context.Context, content []byte, expectation Expectation) (Ou
 // any loss of confidence, so only a text layer is trusted about a missing bond number.
 func isConclusive(pass extraction.Pass, stated facts, expectation Expectation) bool {
 	switch assess(stated, expectation).Result {
-	case ResultPass:
+	case model.ReceiptPass:
 		return true
-	case ResultFail:
+	case model.ReceiptFail:
 		return pass.IsReliable
 	default:
 		return pass.IsReliable && stated.bondCents > 0 && stated.bodyState != "" && (stated.bondNumber != "" || pass.IsTextLayer)

@@ -1,57 +1,37 @@
 package receipt
 
-// Result is the verdict on a receipt.
-type Result string
+import "verandah/server/internal/model"
 
-// The results. A fail takes precedence over anything that is missing.
+// The finding codes, which the app localises together with a next step.
 const (
-	ResultPass Result = "pass"
-	ResultWarn Result = "warn"
-	ResultFail Result = "fail"
+	FindingAmountMatches     = "amount_matches"
+	FindingAmountAboveCap    = "amount_above_cap"
+	FindingAmountMismatch    = "amount_mismatch"
+	FindingAmountMissing     = "amount_missing"
+	FindingBodyFound         = "body_found"
+	FindingBodyOtherState    = "body_other_state"
+	FindingBodyMissing       = "body_missing"
+	FindingBondNumberFound   = "bond_number_found"
+	FindingBondNumberMissing = "bond_number_missing"
+	FindingNotLodged         = "not_lodged"
+	FindingNotAReceipt       = "not_a_receipt"
+	FindingNoText            = "no_text"
+	FindingFileEncrypted     = "file_encrypted"
+	FindingFileCorrupt       = "file_corrupt"
+	FindingFileTooLarge      = "file_too_large"
+	FindingTooManyPages      = "too_many_pages"
+	FindingCheckFailed       = "check_failed"
 )
-
-// FindingCode identifies a finding, which the app localises together with its next step.
-type FindingCode string
-
-// The finding codes.
-const (
-	FindingAmountMatches     FindingCode = "amount_matches"
-	FindingAmountAboveCap    FindingCode = "amount_above_cap"
-	FindingAmountMismatch    FindingCode = "amount_mismatch"
-	FindingAmountMissing     FindingCode = "amount_missing"
-	FindingBodyFound         FindingCode = "body_found"
-	FindingBodyOtherState    FindingCode = "body_other_state"
-	FindingBodyMissing       FindingCode = "body_missing"
-	FindingBondNumberFound   FindingCode = "bond_number_found"
-	FindingBondNumberMissing FindingCode = "bond_number_missing"
-	FindingNotLodged         FindingCode = "not_lodged"
-	FindingNotAReceipt       FindingCode = "not_a_receipt"
-	FindingNoText            FindingCode = "no_text"
-	FindingFileEncrypted     FindingCode = "file_encrypted"
-	FindingFileCorrupt       FindingCode = "file_corrupt"
-	FindingFileTooLarge      FindingCode = "file_too_large"
-	FindingTooManyPages      FindingCode = "too_many_pages"
-	FindingCheckFailed       FindingCode = "check_failed"
-)
-
-// Finding is one observation, with the values that were read from the receipt.
-type Finding struct {
-	Code        FindingCode `json:"code"`
-	Result      Result      `json:"result"`
-	AmountCents int         `json:"amountCents,omitempty"`
-	BondNumber  string      `json:"bondNumber,omitempty"`
-	BodyState   string      `json:"bodyState,omitempty"`
-}
 
 // Outcome is the worst result among its findings.
 type Outcome struct {
-	Result   Result
-	Findings []Finding
+	Result   model.ReceiptResult
+	Findings []model.ReceiptFinding
 }
 
 // NewWarning returns the outcome for a file that could not be assessed.
-func NewWarning(code FindingCode) Outcome {
-	return Outcome{Result: ResultWarn, Findings: []Finding{{Code: code, Result: ResultWarn}}}
+func NewWarning(code string) Outcome {
+	return Outcome{Result: model.ReceiptWarn, Findings: []model.ReceiptFinding{{Code: code, Result: model.ReceiptWarn}}}
 }
 
 func assess(stated facts, expectation Expectation) Outcome {
@@ -62,47 +42,47 @@ func assess(stated facts, expectation Expectation) Outcome {
 		return NewWarning(FindingNotAReceipt)
 	}
 	outcome := Outcome{
-		Result:   ResultPass,
-		Findings: []Finding{assessBody(stated, expectation), assessBondNumber(stated), assessAmount(stated, expectation)},
+		Result:   model.ReceiptPass,
+		Findings: []model.ReceiptFinding{assessBody(stated, expectation), assessBondNumber(stated), assessAmount(stated, expectation)},
 	}
 	if stated.deniesLodging {
-		outcome.Findings = append(outcome.Findings, Finding{Code: FindingNotLodged, Result: ResultWarn})
+		outcome.Findings = append(outcome.Findings, model.ReceiptFinding{Code: FindingNotLodged, Result: model.ReceiptWarn})
 	}
 	for _, finding := range outcome.Findings {
-		if finding.Result != ResultPass && outcome.Result != ResultFail {
+		if finding.Result != model.ReceiptPass && outcome.Result != model.ReceiptFail {
 			outcome.Result = finding.Result
 		}
 	}
 	return outcome
 }
 
-func assessBody(stated facts, expectation Expectation) Finding {
+func assessBody(stated facts, expectation Expectation) model.ReceiptFinding {
 	switch stated.bodyState {
 	case "":
-		return Finding{Code: FindingBodyMissing, Result: ResultWarn}
+		return model.ReceiptFinding{Code: FindingBodyMissing, Result: model.ReceiptWarn}
 	case expectation.State:
-		return Finding{Code: FindingBodyFound, Result: ResultPass, BodyState: stated.bodyState}
+		return model.ReceiptFinding{Code: FindingBodyFound, Result: model.ReceiptPass, BodyState: stated.bodyState}
 	default:
-		return Finding{Code: FindingBodyOtherState, Result: ResultWarn, BodyState: stated.bodyState}
+		return model.ReceiptFinding{Code: FindingBodyOtherState, Result: model.ReceiptWarn, BodyState: stated.bodyState}
 	}
 }
 
-func assessBondNumber(stated facts) Finding {
+func assessBondNumber(stated facts) model.ReceiptFinding {
 	if stated.bondNumber == "" {
-		return Finding{Code: FindingBondNumberMissing, Result: ResultWarn}
+		return model.ReceiptFinding{Code: FindingBondNumberMissing, Result: model.ReceiptWarn}
 	}
-	return Finding{Code: FindingBondNumberFound, Result: ResultPass, BondNumber: stated.bondNumber}
+	return model.ReceiptFinding{Code: FindingBondNumberFound, Result: model.ReceiptPass, BondNumber: stated.bondNumber}
 }
 
-func assessAmount(stated facts, expectation Expectation) Finding {
+func assessAmount(stated facts, expectation Expectation) model.ReceiptFinding {
 	switch {
 	case stated.bondCents == 0:
-		return Finding{Code: FindingAmountMissing, Result: ResultWarn}
+		return model.ReceiptFinding{Code: FindingAmountMissing, Result: model.ReceiptWarn}
 	case stated.bondCents > expectation.MaxBondAmount*centsPerDollar:
-		return Finding{Code: FindingAmountAboveCap, Result: ResultFail, AmountCents: stated.bondCents}
+		return model.ReceiptFinding{Code: FindingAmountAboveCap, Result: model.ReceiptFail, AmountCents: stated.bondCents}
 	case stated.bondCents != expectation.BondAmount*centsPerDollar:
-		return Finding{Code: FindingAmountMismatch, Result: ResultWarn, AmountCents: stated.bondCents}
+		return model.ReceiptFinding{Code: FindingAmountMismatch, Result: model.ReceiptWarn, AmountCents: stated.bondCents}
 	default:
-		return Finding{Code: FindingAmountMatches, Result: ResultPass, AmountCents: stated.bondCents}
+		return model.ReceiptFinding{Code: FindingAmountMatches, Result: model.ReceiptPass, AmountCents: stated.bondCents}
 	}
 }

@@ -1,12 +1,16 @@
 package receipt
 
-import "regexp"
+import (
+	"regexp"
+
+	"verandah/server/internal/model"
+)
 
 // facts are what the text of a receipt states. A zero value means that it is not stated.
 type facts struct {
 	hasText       bool
 	mentionsBond  bool
-	bodyState     string
+	bodyState     model.State
 	bondNumber    string
 	bondCents     int
 	deniesLodging bool
