@@ -119,7 +119,7 @@ schemas:
       billsIncluded: { type: boolean }
       availableFrom: { type: string, format: date }
       verifiedBadge: { type: boolean }
-      photos: { type: array, items: { type: string }, description: Media keys, cover first. }
+      photos: { type: array, items: { type: string }, description: 'Media keys, cover first.' }
       approximateLocation: { $ref: '#/components/schemas/Coordinates' }
       commuteMinutes: { type: integer, nullable: true, description: Null without a campus or a journey. }
       commuteSource: { $ref: '#/components/schemas/CommuteSource' }

@@ -3,6 +3,7 @@ package geography
 import (
 	"embed"
 	"encoding/csv"
+	"slices"
 	"strconv"
 )
 
@@ -26,4 +27,12 @@ func must[T any](value T, err error) T {
 		panic(err)
 	}
 	return value
+}
+
+func findFirst[Row any](rows []Row, isMatch func(Row) bool) (Row, bool) {
+	index := slices.IndexFunc(rows, isMatch)
+	if index < 0 {
+		return *new(Row), false
+	}
+	return rows[index], true
 }

@@ -44,13 +44,12 @@ var ListCampuses = sync.OnceValue(func() []Campus {
 
 // FindCampus returns the campus with id.
 func FindCampus(id uuid.UUID) (Campus, bool) {
-	campuses := ListCampuses()
-	for index := range campuses {
-		if campuses[index].ID == id {
-			return campuses[index], true
-		}
-	}
-	return Campus{}, false
+	return findFirst(ListCampuses(), func(campus Campus) bool { return campus.ID == id })
+}
+
+// FindCampusByName returns the campus with a name such as "UNSW Kensington".
+func FindCampusByName(name string) (Campus, bool) {
+	return findFirst(ListCampuses(), func(campus Campus) bool { return campus.Name == name })
 }
 
 // ListCampusesNear returns the campuses at most radiusMetres from origin.

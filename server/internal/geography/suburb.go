@@ -47,3 +47,8 @@ func FindSuburb(id int) (Suburb, bool) {
 	}
 	return suburbs[index], true
 }
+
+// FindSuburbByName returns the suburb in state with name and the lowest postcode.
+func FindSuburbByName(name string, state model.State) (Suburb, bool) {
+	return findFirst(ListSuburbs(), func(suburb Suburb) bool { return suburb.Name == name && suburb.State == state })
+}

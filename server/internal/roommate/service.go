@@ -1,0 +1,24 @@
+// Package roommate manages roommate profiles and groups.
+package roommate
+
+import (
+	"gorm.io/gorm"
+
+	"verandah/server/internal/chat"
+	"verandah/server/internal/clock"
+	"verandah/server/internal/job"
+	"verandah/server/internal/notification"
+	"verandah/server/internal/ratelimit"
+)
+
+// Service manages roommate profiles and groups.
+type Service struct {
+	DB            *gorm.DB
+	Clock         clock.Clock
+	Limits        ratelimit.Limits
+	Chat          *chat.Service
+	Notifications *notification.Service
+}
+
+// RegisterJobs registers the package's background work.
+func (s *Service) RegisterJobs(_ *job.Registry) {}

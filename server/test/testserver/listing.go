@@ -1,0 +1,80 @@
+package testserver
+
+import (
+	"time"
+
+	"github.com/google/uuid"
+	"github.com/lib/pq"
+	"github.com/stretchr/testify/require"
+
+	"verandah/server/internal/geography"
+	"verandah/server/internal/model"
+)
+
+// The private values of a listing fixture, for tests that look for them in responses.
+const (
+	ListingAddressLine = "14 Wattlebird Lane"
+	ListingLat         = -33.924613
+	ListingLng         = 151.227391
+)
+
+// ListingOption changes a listing before it is stored.
+type ListingOption func(*model.Listing)
+
+// InSuburb moves a listing to the centre of suburb.
+func InSuburb(suburb geography.Suburb) ListingOption {
+	return func(listing *model.Listing) {
+		listing.SuburbID, listing.Suburb, listing.State, listing.Postcode = &suburb.ID, suburb.Name, suburb.State, suburb.Postcode
+		listing.Lat, listing.Lng = suburb.Lat, suburb.Lng
+	}
+}
+
+// WithRent sets the weekly rent and a bond of four weeks.
+func WithRent(rentWeekly int) ListingOption {
+	return func(listing *model.Listing) { listing.RentWeekly, listing.BondAmount = rentWeekly, new(4*rentWeekly) }
+}
+
+// WithStatus sets the listing's status.
+func WithStatus(status model.ListingStatus) ListingOption {
+	return func(listing *model.Listing) { listing.Status = status }
+}
+
+// CreateLiveListing stores a searchable private room in Kingsford NSW at $300 a week with a $1,200 bond.
+// Its photo has a media row and no blob.
+func (s *Server) CreateLiveListing(host *Client, options ...ListingOption) *model.Listing {
+	now := s.Clock.Now()
+	photo := model.Media{OwnerID: &host.ID, Purpose: model.MediaListingPhoto, Status: model.MediaReady, ContentType: "image/jpeg", AttachedAt: &now}
+	require.NoError(s.T, s.DB.Create(&photo).Error)
+
+	row := &model.Listing{
+		ID:       uuid.New(),
+		HostID:   host.ID,
+		Status:   model.ListingLive,
+		Language: host.Language,
+		ListingContent: model.ListingContent{
+			Title:            "Sunny room with a study desk",
+			Description:      "A quiet room in a friendly share house.",
+			RoomType:         model.RoomPrivate,
+			AvailableFrom:    new(time.Date(2027, time.February, 1, 0, 0, 0, 0, time.UTC)),
+			HouseholdGender:  model.HouseholdMixed,
+			Amenities:        pq.StringArray{},
+			HouseRulePresets: pq.StringArray{},
+			HouseRules:       pq.StringArray{},
+			Photos:           pq.StringArray{photo.ID.String()},
+			AddressLine:      ListingAddressLine,
+		},
+		PublishedAt:  &now,
+		HostActiveAt: now,
+		UpdatedAt:    now,
+	}
+	InSuburb(s.GetSuburb("Kingsford", model.StateNSW))(row)
+	WithRent(300)(row)
+	row.Lat, row.Lng = ListingLat, ListingLng
+	for _, option := range options {
+		option(row)
+	}
+	approximateLocation := geography.OffsetPoint(geography.Point{Lat: row.Lat, Lng: row.Lng}, 200, 1)
+	row.ApproximateLat, row.ApproximateLng = approximateLocation.Lat, approximateLocation.Lng
+	require.NoError(s.T, s.DB.Create(row).Error)
+	return row
+}
