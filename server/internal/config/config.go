@@ -26,7 +26,7 @@ type Config struct {
 	MetricsListenAddress ListenAddress `env:"METRICS_LISTEN_ADDRESS" envDefault:"127.0.0.1:9464"`
 	TrustedProxies       []Network     `env:"TRUSTED_PROXIES" envDefault:"127.0.0.1,::1"`
 	SecretKey            Secret        `env:"SECRET_KEY,notEmpty"`
-	DailyCodeLimit       int           `env:"DAILY_CODE_LIMIT" envDefault:"5000"`
+	DailyCodeLimit       int           `env:"DAILY_CODE_LIMIT" envDefault:"10000"`
 	LogLevel             slog.Level    `env:"LOG_LEVEL" envDefault:"info"`
 
 	MediaDirectory       string `env:"MEDIA_DIRECTORY"`

@@ -56,6 +56,14 @@ func (s *ServiceURL) UnmarshalText(text []byte) error {
 	return nil
 }
 
+// String returns the URL, or an empty string if the variable is not set.
+func (s ServiceURL) String() string {
+	if s.URL == nil {
+		return ""
+	}
+	return s.URL.String()
+}
+
 // ListenAddress is a TCP address in the form HOST:PORT.
 type ListenAddress string
 

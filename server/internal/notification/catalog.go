@@ -99,8 +99,8 @@ func copyUniqueKeys[Value any](destination, source map[string]Value) error {
 	return nil
 }
 
-// validateNotice returns the entry of the notice's type if the notice can fill each of its placeholders.
-func (c catalog) validateNotice(noticeType string, parameters map[string]string) (catalogEntry, error) {
+// validateParameters returns the entry of the notice's type if the notice can fill each of its placeholders.
+func (c catalog) validateParameters(noticeType string, parameters map[string]string) (catalogEntry, error) {
 	entry, ok := c.Types[noticeType]
 	if !ok {
 		return entry, fmt.Errorf("notification type %q is not in the catalog", noticeType)

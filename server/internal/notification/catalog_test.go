@@ -124,7 +124,7 @@ func TestNoticeThatCannotFillItsPlaceholdersIsRejected(t *testing.T) {
 		"expected an IANA time zone": {"startsAt": "2027-01-31T23:00:00Z"},
 		`has code "other"`:           {"startsAt": "2027-01-31T23:00:00Z", TimeZoneParameter: "Australia/Perth", "reason": "other"},
 	} {
-		_, err := testCatalog.validateNotice("sample", parameters)
+		_, err := testCatalog.validateParameters("sample", parameters)
 
 		assert.ErrorContains(t, err, expected)
 	}

@@ -46,7 +46,14 @@ var (
 // Target is the screen that a notification opens. The zero value opens none.
 type Target struct {
 	Type TargetType `json:"type"`
-	ID   uuid.UUID  `json:"id"`
+	ID   uuid.UUID  `json:"id,omitzero"`
+}
+
+func (t Target) getOptionalID() *uuid.UUID {
+	if t.ID == uuid.Nil {
+		return nil
+	}
+	return &t.ID
 }
 
 // Notice describes a notification to send.
