@@ -14,7 +14,7 @@ const iconBarrelImport = {
   message: 'Import lucide-react-native/icons/<name>; the barrel doubles the module count.',
 };
 const apiImports = {
-  regex: '^@/api/',
+  regex: '^@/api/(?!generated/(zod|types)\\.gen$)',
   allowTypeImports: true,
   message: 'Routes and components call the API through @/queries.',
 };

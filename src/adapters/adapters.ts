@@ -1,8 +1,10 @@
+import type { AxiosAdapter } from 'axios';
 import type { ComponentType } from 'react';
 
 import type { CameraAdapter, CameraViewProps } from '@/adapters/camera';
 import type { DatePickerProps } from '@/adapters/date-picker';
 import type { LottieViewProps } from '@/adapters/lottie';
+import type { MapProps } from '@/adapters/map';
 import type { NetworkAdapter } from '@/adapters/network';
 import type { NotificationsAdapter } from '@/adapters/notifications';
 import type { SecureStoreAdapter } from '@/adapters/secure-store';
@@ -13,10 +15,13 @@ export type Adapters = {
   CameraView: ComponentType<CameraViewProps>;
   DatePicker: ComponentType<DatePickerProps>;
   LottieView: ComponentType<LottieViewProps>;
+  Map: ComponentType<MapProps>;
   camera: CameraAdapter;
   network: NetworkAdapter;
   notifications: NotificationsAdapter;
   secureStore: SecureStoreAdapter;
   createUploadPart: (file: UploadFile) => Promise<Blob>;
+  /** Replaces axios's transport for a single-file upload. */
+  fileUploadTransport?: AxiosAdapter;
   openSettings: () => Promise<void>;
 };

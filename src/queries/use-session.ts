@@ -1,12 +1,19 @@
 import { useMutation, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useCallback } from 'react';
 
-import { requestSignInCode, signOut, verifySignInCode, type Session } from '@/api/generated';
+import {
+  requestSignInCode,
+  signOut,
+  verifySignInCode,
+  type PhoneCodeDelivery,
+  type Session,
+} from '@/api/generated';
 import { getCurrentLanguage } from '@/i18n/i18n';
 import { meKeys } from '@/queries/keys/me';
 import { useDeviceStore } from '@/stores/device-store';
 import { setSessionToken } from '@/stores/session-store';
 import { clearUserStores } from '@/stores/user-store';
+import { ApiError } from '@/utils/api-error';
 
 async function clearUserData(queryClient: QueryClient): Promise<void> {
   useDeviceStore.setState({ userId: null });
@@ -25,11 +32,18 @@ async function startSession(queryClient: QueryClient, { token, user }: Session):
   setSessionToken(token);
 }
 
+/** A code that was sent moments ago is still valid, so a repeated request leads to the same step. */
+async function deliverSignInCode(phone: string): Promise<PhoneCodeDelivery> {
+  try {
+    return (await requestSignInCode({ body: { phone, language: getCurrentLanguage() } })).data;
+  } catch (error) {
+    if (!(error instanceof ApiError) || error.code !== 'code_resend_too_soon') throw error;
+    return { phone, resendAfterSeconds: Number(error.parameters.retryAfterSeconds) };
+  }
+}
+
 export function useRequestSignInCode() {
-  return useMutation({
-    mutationFn: async (phone: string) =>
-      (await requestSignInCode({ body: { phone, language: getCurrentLanguage() } })).data,
-  });
+  return useMutation({ mutationFn: deliverSignInCode });
 }
 
 export function useSignIn() {

@@ -1,7 +1,6 @@
-import { normalizeDigits } from '@/utils/digits';
+import { normalizeTypedNumber } from '@/utils/digits';
 
 const CURRENCY_MARKS = /aud|au?\$|\$/gi;
-const INVISIBLE_CHARACTERS = /[\u200B-\u200F\u202A-\u202E\u2060\uFEFF]/g;
 const AMOUNT_PATTERN = /^(\d+|[1-9]\d{0,2}([,.\s'’])\d{3}(?:\2\d{3})*)(?:[.,](\d{0,2}))?$/;
 
 /**
@@ -22,10 +21,7 @@ export function formatMoney(amount: number): string {
  * or two digits it marks cents. Returns null if `text` is not an amount.
  */
 export function parseAmount(text: string): number | null {
-  const normalizedText = normalizeDigits(text.normalize('NFKC'))
-    .replace(INVISIBLE_CHARACTERS, '')
-    .replace(CURRENCY_MARKS, '')
-    .trim();
+  const normalizedText = normalizeTypedNumber(text).replace(CURRENCY_MARKS, '').trim();
   const [, dollars, , cents] = AMOUNT_PATTERN.exec(normalizedText) ?? [];
   if (dollars === undefined) return null;
   return Number(`${dollars.replace(/\D/g, '')}.${cents || '0'}`);

@@ -1,0 +1,24 @@
+import { Linking } from 'react-native';
+
+import type { Adapters } from '@/adapters/adapters';
+import { NativeMap } from '@/adapters/map-native';
+import { nativeCamera, NativeCameraView } from '@/adapters/native/camera';
+import { NativeDatePicker } from '@/adapters/native/date-picker';
+import { NativeLottieView } from '@/adapters/native/lottie';
+import { nativeNetwork } from '@/adapters/native/network';
+import { nativeNotifications } from '@/adapters/native/notifications';
+import { nativeSecureStore } from '@/adapters/native/secure-store';
+import { createNativeUploadPart } from '@/adapters/native/upload-part';
+
+export const nativeAdapters: Adapters = {
+  CameraView: NativeCameraView,
+  DatePicker: NativeDatePicker,
+  LottieView: NativeLottieView,
+  Map: NativeMap,
+  camera: nativeCamera,
+  network: nativeNetwork,
+  notifications: nativeNotifications,
+  secureStore: nativeSecureStore,
+  createUploadPart: createNativeUploadPart,
+  openSettings: () => Linking.openSettings(),
+};

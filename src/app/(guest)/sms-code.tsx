@@ -1,0 +1,1 @@
+export { SmsCodeScreen as default } from '@/components/onboarding/sms-code-screen';

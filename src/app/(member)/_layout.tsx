@@ -1,0 +1,1 @@
+export { MemberLayout as default } from '@/components/navigation/member-layout';

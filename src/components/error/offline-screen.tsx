@@ -1,0 +1,87 @@
+import { StatusBar } from 'expo-status-bar';
+import RotateCw from 'lucide-react-native/icons/rotate-cw';
+import X from 'lucide-react-native/icons/x';
+import { useTranslation } from 'react-i18next';
+import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { useAdapters } from '@/adapters/adapters-context';
+import offlineAnimation from '@/assets/animations/offline.json';
+import { Button } from '@/components/ui/button';
+import { Footer } from '@/components/ui/footer';
+import { IconButton } from '@/components/ui/icon-button';
+import { Illustration } from '@/components/ui/illustration';
+import { Text } from '@/components/ui/text';
+import { colors, spacing } from '@/constants/theme';
+import { cancelFailedRequests, retryFailedRequests, useOfflineStore } from '@/stores/offline-store';
+
+export function OfflineScreen() {
+  const { t } = useTranslation();
+  const { LottieView } = useAdapters();
+  const insets = useSafeAreaInsets();
+  const { isOpen, isRetrying, hasRetryFailed } = useOfflineStore();
+
+  if (!isOpen) return null;
+  return (
+    <Modal
+      aria-label={t('offline.title')}
+      animationType="fade"
+      navigationBarTranslucent
+      statusBarTranslucent
+      onRequestClose={cancelFailedRequests}
+    >
+      <StatusBar style="dark" />
+      <View style={[styles.screen, { paddingTop: Math.max(insets.top + spacing.sm, spacing.lg) }]}>
+        <IconButton
+          icon={X}
+          label={t('close', { ns: 'ui' })}
+          onPress={cancelFailedRequests}
+          style={styles.close}
+        />
+        <ScrollView contentContainerStyle={styles.content}>
+          <View aria-hidden>
+            <LottieView
+              source={offlineAnimation}
+              width={offlineAnimation.w}
+              height={offlineAnimation.h}
+              stillFrame={<Illustration name="offline" />}
+            />
+          </View>
+          <Text role="heading" variant="title" align="center">
+            {t('offline.title')}
+          </Text>
+          <Text
+            aria-live="polite"
+            variant="bodyLarge"
+            color="gray600"
+            align="center"
+            style={styles.message}
+          >
+            {t(hasRetryFailed ? 'offline.retryFailed' : 'offline.message')}
+          </Text>
+        </ScrollView>
+        <Footer>
+          <Button
+            label={t('offline.retry')}
+            icon={RotateCw}
+            isLoading={isRetrying}
+            onPress={retryFailedRequests}
+          />
+        </Footer>
+      </View>
+    </Modal>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.white },
+  close: { alignSelf: 'flex-end', marginHorizontal: spacing.gutter },
+  content: {
+    flexGrow: 1,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.md,
+    padding: spacing.gutter,
+  },
+  message: { maxWidth: 300, minHeight: 72 },
+});
