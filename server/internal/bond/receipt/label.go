@@ -60,7 +60,8 @@ var (
 	parenthesisPattern   = regexp.MustCompile(`\([^()]*\)`)
 	rentInAdvancePattern = regexp.MustCompile(`\brent \(.*(?:weeks|wks|advance|\d/\d)`)
 	// Phrases that contain a keyword without labelling an amount.
-	nonLabelPattern = regexp.MustCompile(`\b(?:direct|bank|cash) deposit\b|\bdeposit (?:to|into|date)\b|\btax (?:invoice|receipt)\b|\b(?:no|incl?\.?|ex) gst\b|\bgst[ -]free\b|\bbond (?:street|st|road|rd|university)\b`)
+	nonLabelPattern = regexp.MustCompile(`\b(?:direct|bank|cash) deposit\b|\bdeposit (?:to|into|date)\b|\btax (?:invoice|receipt)\b|\b(?:no|incl?\.?|ex) gst\b|\bgst[ -]free\b|` +
+		`\bbond (?:street|st|road|rd|university)\b|\b(?:mrs?|ms|miss|[b-hj-r])\.? bond\b`)
 )
 
 // classifyLabel returns the kind of the amount that follows label.

@@ -20,7 +20,7 @@ const minWordCount = 4
 
 var (
 	legibleWordPattern = regexp.MustCompile(`\b[a-z]{4,}\b`)
-	notLodgedPattern   = regexp.MustCompile(`\b(?:not|never|n't)(?: yet)?(?: been| be)?(?: yet)? lodged\b|\byet to be lodged\b|` +
+	notLodgedPattern   = regexp.MustCompile(`(?:\bnot|\bnever|n't)(?: yet)?(?: been| be)?(?: yet)? lodged\b|\byet to be lodged\b|` +
 		`\b(?:awaiting|pending) lodge?ment\b|\b(?:lodge?ment|status):? (?:is |was |has been )?(?:pending|rejected|declined|cancelled|failed|unsuccessful)\b`)
 	conditionPattern = regexp.MustCompile(`\b(?:if|unless|when|where|that (?:is|are)|offence)\b[^.]*$`)
 )
