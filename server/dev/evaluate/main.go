@@ -13,6 +13,8 @@ import (
 
 var subcommands = map[string]func(arguments []string) error{
 	"arrivals": evaluateArrivals,
+	"estimate": evaluateEstimate,
+	"journeys": evaluateJourneys,
 	"receipts": evaluateReceipts,
 	"scam":     evaluateScam,
 }

@@ -2,8 +2,6 @@ package gtfs
 
 import (
 	"fmt"
-	"strconv"
-	"strings"
 	"time"
 )
 
@@ -33,23 +31,27 @@ func GetServiceDayStart(day time.Time) time.Time {
 
 // ParseTime converts H:MM:SS or H:MM to seconds. The hour may exceed 23.
 func ParseTime(value string) (int32, error) {
-	hourText, remainder, _ := strings.Cut(value, ":")
-	minuteText, secondText, hasSeconds := strings.Cut(remainder, ":")
-	if !hasSeconds {
-		secondText = "0"
+	var fields [3]int32
+	fieldIndex, digitCount := 0, 0
+	for _, character := range []byte(value) {
+		switch {
+		case '0' <= character && character <= '9' && digitCount < 3:
+			fields[fieldIndex] = fields[fieldIndex]*10 + int32(character-'0')
+			digitCount++
+		case character == ':' && digitCount > 0 && fieldIndex < 2:
+			fieldIndex, digitCount = fieldIndex+1, 0
+		default:
+			return 0, newTimeError(value)
+		}
 	}
-	hour, isHourValid := parseTimeField(hourText, maxHour)
-	minute, isMinuteValid := parseTimeField(minuteText, 59)
-	second, isSecondValid := parseTimeField(secondText, 59)
-	if !isHourValid || !isMinuteValid || !isSecondValid {
-		return 0, fmt.Errorf("time %q is not HH:MM:SS with an hour of at most %d", value, maxHour)
+	if fieldIndex == 0 || digitCount == 0 || fields[0] > maxHour || fields[1] > 59 || fields[2] > 59 {
+		return 0, newTimeError(value)
 	}
-	return int32(hour*3600 + minute*60 + second), nil
+	return fields[0]*3600 + fields[1]*60 + fields[2], nil
 }
 
-func parseTimeField(text string, maxValue int) (value int, isValid bool) {
-	value, err := strconv.Atoi(text)
-	return value, err == nil && value >= 0 && value <= maxValue
+func newTimeError(value string) error {
+	return fmt.Errorf("time %q is not HH:MM:SS with an hour of at most %d", value, maxHour)
 }
 
 func parseDate(column, value string) (Date, error) {

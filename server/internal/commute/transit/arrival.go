@@ -6,16 +6,18 @@ func (t *Timetable) FindEarliestArrival(originStops, destinationStops []int32, d
 	s := t.acquireSearch()
 	defer t.searches.Put(s)
 	for _, stop := range destinationStops {
-		s.targetSeconds[stop] = 0
+		s.stops[stop].targetSeconds = 0
 		for _, path := range t.incomingFootpaths[stop] {
-			s.targetSeconds[path.otherStop] = min(s.targetSeconds[path.otherStop], path.seconds)
+			s.stops[path.otherStop].targetSeconds = min(s.stops[path.otherStop].targetSeconds, path.seconds)
 		}
 	}
+	// Only the time is needed, so starting at the last level skips the comparison of ride counts.
+	s.comparesBoardings = false
 	for _, stop := range originStops {
-		s.bestArrival = min(s.bestArrival, departure+s.targetSeconds[stop])
-		s.setReady(stop, 0, label{departure, 0, noRide})
+		s.bestArrival = min(s.bestArrival, departure+s.stops[stop].targetSeconds)
+		s.setReady(stop, lastLevel, label{departure, 0, noRide})
 		for _, path := range t.footpaths[stop] {
-			s.setReady(path.otherStop, 0, label{departure + path.seconds, path.seconds, noRide})
+			s.setReady(path.otherStop, lastLevel, label{departure + path.seconds, path.seconds, noRide})
 		}
 	}
 	s.scan(departure)

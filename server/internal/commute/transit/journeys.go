@@ -51,7 +51,7 @@ func (s *search) chooseArrival(origin, destination geo.Point) label {
 	}
 	bestCost := best.time
 	for _, walk := range destinationWalks {
-		for level, alighted := range s.alighted[walk.otherStop] {
+		for level, alighted := range s.getLabels(walk.otherStop).alighted {
 			if cost := alighted.time + walk.seconds + int32(level)*ridePenaltySeconds; cost < bestCost {
 				best, bestCost = label{alighted.time + walk.seconds, alighted.walkSeconds + walk.seconds, alighted.lastRide}, cost
 			}

@@ -47,30 +47,46 @@ type boardingChange struct {
 	previous boarding
 }
 
+// stopState is what the scan reads for every connection. It is small, so that it stays in cache.
+type stopState struct {
+	earliestReady, lastScannedDeparture int32
+	// labelsIndex indexes search.labels. Index 0 is shared by the stops that are unreached.
+	labelsIndex int32
+	// targetSeconds is the time to the only destination, if the search has one.
+	targetSeconds int32
+}
+
+// stopLabels holds when a vehicle can be boarded at a stop, and when one can be left there. They
+// differ because a footpath may follow a ride but not another footpath.
+type stopLabels struct {
+	ready, alighted levels
+}
+
 // search is the reusable state of one scan.
 type search struct {
 	*Timetable
-	// ready holds when a vehicle can be boarded at each stop, and alighted when one can be left.
-	// They differ because a footpath may follow a ride but not another footpath.
-	ready, alighted []levels
-	// earliestReady repeats the last level of ready, so that the scan's first test stays in cache.
-	earliestReady []int32
-	boardings     []boarding
-	rides         []ride
+	stops     []stopState
+	labels    []stopLabels
+	boardings []boarding
+	rides     []ride
 	// boardingChanges lets scanBatch undo a pass.
 	boardingChanges []boardingChange
-	// targetSeconds is the time from each stop to the only destination, if the search has one.
-	targetSeconds []int32
+	needsRepeat     bool
+	// comparesBoardings looks for a better stop at which to board a run that is already reached.
+	comparesBoardings bool
 	// bestArrival ends the scan, because no later departure can improve it.
 	bestArrival int32
 }
 
 func newSearch(timetable *Timetable) *search {
-	stopCount := len(timetable.points)
+	var unreached levels
+	for level := range unreached {
+		unreached[level].time = never
+	}
 	return &search{
 		Timetable: timetable,
-		ready:     make([]levels, stopCount), alighted: make([]levels, stopCount),
-		earliestReady: make([]int32, stopCount), targetSeconds: make([]int32, stopCount),
+		stops:     make([]stopState, len(timetable.points)),
+		labels:    []stopLabels{{unreached, unreached}},
 		boardings: make([]boarding, len(timetable.routes)),
 	}
 }
@@ -78,40 +94,44 @@ func newSearch(timetable *Timetable) *search {
 // acquireSearch returns a reset search. The caller returns it to t.searches.
 func (t *Timetable) acquireSearch() *search {
 	s := t.searches.Get().(*search)
-	var unreached levels
-	for level := range unreached {
-		unreached[level].time = never
-	}
-	for stop := range s.ready {
-		s.ready[stop], s.alighted[stop], s.earliestReady[stop], s.targetSeconds[stop] = unreached, unreached, never, never
+	for stop := range s.stops {
+		s.stops[stop] = stopState{earliestReady: never, lastScannedDeparture: -1, targetSeconds: never}
 	}
 	clear(s.boardings)
-	s.rides, s.bestArrival = s.rides[:0], never
+	s.labels, s.rides, s.bestArrival, s.comparesBoardings = s.labels[:1], s.rides[:0], never, true
 	return s
 }
 
+func (s *search) getLabels(stop int32) *stopLabels {
+	return &s.labels[s.stops[stop].labelsIndex]
+}
+
+// getWritableLabels returns a pointer that is valid until the next call.
+func (s *search) getWritableLabels(stop int32) *stopLabels {
+	if s.stops[stop].labelsIndex == 0 {
+		s.stops[stop].labelsIndex = int32(len(s.labels))
+		s.labels = append(s.labels, s.labels[0])
+	}
+	return s.getLabels(stop)
+}
+
 func (s *search) scan(departure int32) {
-	connections := s.connections
-	index := sort.Search(len(connections), func(i int) bool { return connections[i].departure >= departure })
-	for index < len(connections) && connections[index].departure < s.bestArrival {
-		// A batch shares its departure, and either all or none of its connections take zero time.
-		first := connections[index]
-		isInstant := first.arrival == first.departure
-		end := index + 1
-		for end < len(connections) && connections[end].departure == first.departure && (!isInstant || connections[end].arrival == first.departure) {
-			end++
+	firstIndex := sort.Search(len(s.batches), func(i int) bool { return s.batches[i].departure >= departure })
+	for _, current := range s.batches[firstIndex:] {
+		if current.departure >= s.bestArrival {
+			return
 		}
-		s.scanBatch(index, end)
-		index = end
+		s.scanBatch(current)
 	}
 }
 
-// scanBatch repeats while a pass makes a stop ready at the batch's own departure time. Connections
-// of zero duration, common in timetables rounded to minutes, can feed each other in any order.
-func (s *search) scanBatch(start, end int) {
+// scanBatch repeats while a pass makes a stop ready for a departure that it has already scanned.
+// Connections of zero duration, common in timetables rounded to minutes, can meet in any order.
+func (s *search) scanBatch(current batch) {
 	for {
-		s.boardingChanges = s.boardingChanges[:0]
-		if needsRepeat := s.scanConnections(start, end); !needsRepeat {
+		s.boardingChanges, s.needsRepeat = s.boardingChanges[:0], false
+		s.scanConnections(current.start, current.end)
+		if !s.needsRepeat {
 			return
 		}
 		// Without this, a run boarded late in the batch would count as boarded at its earlier stops.
@@ -121,23 +141,26 @@ func (s *search) scanBatch(start, end int) {
 	}
 }
 
-func (s *search) scanConnections(start, end int) (needsRepeat bool) {
-	for index := start; index < end; index++ {
-		c := &s.connections[index]
-		if s.earliestReady[c.fromStop] <= c.departure && c.canBoard {
-			s.board(c, int32(index))
+func (s *search) scanConnections(start, end int32) {
+	stops, boardings := s.stops, s.boardings
+	for offset, c := range s.connections[start:end] {
+		from := &stops[c.fromStop]
+		from.lastScannedDeparture = c.departure
+		if from.earliestReady <= c.departure && c.canBoard && (s.comparesBoardings || boardings[c.run].level == 0) {
+			s.board(start + int32(offset))
 		}
-		if level := s.boardings[c.run].level; level > 0 && c.canAlight && c.arrival < s.alighted[c.toStop][level].time {
-			s.alight(c, int32(index))
-			needsRepeat = needsRepeat || c.arrival == c.departure
+		if level := boardings[c.run].level; level > 0 && c.canAlight && c.arrival < s.bestArrival {
+			if c.arrival < s.getLabels(c.toStop).alighted[level].time {
+				s.alight(start + int32(offset))
+			}
 		}
 	}
-	return needsRepeat
 }
 
 // board enters the run here if that takes fewer rides, or as many rides and less walking.
-func (s *search) board(c *connection, connectionIndex int32) {
-	ready := &s.ready[c.fromStop]
+func (s *search) board(connectionIndex int32) {
+	c := &s.connections[connectionIndex]
+	ready := &s.getLabels(c.fromStop).ready
 	readyLevel := int32(0)
 	for ready[readyLevel].time > c.departure {
 		readyLevel++
@@ -149,12 +172,13 @@ func (s *search) board(c *connection, connectionIndex int32) {
 	}
 }
 
-func (s *search) alight(c *connection, connectionIndex int32) {
+func (s *search) alight(connectionIndex int32) {
+	c := &s.connections[connectionIndex]
 	current := s.boardings[c.run]
 	s.rides = append(s.rides, ride{current, connectionIndex})
 	rideIndex, walkSeconds := int32(len(s.rides)-1), current.from.walkSeconds
-	s.alighted[c.toStop].improve(current.level, label{c.arrival, walkSeconds, rideIndex})
-	s.bestArrival = min(s.bestArrival, c.arrival+s.targetSeconds[c.toStop])
+	s.getWritableLabels(c.toStop).alighted.improve(current.level, label{c.arrival, walkSeconds, rideIndex})
+	s.bestArrival = min(s.bestArrival, c.arrival+s.stops[c.toStop].targetSeconds)
 	s.setReady(c.toStop, current.level, label{c.arrival + s.changeSeconds[c.toStop], walkSeconds, rideIndex})
 	for _, path := range s.footpaths[c.toStop] {
 		s.setReady(path.otherStop, current.level, label{c.arrival + path.seconds, walkSeconds + path.seconds, rideIndex})
@@ -162,6 +186,11 @@ func (s *search) alight(c *connection, connectionIndex int32) {
 }
 
 func (s *search) setReady(stop, level int32, candidate label) {
-	s.ready[stop].improve(level, candidate)
-	s.earliestReady[stop] = min(s.earliestReady[stop], candidate.time)
+	if candidate.time >= s.getLabels(stop).ready[level].time {
+		return
+	}
+	s.getWritableLabels(stop).ready.improve(level, candidate)
+	state := &s.stops[stop]
+	state.earliestReady = min(state.earliestReady, candidate.time)
+	s.needsRepeat = s.needsRepeat || candidate.time == state.lastScannedDeparture
 }

@@ -14,6 +14,7 @@ type Timetable struct {
 	*Network
 	// connections are sorted by departure, with those of zero duration first.
 	connections []connection
+	batches     []batch
 	// routes holds the route of each run.
 	routes []*gtfs.Route
 	// isServed is true for a stop with a connection.
@@ -27,6 +28,11 @@ type connection struct {
 	fromStop, toStop    int32
 	run                 int32
 	canBoard, canAlight bool
+}
+
+// batch is a range of connections with one departure, of which all or none have zero duration.
+type batch struct {
+	departure, start, end int32
 }
 
 // run is a trip on one service day, with the seconds to add to its stop times.
@@ -48,7 +54,7 @@ func (n *Network) BuildTimetable(start time.Time, duration time.Duration) *Timet
 	for _, vehicleRun := range runs {
 		timetable.routes = append(timetable.routes, vehicleRun.route)
 	}
-	timetable.connections = sortConnections(iterateConnections(runs, periodSeconds), periodSeconds)
+	timetable.connections, timetable.batches = sortConnections(iterateConnections(runs, periodSeconds), periodSeconds)
 	for _, c := range timetable.connections {
 		timetable.isServed[c.fromStop], timetable.isServed[c.toStop] = true, true
 	}
@@ -123,19 +129,23 @@ func iterateConnections(runs []run, periodSeconds int32) iter.Seq[connection] {
 }
 
 // sortConnections is a counting sort. It is stable, so each run's connections stay in order.
-func sortConnections(connections iter.Seq[connection], periodSeconds int32) []connection {
+func sortConnections(connections iter.Seq[connection], periodSeconds int32) ([]connection, []batch) {
 	getKey := func(c connection) int32 { return 2*c.departure + min(c.arrival-c.departure, 1) }
 	nextIndexes := make([]int32, 2*periodSeconds+1)
 	for c := range connections {
 		nextIndexes[getKey(c)+1]++
 	}
-	for key := 1; key < len(nextIndexes); key++ {
-		nextIndexes[key] += nextIndexes[key-1]
+	var batches []batch
+	for key := range 2 * periodSeconds {
+		nextIndexes[key+1] += nextIndexes[key]
+		if start, end := nextIndexes[key], nextIndexes[key+1]; start < end {
+			batches = append(batches, batch{key / 2, start, end})
+		}
 	}
 	sorted := make([]connection, nextIndexes[len(nextIndexes)-1])
 	for c := range connections {
 		sorted[nextIndexes[getKey(c)]] = c
 		nextIndexes[getKey(c)]++
 	}
-	return sorted
+	return sorted, batches
 }
