@@ -1,0 +1,5 @@
+import { NotificationsScreen } from '@/components/notifications/notifications-screen';
+
+export default function NotificationsRoute() {
+  return <NotificationsScreen />;
+}

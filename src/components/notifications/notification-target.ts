@@ -1,0 +1,46 @@
+import { router } from 'expo-router';
+
+import type { NotificationTargetType, Role } from '@/api/generated';
+
+export type NotificationTarget = { targetType: NotificationTargetType; targetId?: string | null };
+
+type Destination = { path: string; isTab?: boolean };
+
+/** Returns null for a target without a screen, and for a tab that `role` does not have. */
+export function getTargetDestination(
+  { targetType, targetId }: NotificationTarget,
+  role: Role,
+): Destination | null {
+  switch (targetType) {
+    case 'listing':
+      return { path: `/listings/${targetId}` };
+    case 'host_listing':
+      return role === 'host'
+        ? { path: '/dashboard', isTab: true }
+        : { path: `/listings/${targetId}` };
+    case 'slots':
+      return { path: `/listings/${targetId}/slots` };
+    case 'thread':
+      return { path: `/threads/${targetId}` };
+    case 'receipt':
+      return { path: `/bond/receipts/${targetId}` };
+    case 'group':
+      return { path: `/groups/${targetId}` };
+    case 'verification':
+      return { path: '/verification' };
+    case 'saved':
+      return { path: '/saved' };
+    case 'inspections':
+      return role === 'moderator' ? null : { path: '/inspections', isTab: true };
+    case 'invitations':
+      return role === 'student' ? { path: '/roommates', isTab: true } : null;
+    default:
+      return null;
+  }
+}
+
+export function openDestination({ path, isTab }: Destination) {
+  // Navigating to a tab from a stacked screen would push a second tab navigator.
+  if (isTab && router.canDismiss()) router.dismissAll();
+  router.navigate(path);
+}
