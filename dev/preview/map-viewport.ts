@@ -34,7 +34,7 @@ export function createProjection({ center, spanMeters }: MapCamera, { width, hei
 
 /** Holds the camera that the user has moved, until the values of `camera` change. */
 export function useMovableCamera(camera: MapCamera) {
-  const cameraKey = `${camera.center.lat},${camera.center.lng},${camera.spanMeters}`;
+  const cameraKey = `${camera.center.lat},${camera.center.lng},${camera.spanMeters},${camera.revision}`;
   const [state, setState] = useState({ cameraKey, camera });
   if (state.cameraKey !== cameraKey) setState({ cameraKey, camera });
 

@@ -60,12 +60,12 @@ export function NativeMap({
 }: MapProps) {
   const mapRef = useRef<MapView>(null);
   const durationMs = useReducedMotion() ? 0 : motion.standardDurationMs;
-  const { spanMeters } = camera;
+  const { spanMeters, revision } = camera;
   const { lat, lng } = camera.center;
 
   useEffect(() => {
     mapRef.current?.animateToRegion(toRegion({ center: { lat, lng }, spanMeters }), durationMs);
-  }, [lat, lng, spanMeters, durationMs]);
+  }, [lat, lng, spanMeters, revision, durationMs]);
 
   function handlePress({ nativeEvent }: MapPressEvent) {
     // Android also reports a marker press as a map press.

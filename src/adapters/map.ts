@@ -7,6 +7,8 @@ export type MapCamera = {
   center: Coordinates;
   /** The distance that the map's shorter side covers. */
   spanMeters: number;
+  /** A new value returns the map to an otherwise unchanged camera. */
+  revision?: number;
 };
 
 export type MapPriceMarker = {

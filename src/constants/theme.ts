@@ -43,6 +43,7 @@ export const colors = {
   mutedWhite: '#FFFFFF80',
   /** Labels on photos. */
   translucentDark: '#101828CC',
+  mutedDark: '#10182880',
   mapCircleFill: '#BEF26459',
 } as const;
 

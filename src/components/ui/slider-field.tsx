@@ -9,6 +9,9 @@ import { FieldError } from './field';
 import { Row } from './stack';
 import { Text } from './text';
 
+const THUMB_IMAGE = require('@/assets/controls/slider-thumb.png');
+const THUMB_SIZE = 28;
+
 type SliderFieldProps = {
   label: string;
   value: number;
@@ -69,7 +72,8 @@ export function SliderField({
         onSlidingComplete={handleSlidingComplete}
         minimumTrackTintColor={colors.lime700}
         maximumTrackTintColor={colors.gray200}
-        thumbTintColor={colors.lime700}
+        thumbImage={THUMB_IMAGE}
+        thumbSize={THUMB_SIZE}
         style={styles.slider}
       />
       <FieldError message={error} />

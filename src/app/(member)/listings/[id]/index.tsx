@@ -1,0 +1,5 @@
+import { ListingScreen } from '@/components/listing/listing-screen';
+
+export default function ListingRoute() {
+  return <ListingScreen />;
+}

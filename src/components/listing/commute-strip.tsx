@@ -1,0 +1,55 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import TramFront from 'lucide-react-native/icons/tram-front';
+import { Trans, useTranslation } from 'react-i18next';
+import { StyleSheet, View } from 'react-native';
+
+import type { ListingSummary } from '@/api/generated';
+import { IconText } from '@/components/ui/icon-text';
+import { Text } from '@/components/ui/text';
+import { colors, gradients, spacing } from '@/constants/theme';
+
+export function useCommuteLabel({ commuteMinutes, commuteSource }: ListingSummary): string {
+  const { t } = useTranslation('listing');
+
+  if (commuteMinutes === null) return t('commute.unavailable');
+  return t(commuteSource === 'timetable' ? 'commute.exact' : 'commute.estimate', {
+    minutes: commuteMinutes,
+  });
+}
+
+export function CommuteStrip({
+  listing,
+  campusName,
+}: {
+  listing: ListingSummary;
+  campusName: string;
+}) {
+  const { t } = useTranslation('listing');
+  const commuteLabel = useCommuteLabel(listing);
+
+  if (listing.commuteMinutes === null) {
+    return (
+      <View style={[styles.strip, styles.unavailable]}>
+        <IconText icon={TramFront}>{commuteLabel}</IconText>
+      </View>
+    );
+  }
+
+  return (
+    <LinearGradient {...gradients.commute} style={styles.strip}>
+      <IconText icon={TramFront} color="gray900">
+        <Trans
+          t={t}
+          i18nKey="commute.toCampus"
+          values={{ duration: commuteLabel, campus: campusName }}
+          components={{ bold: <Text weight="bold" /> }}
+        />
+      </IconText>
+    </LinearGradient>
+  );
+}
+
+const styles = StyleSheet.create({
+  strip: { paddingHorizontal: spacing.lg, paddingVertical: 7 },
+  unavailable: { backgroundColor: colors.gray100 },
+});

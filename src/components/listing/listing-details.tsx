@@ -1,0 +1,93 @@
+import { useState } from 'react';
+import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import type { Listing } from '@/api/generated';
+import { Column } from '@/components/ui/stack';
+import { colors, radii, sizes, spacing } from '@/constants/theme';
+import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
+import { useCurrentUser } from '@/queries/use-current-user';
+import type { useListing } from '@/queries/use-listing';
+
+import { AreaSection } from './area-section';
+import { AvailabilityNotice } from './availability-notice';
+import { HostCard } from './host-card';
+import { HouseRulesSection } from './house-rules-section';
+import { InclusionsSection } from './inclusions-section';
+import { ListingDescription } from './listing-description';
+import { ListingFooter } from './listing-footer';
+import { ListingGallery, useGalleryHeight } from './listing-gallery';
+import { ListingHeader } from './listing-header';
+import { ListingOverview } from './listing-overview';
+import { PaymentWarning } from './payment-warning';
+import { useListingText } from './use-listing-text';
+
+const HEADER_HEIGHT = 60;
+
+type ListingDetailsProps = {
+  listing: Listing;
+  refetch: ReturnType<typeof useListing>['refetch'];
+};
+
+export function ListingDetails({ listing, refetch }: ListingDetailsProps) {
+  const insets = useSafeAreaInsets();
+  const isOwner = useCurrentUser().id === listing.host.id;
+  const { text, translationState, toggleOriginal } = useListingText(listing);
+  const { isRefreshing, refresh } = usePullToRefresh(refetch);
+  const [isHeaderSolid, setIsHeaderSolid] = useState(false);
+  const solidHeaderOffset = useGalleryHeight() - sizes.panelOverlap - insets.top - HEADER_HEIGHT;
+
+  return (
+    <View style={styles.screen}>
+      <ListingHeader listing={listing} title={text.title} isSolid={isHeaderSolid} />
+      <ScrollView
+        refreshControl={
+          <RefreshControl
+            refreshing={isRefreshing}
+            onRefresh={refresh}
+            colors={[colors.lime700]}
+            progressViewOffset={insets.top}
+          />
+        }
+        scrollEventThrottle={32}
+        onScroll={(event) =>
+          setIsHeaderSolid(event.nativeEvent.contentOffset.y > solidHeaderOffset)
+        }
+        contentContainerStyle={{ paddingBottom: insets.bottom }}
+      >
+        <ListingGallery key={listing.photos.join()} photos={listing.photos} video={listing.video} />
+        <View style={styles.panel}>
+          <AvailabilityNotice status={listing.status} isOwner={isOwner} />
+          <ListingOverview listing={listing} title={text.title} />
+          <ListingDescription
+            listing={listing}
+            description={text.description}
+            translationState={translationState}
+            onToggleOriginal={toggleOriginal}
+          />
+          <InclusionsSection listing={listing} billsNote={text.billsNote} />
+          <HouseRulesSection presets={listing.houseRulePresets} customRules={text.houseRules} />
+          <AreaSection listing={listing} isOwner={isOwner} />
+          <Column gap="md">
+            <HostCard listing={listing} />
+            <PaymentWarning state={listing.state} />
+          </Column>
+        </View>
+      </ScrollView>
+      <ListingFooter listing={listing} isOwner={isOwner} />
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  screen: { flex: 1, backgroundColor: colors.white },
+  panel: {
+    gap: spacing.xl,
+    marginTop: -sizes.panelOverlap,
+    paddingHorizontal: spacing.gutter,
+    paddingVertical: spacing.xl,
+    borderTopLeftRadius: radii.panel,
+    borderTopRightRadius: radii.panel,
+    backgroundColor: colors.white,
+  },
+});

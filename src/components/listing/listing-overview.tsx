@@ -1,0 +1,82 @@
+import CircleCheck from 'lucide-react-native/icons/circle-check';
+import type { ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
+
+import type { Listing } from '@/api/generated';
+import { Badge } from '@/components/ui/badge';
+import { Divider } from '@/components/ui/divider';
+import { Column, Row } from '@/components/ui/stack';
+import { Text } from '@/components/ui/text';
+import { spacing } from '@/constants/theme';
+import { formatCalendarDate, toCalendarDate } from '@/utils/dates';
+import { formatMoney } from '@/utils/money';
+
+import { WeeklyRent } from './weekly-rent';
+
+const NARROW_WINDOW_WIDTH = 375;
+
+function Figure({ label, children }: { label: string; children: ReactNode }) {
+  return (
+    <View accessible style={styles.figure}>
+      <Text color="gray600">{label}</Text>
+      {children}
+    </View>
+  );
+}
+
+export function ListingOverview({ listing, title }: { listing: Listing; title: string }) {
+  const { t } = useTranslation('listing');
+  const { width, fontScale } = useWindowDimensions();
+  const figureVariant = width / fontScale < NARROW_WINDOW_WIDTH ? 'heading' : 'title';
+  const isAvailableNow = listing.availableFrom <= toCalendarDate(new Date(), listing.timeZone);
+
+  return (
+    <Column gap="xs">
+      <Text role="heading" variant="title">
+        {title}
+      </Text>
+      <Text variant="bodyLarge" color="gray600">
+        {t('location', {
+          roomType: t(`roomType.${listing.roomType}`),
+          suburb: listing.suburb,
+          state: listing.state,
+        })}
+      </Text>
+      <Row isWrapping style={styles.badges}>
+        {listing.verifiedBadge && (
+          <Badge label={t('verifiedListing')} tone="success" icon={CircleCheck} />
+        )}
+        <Badge label={t(listing.billsIncluded ? 'billsIncluded' : 'billsExtra')} />
+        <Badge label={t(listing.furnished ? 'furnished' : 'unfurnished')} />
+      </Row>
+      <Row gap="sm" align="flex-end" justify="space-between" style={styles.figures}>
+        <Figure label={t('rent')}>
+          <WeeklyRent amount={listing.rentWeekly} variant={figureVariant} />
+        </Figure>
+        <Divider isVertical />
+        <Figure label={t('bond')}>
+          <Text variant={figureVariant}>{formatMoney(listing.bondAmount)}</Text>
+        </Figure>
+        {listing.status !== 'filled' && (
+          <>
+            <Divider isVertical />
+            <Figure label={t('available')}>
+              <Text variant={figureVariant}>
+                {isAvailableNow
+                  ? t('availableNow')
+                  : formatCalendarDate(listing.availableFrom, 'dayMonth')}
+              </Text>
+            </Figure>
+          </>
+        )}
+      </Row>
+    </Column>
+  );
+}
+
+const styles = StyleSheet.create({
+  badges: { gap: 6, marginTop: 6 },
+  figures: { marginTop: spacing.gutter },
+  figure: { flexShrink: 1 },
+});
