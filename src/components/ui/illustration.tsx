@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import EmptyChat from '@/assets/illustrations/empty-chat.svg';
 import EmptyInspections from '@/assets/illustrations/empty-inspections.svg';
 import EmptyListings from '@/assets/illustrations/empty-listings.svg';
+import EmptyNotifications from '@/assets/illustrations/empty-notifications.svg';
 import EmptyRoommates from '@/assets/illustrations/empty-roommates.svg';
 import EmptySearch from '@/assets/illustrations/empty-search.svg';
 import IdentityCheck from '@/assets/illustrations/identity-check.svg';
@@ -16,6 +17,7 @@ const ILLUSTRATIONS = {
   'empty-chat': EmptyChat,
   'empty-inspections': EmptyInspections,
   'empty-listings': EmptyListings,
+  'empty-notifications': EmptyNotifications,
   'empty-roommates': EmptyRoommates,
   'empty-search': EmptySearch,
   'identity-check': IdentityCheck,
