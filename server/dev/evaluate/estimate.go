@@ -20,6 +20,7 @@ import (
 
 const (
 	originRadiusMetres = 15_000
+	stopRadiusMetres   = 500
 	// maxAttemptsPerOrigin ends the sampling for a campus that the feed does not cover.
 	maxAttemptsPerOrigin = 20
 )
@@ -31,17 +32,18 @@ type referenceJourney struct {
 	TimetableMinutes int       `json:"timetableMinutes"`
 }
 
-// evaluateEstimate scores the estimate against a feed, for origins drawn uniformly around each campus.
+// evaluateEstimate scores the estimate against a feed, for random origins around each campus.
 func evaluateEstimate(arguments []string) error {
 	flags := flag.NewFlagSet("estimate", flag.ContinueOnError)
 	originCount := flags.Int("origin-count", 200, "origins per campus")
 	seed := flags.Uint64("seed", 1, "seed of the random origins")
+	isNearStops := flags.Bool("near-stops", false, "draw origins near stops instead of uniformly")
 	shouldCalibrate := flags.Bool("calibrate", false, "search for the parameters with the least error")
 	if err := flags.Parse(arguments); err != nil {
 		return err
 	}
 	if flags.NArg() < 3 {
-		return errors.New("usage: evaluate estimate [-origin-count N] [-seed N] [-calibrate] FEED_PATH SERVICE_DATE LAT,LNG [LAT,LNG ...]")
+		return errors.New("usage: evaluate estimate [-origin-count N] [-seed N] [-near-stops] [-calibrate] FEED_PATH SERVICE_DATE LAT,LNG [LAT,LNG ...]")
 	}
 	feeds, err := gtfs.ReadFile(flags.Arg(0))
 	if err != nil {
@@ -59,17 +61,37 @@ func evaluateEstimate(arguments []string) error {
 		if _, err := fmt.Sscanf(argument, "%f,%f", &campus.Lat, &campus.Lng); err != nil {
 			return fmt.Errorf("campus %q is not LAT,LNG", argument)
 		}
-		references = append(references, sampleJourneys(timetable, campus, *originCount, random)...)
+		references = append(references, sampleJourneys(timetable, campus, *originCount, newOriginSampler(feeds, campus, *isNearStops, random))...)
 	}
 	return scoreEstimate(references, *shouldCalibrate)
 }
 
+// newOriginSampler draws uniformly from the disc around campus or, if isNearStops, from the
+// surroundings of a random stop in it. Stops follow housing; the disc includes parks and farmland.
+func newOriginSampler(feeds []*gtfs.Feed, campus geo.Point, isNearStops bool, random *rand.Rand) func() geo.Point {
+	var stops []geo.Point
+	for _, feed := range feeds {
+		for _, stop := range feed.Stops {
+			if geo.GetDistanceMetres(campus, stop.Point) <= originRadiusMetres {
+				stops = append(stops, stop.Point)
+			}
+		}
+	}
+	return func() geo.Point {
+		centre, radiusMetres := campus, float64(originRadiusMetres)
+		if isNearStops && len(stops) > 0 {
+			centre, radiusMetres = stops[random.IntN(len(stops))], stopRadiusMetres
+		}
+		metres, bearing := radiusMetres*math.Sqrt(random.Float64()), 2*math.Pi*random.Float64()
+		return geo.OffsetPoint(centre, metres*math.Cos(bearing), metres*math.Sin(bearing))
+	}
+}
+
 // sampleJourneys rejects origins without a timetabled journey, such as those in the sea.
-func sampleJourneys(timetable *transit.Timetable, campus geo.Point, originCount int, random *rand.Rand) []referenceJourney {
+func sampleJourneys(timetable *transit.Timetable, campus geo.Point, originCount int, sampleOrigin func() geo.Point) []referenceJourney {
 	var references []referenceJourney
 	for attempt := 0; len(references) < originCount && attempt < originCount*maxAttemptsPerOrigin; attempt++ {
-		metres, bearing := originRadiusMetres*math.Sqrt(random.Float64()), 2*math.Pi*random.Float64()
-		origin := geo.OffsetPoint(campus, metres*math.Cos(bearing), metres*math.Sin(bearing))
+		origin := sampleOrigin()
 		if timetabled := timetable.FindJourneys(origin, []geo.Point{campus})[0]; timetabled != nil {
 			references = append(references, referenceJourney{origin, campus, timetabled.Minutes})
 		}

@@ -8,16 +8,20 @@ type Parameters struct {
 	WaitFraction float64
 	// TransferTime is added at each change of vehicle.
 	TransferTime time.Duration
-	// FeederWait is the expected wait for a local bus.
+	// FeederWait is the expected wait for a local bus next to a listed line.
 	FeederWait time.Duration
+	// FeederWaitPerKM is added for each kilometre from the door to the nearest listed line, because
+	// service thins out away from the main corridors.
+	FeederWaitPerKM time.Duration
 	// FeederSpeedKPH is a local bus's speed along the straight line, in kilometres per hour.
 	FeederSpeedKPH float64
 }
 
 // DefaultParameters are calibrated on Adelaide only, so the other cities remain a test of the model.
 var DefaultParameters = Parameters{
-	WaitFraction:   0.5,
-	TransferTime:   2 * time.Minute,
-	FeederWait:     10 * time.Minute,
-	FeederSpeedKPH: 16,
+	WaitFraction:    0.5,
+	TransferTime:    1 * time.Minute,
+	FeederWait:      6 * time.Minute,
+	FeederWaitPerKM: 5 * time.Minute,
+	FeederSpeedKPH:  12,
 }

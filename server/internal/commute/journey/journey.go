@@ -6,6 +6,9 @@ import (
 	"time"
 )
 
+// RidePenalty is the time that an additional ride must save to be chosen. It is not part of the result.
+const RidePenalty = 2 * time.Minute
+
 // Mode is the means of travel on one leg.
 type Mode string
 

@@ -8,8 +8,7 @@ import (
 	"verandah/server/internal/commute/journey"
 )
 
-// ridePenaltySeconds is the time that an additional ride must save to be chosen.
-const ridePenaltySeconds = 120
+const ridePenaltySeconds = int32(journey.RidePenalty / time.Second)
 
 // FindJourneys leaves origin at the timetable's start, and returns one journey per destination. An
 // entry is nil unless both ends are within walking distance of a served stop and connected.
