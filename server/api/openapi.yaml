@@ -508,6 +508,65 @@ paths:
         '204': { description: The mark is stored. }
         default: { $ref: '#/components/responses/Problem' }
 
+  /media:
+    post:
+      operationId: uploadMedia
+      summary: Store a photo, video or receipt
+      description: |
+        The format is read from the content. Photos: JPEG, PNG or WebP up to 15 MB and 50 megapixels.
+        Videos: MP4 or MOV up to 200 MB and 3 minutes. Receipts: a photo, or a PDF up to 15 MB.
+        A repeated `id` returns the stored file. A file that nothing refers to is deleted after 24 hours.
+      x-access: member
+      parameters:
+        - { name: id, in: query, required: true, description: Becomes the media key., schema: { type: string, format: uuid } }
+        - { name: purpose, in: query, required: true, schema: { $ref: '#/components/schemas/UploadPurpose' } }
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [file]
+              properties:
+                file: { type: string, format: binary }
+      responses:
+        '201':
+          description: The stored file. A video is `processing` until it has been rewritten.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Media' } } }
+        default: { $ref: '#/components/responses/Problem' }
+  /media/{key}:
+    get:
+      operationId: getMediaContent
+      summary: Download a file
+      description: |
+        Listing photos, listing videos and avatars need no token. ID images and report evidence need a
+        moderator's token, and a receipt its owner's; any other caller gets 404.
+      x-access: public
+      security: []
+      parameters:
+        - { name: key, in: path, required: true, schema: { type: string, format: uuid } }
+        - { name: variant, in: query, schema: { $ref: '#/components/schemas/MediaVariant' } }
+      responses:
+        '200':
+          description: The content.
+          content: { '*/*': { schema: { type: string, format: binary } } }
+        '206':
+          description: The part named by the `Range` header.
+          content: { '*/*': { schema: { type: string, format: binary } } }
+        default: { $ref: '#/components/responses/Problem' }
+  /media/{key}/status:
+    get:
+      operationId: getMediaStatus
+      summary: Get the processing status of one of the caller's files
+      x-access: member
+      parameters:
+        - { name: key, in: path, required: true, schema: { type: string, format: uuid } }
+      responses:
+        '200':
+          description: The file.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Media' } } }
+        default: { $ref: '#/components/responses/Problem' }
+
   /notifications:
     get:
       operationId: listNotifications
@@ -590,6 +649,68 @@ paths:
         '204': { description: The token is stored. }
         default: { $ref: '#/components/responses/Problem' }
 
+  /verify/email:
+    post:
+      operationId: requestStudentEmailCode
+      summary: Send a code to a student email address
+      x-access: member
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/StudentEmailCodeRequest' } } }
+      responses:
+        '200':
+          description: The code was sent.
+          content: { application/json: { schema: { $ref: '#/components/schemas/EmailCodeDelivery' } } }
+        default: { $ref: '#/components/responses/Problem' }
+  /verify/email/confirm:
+    post:
+      operationId: confirmStudentEmail
+      summary: Verify a student email address with its code
+      x-access: member
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/StudentEmailConfirmation' } } }
+      responses:
+        '200':
+          description: The changed account.
+          content: { application/json: { schema: { $ref: '#/components/schemas/User' } } }
+        default: { $ref: '#/components/responses/Problem' }
+  /verify/id:
+    get:
+      operationId: getIdVerification
+      summary: Get the caller's latest ID submission
+      x-access: member
+      responses:
+        '200':
+          description: The state of the caller's ID check.
+          content: { application/json: { schema: { $ref: '#/components/schemas/IDVerification' } } }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: submitId
+      summary: Submit an identity document and a selfie for review
+      description: |
+        Approval sets the account's name to `displayName`. A verified member submits again to change that
+        name, and stays verified meanwhile. A repeated `id` returns the stored submission.
+      x-access: member
+      requestBody:
+        required: true
+        content:
+          multipart/form-data:
+            schema:
+              type: object
+              required: [id, documentType, displayName, document, selfie]
+              properties:
+                id: { type: string, format: uuid }
+                documentType: { $ref: '#/components/schemas/IDDocumentType' }
+                displayName: { $ref: '#/components/schemas/DisplayName' }
+                document: { type: string, format: binary }
+                selfie: { type: string, format: binary }
+      responses:
+        '201':
+          description: The submission.
+          content: { application/json: { schema: { $ref: '#/components/schemas/IDSubmission' } } }
+        default: { $ref: '#/components/responses/Problem' }
+
 components:
   securitySchemes:
     bearerToken: { type: http, scheme: bearer, bearerFormat: JWT }
@@ -631,6 +752,9 @@ components:
         - code_incorrect
         - code_resend_too_soon
         - conflict
+        - email_in_use
+        - email_invalid
+        - email_not_student
         - field_invalid
         - field_required
         - field_too_large
@@ -638,12 +762,19 @@ components:
         - field_too_many
         - field_too_short
         - field_too_small
+        - file_too_large
         - forbidden
+        - id_submission_pending
+        - image_corrupt
+        - image_format_unsupported
+        - image_too_many_pixels
         - internal_error
         - invalid_cursor
         - listing_not_found
         - listing_status_conflict
+        - mail_unavailable
         - malformed_request
+        - media_unavailable
         - message_empty
         - message_rate_limited
         - message_too_long
@@ -654,11 +785,13 @@ components:
         - photo_required
         - pin_outside_suburb
         - rate_limited
+        - receipt_format_unsupported
         - receipt_listing_unavailable
         - request_too_large
         - self_block
         - service_unavailable
         - sms_unavailable
+        - storage_unavailable
         - text_contains_address
         - text_contains_contact_details
         - text_contains_scam_pattern
@@ -666,10 +799,15 @@ components:
         - thread_not_found
         - thread_rate_limited
         - unauthenticated
+        - upload_interrupted
         - validation_failed
         - verification_required
         - verified_name_locked
         - video_confirmation_required
+        - video_corrupt
+        - video_format_unsupported
+        - video_processing_failed
+        - video_too_long
 
     Problem:
       type: object
@@ -1296,6 +1434,22 @@ components:
       properties:
         resource: { type: string, example: inspections }
 
+    UploadPurpose: { type: string, enum: [listing_photo, listing_video, avatar, receipt] }
+    MediaVariant:
+      type: string
+      description: The default is `full`. For a video, `card` and `poster` are sizes of one frame.
+      enum: [card, full, poster]
+    Media:
+      type: object
+      required: [key, status, contentType, byteCount, durationSec]
+      properties:
+        key: { type: string, format: uuid }
+        status: { type: string, enum: [processing, ready, failed] }
+        failureCode: { $ref: '#/components/schemas/ErrorCode' }
+        contentType: { type: string }
+        byteCount: { type: integer, format: int64 }
+        durationSec: { type: integer, description: 0 unless the file is a video. }
+
     NotificationCategory: { type: string, enum: [messages, inspections, roommates, savedListings, account] }
     NotificationTargetType:
       type: string
@@ -1344,3 +1498,45 @@ components:
         targetType: { $ref: '#/components/schemas/NotificationTargetType' }
         targetId: { type: string, format: uuid }
         notificationId: { type: string, format: uuid, description: Absent for a push without a list row. }
+
+    TypedEmail:
+      type: string
+      description: An email address as typed; case and spaces are ignored.
+      maxLength: 254
+    StudentEmailCodeRequest:
+      type: object
+      required: [email]
+      properties:
+        email: { $ref: '#/components/schemas/TypedEmail' }
+    EmailCodeDelivery:
+      type: object
+      required: [email, resendAfterSeconds]
+      properties:
+        email: { type: string, description: The normalised address. }
+        resendAfterSeconds: { type: integer }
+    StudentEmailConfirmation:
+      type: object
+      required: [email, code]
+      properties:
+        email: { $ref: '#/components/schemas/TypedEmail' }
+        code: { $ref: '#/components/schemas/TypedCode' }
+    IDDocumentType: { type: string, enum: [passport, driver_licence, national_id] }
+    IDRejectionReason:
+      type: string
+      enum: [blurry, document_expired, document_unsupported, name_mismatch, selfie_mismatch, underage, other]
+    IDSubmission:
+      type: object
+      required: [id, documentType, displayName, status, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        documentType: { $ref: '#/components/schemas/IDDocumentType' }
+        displayName: { type: string }
+        status: { type: string, enum: [pending, verified, rejected] }
+        rejectionReason: { $ref: '#/components/schemas/IDRejectionReason' }
+        createdAt: { type: string, format: date-time }
+    IDVerification:
+      type: object
+      required: [idStatus]
+      properties:
+        idStatus: { $ref: '#/components/schemas/IDStatus' }
+        latestSubmission: { $ref: '#/components/schemas/IDSubmission' }

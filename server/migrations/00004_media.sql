@@ -1,9 +1,11 @@
 -- +goose Up
--- A row's id is its media key. owner_id becomes NULL on account deletion, so the row stays until its blobs are deleted.
+-- A row's id is its media key. storage_id prefixes its blobs, which copies of the row share.
+-- Report evidence has no owner.
 CREATE TABLE media (
     id              uuid PRIMARY KEY DEFAULT gen_random_uuid(),
     owner_id        uuid REFERENCES users ON DELETE SET NULL,
-    purpose         text NOT NULL CHECK (purpose IN ('listing_photo', 'listing_video', 'avatar', 'id_document', 'id_selfie', 'receipt')),
+    storage_id      uuid NOT NULL DEFAULT gen_random_uuid(),
+    purpose         text NOT NULL CHECK (purpose IN ('listing_photo', 'listing_video', 'avatar', 'id_document', 'id_selfie', 'receipt', 'evidence')),
     status          text NOT NULL CHECK (status IN ('processing', 'ready', 'failed')),
     failure_code    text NOT NULL DEFAULT '',
     content_type    text NOT NULL,
@@ -15,3 +17,5 @@ CREATE TABLE media (
 );
 CREATE INDEX media_owner_index ON media (owner_id);
 CREATE INDEX media_unattached_index ON media (created_at) WHERE attached_at IS NULL;
+CREATE INDEX media_storage_index ON media (storage_id);
+CREATE INDEX media_processing_index ON media (created_at) WHERE status = 'processing';

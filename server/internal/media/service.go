@@ -22,4 +22,8 @@ type Service struct {
 }
 
 // RegisterJobs registers the package's background work.
-func (s *Service) RegisterJobs(_ *job.Registry) {}
+func (s *Service) RegisterJobs(registry *job.Registry) {
+	job.Register(registry, videoJobTimeout, s.workVideoJob)
+	job.Register(registry, blobDeletionTimeout, s.workBlobDeletionJob)
+	registry.Schedule(CleanupJobName, "17 * * * *", s.cleanUpMedia)
+}

@@ -17,6 +17,7 @@ const (
 	MediaIDDocument   MediaPurpose = "id_document"
 	MediaIDSelfie     MediaPurpose = "id_selfie"
 	MediaReceipt      MediaPurpose = "receipt"
+	MediaEvidence     MediaPurpose = "evidence"
 )
 
 // MediaStatus is the state of a file's processing.
@@ -33,6 +34,7 @@ const (
 type Media struct {
 	ID             uuid.UUID `gorm:"default:gen_random_uuid()"`
 	OwnerID        *uuid.UUID
+	StorageID      uuid.UUID `gorm:"default:gen_random_uuid()"`
 	Purpose        MediaPurpose
 	Status         MediaStatus
 	FailureCode    string

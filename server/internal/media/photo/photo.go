@@ -29,6 +29,7 @@ const (
 	minPixelWeight = 8_000_000
 )
 
+// The reasons for refusing an image.
 var (
 	ErrCorrupt       = errors.New("image cannot be decoded")
 	ErrAnimated      = errors.New("image has animation frames")
@@ -42,18 +43,11 @@ type Variants struct {
 	PerceptualHash string
 }
 
-// Encoder re-encodes images. Its concurrent calls decode at most MaxPixelCount pixels in total,
-// because one image of that size takes over 400 MB.
-type Encoder struct {
-	pixelSemaphore *semaphore.Weighted
-}
-
-func NewEncoder() *Encoder {
-	return &Encoder{pixelSemaphore: semaphore.NewWeighted(MaxPixelCount)}
-}
+// Concurrent calls decode at most MaxPixelCount pixels in total, because one image of that size takes over 400 MB.
+var pixelSemaphore = semaphore.NewWeighted(MaxPixelCount)
 
 // Encode returns the variants of source, whose full variant is at most maxSide pixels on each side.
-func (e *Encoder) Encode(ctx context.Context, source io.Reader, maxSide int) (variants Variants, err error) {
+func Encode(ctx context.Context, source io.Reader, maxSide int) (variants Variants, err error) {
 	// The metadata and colour profile parsers can panic on malformed input.
 	defer func() {
 		if recovered := recover(); recovered != nil {
@@ -74,10 +68,10 @@ func (e *Encoder) Encode(ctx context.Context, source io.Reader, maxSide int) (va
 	}
 
 	weight := int64(max(pixelCount, minPixelWeight))
-	if err := e.pixelSemaphore.Acquire(ctx, weight); err != nil {
+	if err := pixelSemaphore.Acquire(ctx, weight); err != nil {
 		return Variants{}, err
 	}
-	defer e.pixelSemaphore.Release(weight)
+	defer pixelSemaphore.Release(weight)
 
 	full, err := decodeImage(source, metadata, maxSide)
 	if err != nil {

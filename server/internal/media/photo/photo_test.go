@@ -20,7 +20,7 @@ import (
 const maxSide = 1600
 
 func tryEncode(t *testing.T, content []byte) (photo.Variants, error) {
-	return photo.NewEncoder().Encode(t.Context(), bytes.NewReader(content), maxSide)
+	return photo.Encode(t.Context(), bytes.NewReader(content), maxSide)
 }
 
 func encodeContent(t *testing.T, content []byte) photo.Variants {

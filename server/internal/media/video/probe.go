@@ -19,6 +19,7 @@ const (
 	maxPixelCount = 8192 * 4320
 )
 
+// The reasons for refusing a video.
 var (
 	ErrCorrupt = errors.New("video cannot be decoded")
 	ErrTooLong = fmt.Errorf("video exceeds MaxDurationSeconds %d", MaxDurationSeconds)
