@@ -1,11 +1,15 @@
+const { getDefaultConfig } = require('expo/metro-config');
 const path = require('node:path');
 
-const config = require('../../metro.config');
+const appConfig = require('../../metro.config');
 
-module.exports = {
-  ...config,
-  projectRoot: __dirname,
-  watchFolders: ['src', 'assets', 'node_modules'].map((name) =>
-    path.join(config.projectRoot, name),
-  ),
-};
+const config = getDefaultConfig(__dirname);
+
+config.watchFolders = ['src', 'assets', 'node_modules'].map((name) =>
+  path.join(appConfig.projectRoot, name),
+);
+config.transformer.babelTransformerPath = appConfig.transformer.babelTransformerPath;
+config.resolver.assetExts = appConfig.resolver.assetExts;
+config.resolver.sourceExts = appConfig.resolver.sourceExts;
+
+module.exports = config;
