@@ -1,0 +1,1 @@
+export { IdCaptureScreen as default } from '@/components/verification/id-capture-screen';

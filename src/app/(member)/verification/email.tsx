@@ -1,0 +1,1 @@
+export { StudentEmailScreen as default } from '@/components/verification/student-email-screen';

@@ -1,0 +1,1 @@
+export { IdSubmissionScreen as default } from '@/components/verification/id-submission-screen';

@@ -1,0 +1,3 @@
+export const mediaKeys = {
+  status: (key: string | null | undefined) => ['media', key, 'status'] as const,
+};

@@ -1,0 +1,3 @@
+export const verificationKeys = {
+  id: ['me', 'id-verification'] as const,
+};
