@@ -103,7 +103,7 @@ export function NotificationList() {
       ListEmptyComponent={
         <EmptyState
           layout="inline"
-          illustration="success"
+          illustration="empty-notifications"
           title={t('empty.title')}
           message={t('empty.message')}
         />

@@ -1,10 +1,15 @@
 import { router } from 'expo-router';
 
 import type { NotificationTargetType, Role } from '@/api/generated';
+import { ROLE_TABS, type TabName } from '@/constants/role-tabs';
 
 export type NotificationTarget = { targetType: NotificationTargetType; targetId?: string | null };
 
 type Destination = { path: string; isTab?: boolean };
+
+function getTabDestination(tab: TabName, role: Role): Destination | null {
+  return ROLE_TABS[role].includes(tab) ? { path: `/${tab}`, isTab: true } : null;
+}
 
 /** Returns null for a target without a screen, and for a tab that `role` does not have. */
 export function getTargetDestination(
@@ -15,9 +20,7 @@ export function getTargetDestination(
     case 'listing':
       return { path: `/listings/${targetId}` };
     case 'host_listing':
-      return role === 'host'
-        ? { path: '/dashboard', isTab: true }
-        : { path: `/listings/${targetId}` };
+      return getTabDestination('dashboard', role) ?? { path: `/listings/${targetId}` };
     case 'slots':
       return { path: `/listings/${targetId}/slots` };
     case 'thread':
@@ -31,9 +34,9 @@ export function getTargetDestination(
     case 'saved':
       return { path: '/saved' };
     case 'inspections':
-      return role === 'moderator' ? null : { path: '/inspections', isTab: true };
+      return getTabDestination('inspections', role);
     case 'invitations':
-      return role === 'student' ? { path: '/roommates', isTab: true } : null;
+      return getTabDestination('roommates', role);
     default:
       return null;
   }

@@ -1,3 +1,4 @@
+import { usePathname } from 'expo-router';
 import { useEffect, useEffectEvent } from 'react';
 
 import { useAdapters } from '@/adapters/adapters-context';
@@ -16,6 +17,8 @@ function usePushNavigation() {
   const { notifications } = useAdapters();
   const { role } = useCurrentUser();
   const { mutate: markRead } = useMarkNotificationRead();
+  // The index route replaces itself with the home tab, which must be under the opened screen.
+  const isRedirecting = usePathname() === '/';
 
   const handleTap = useEffectEvent((data: NotificationData) => {
     // A newer server can send a target that this version of the app does not know.
@@ -25,10 +28,12 @@ function usePushNavigation() {
   });
 
   useEffect(() => {
+    if (isRedirecting) return;
+
     const launchData = notifications.takeLaunchNotification();
     if (launchData) handleTap(launchData);
     return notifications.addTapListener((data) => handleTap(data));
-  }, [notifications]);
+  }, [notifications, isRedirecting]);
 }
 
 function useAppIconBadge() {
