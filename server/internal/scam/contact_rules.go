@@ -4,6 +4,7 @@ import (
 	"regexp"
 	"slices"
 	"strings"
+	"unicode"
 )
 
 const (
@@ -12,15 +13,15 @@ const (
 )
 
 var (
-	digitGroupsPattern = regexp.MustCompile(`[+$]?\(?\d(?:[ .\-_()*/]{0,3}[\do]){7,}`)
-	datePattern        = regexp.MustCompile(`\b(?:\d{1,2}[./-]\d{1,2}[./-](?:20)?[23]\d|20\d\d[./-]\d{1,2}[./-]\d{1,2})\b|^\d{1,2}[./:]\d\d ?- ?\d{1,2}[./:]\d\d$|^\d{3,4} ?- ?\d{3,4}$`)
+	digitGroupsPattern = regexp.MustCompile(`[+$]?\(?o?\d(?:[ .\-_()*/]{0,3}[\do]){7,}`)
+	datePattern        = regexp.MustCompile(`\b(?:\d{1,2}[./-]\d{1,2}[./-](?:2[05]\d\d|[237]\d)|20\d\d[./-]\d{1,2}[./-]\d{1,2})\b|^\d{1,2}[./:]\d\d ?- ?\d{1,2}[./:]\d\d$|^\d{3,4} ?- ?\d{3,4}$`)
 	handlePattern      = regexp.MustCompile(`(?:^|[^a-z0-9])@[a-z][a-z0-9_.]{3,}`)
 )
 
 // movesOffPlatform reports whether the sender gives or asks for contact details,
 // or proposes continuing outside the app.
 func movesOffPlatform(parsed *document) bool {
-	if hasPhoneNumber(parsed) || hasSpelledPhoneNumber(parsed.matches) || hasEmailAddress(parsed.text) {
+	if hasPhoneNumber(parsed) || hasSpelledPhoneNumber(parsed.matches) || hasEmailAddress(parsed.revealedText) {
 		return true
 	}
 	if strings.Contains(parsed.text, "@") && handlePattern.MatchString(parsed.text) {
@@ -30,8 +31,8 @@ func movesOffPlatform(parsed *document) bool {
 		if sentence.has(unrelated) {
 			return false
 		}
-		return sentence.affirms(contactRequest) || sentence.affirms(channel) && sentence.affirms(contactVerb) ||
-			hasChannelHandle(parsed, sentence)
+		proposesChannel := sentence.affirms(messenger) || sentence.affirms(channel) && sentence.affirms(contactVerb)
+		return sentence.affirms(contactRequest) || proposesChannel && !sentence.has(channelTopic) || hasChannelHandle(parsed, sentence)
 	})
 }
 
@@ -54,12 +55,14 @@ func hasChannelHandle(parsed *document, sentence span) bool {
 }
 
 func hasPhoneNumber(parsed *document) bool {
-	if countDigits(parsed.text) < minPhoneDigitCount-1 {
+	numericRuns := findNumericRuns(parsed.text)
+	if numericRuns == "" {
 		return false
 	}
+	mentionsContact := parsed.matches.has(channel | contactVerb | contactRequest)
 	hasReferenceLabel := parsed.matches.has(referenceLabel | account)
-	return slices.ContainsFunc(digitGroupsPattern.FindAllString(parsed.text, -1), func(candidate string) bool {
-		candidate = strings.ReplaceAll(strings.TrimRight(candidate, " o"), "o", "0")
+	return slices.ContainsFunc(digitGroupsPattern.FindAllString(numericRuns, -1), func(candidate string) bool {
+		candidate = strings.ReplaceAll(strings.TrimSuffix(candidate, " o"), "o", "0")
 		digitCount := countDigits(candidate)
 		if digitCount < minPhoneDigitCount || candidate[0] == '$' || datePattern.MatchString(candidate) {
 			return false
@@ -71,8 +74,25 @@ func hasPhoneNumber(parsed *document) bool {
 		// 1300 and 1800 numbers belong to organisations, such as the bond authorities.
 		isServiceNumber := digitCount == 10 && (strings.HasPrefix(candidate, "1300") || strings.HasPrefix(candidate, "1800"))
 		isAmount := strings.HasSuffix(candidate, ".000") || strings.HasSuffix(candidate, "00000")
-		return digitCount <= maxPhoneDigitCount && !hasReferenceLabel && !isServiceNumber && !isAmount
+		// Without a trunk prefix or a mention of contact, spaced groups are more often prices.
+		isDialable := strings.ContainsAny(candidate[:1], "0(") || strings.HasPrefix(candidate, "61") || mentionsContact ||
+			digitCount >= 10 && !strings.Contains(candidate, " ")
+		isLaughter := strings.Trim(candidate, candidate[:1]+" ") == "" // Thai writes laughter as "555".
+		return isDialable && digitCount <= maxPhoneDigitCount && !hasReferenceLabel && !isServiceNumber && !isAmount && !isLaughter
 	})
+}
+
+// findNumericRuns returns the parts of text with enough digits for a phone number,
+// one per line, so that the slower pattern scans only those. "o" may stand for zero.
+func findNumericRuns(text string) string {
+	const minDigitCount = 6
+	var runs strings.Builder
+	for run := range strings.FieldsFuncSeq(text, func(character rune) bool { return unicode.IsLetter(character) && character != 'o' }) {
+		if countDigits(run) >= minDigitCount {
+			runs.WriteString(run + "\n")
+		}
+	}
+	return runs.String()
 }
 
 // hasSpelledPhoneNumber recognises "zero four nine one five seven", with or without numerals between the words.

@@ -5,13 +5,16 @@ import "slices"
 const (
 	// maxNegationDistance and the other distances count letters.
 	maxNegationDistance = 40
+	maxAmountDistance   = 12
 	maxListGap          = 8
 )
 
 // document is a text reduced to the concepts that it mentions.
 type document struct {
-	text    string
-	symbols []symbol
+	text string
+	// revealedText is text with obfuscated links and email addresses restored.
+	revealedText string
+	symbols      []symbol
 	// matches includes the warnings that statements omits.
 	matches    span
 	statements []span
@@ -22,6 +25,7 @@ type span []match
 
 func parseDocument(text string) *document {
 	parsed := &document{text: normalizeText(text)}
+	parsed.revealedText = revealAddresses(parsed.text)
 	parsed.symbols = splitSymbols(parsed.text, defaultLexicon.spelling.correctWord)
 	parsed.matches = defaultLexicon.findMatches(parsed.symbols)
 	assignClauses(parsed.matches, parsed.symbols)
@@ -29,8 +33,10 @@ func parseDocument(text string) *document {
 	sentences := parsed.matches.split(func(current match) int { return current.sentence })
 	for index, sentence := range sentences {
 		markNegations(sentence)
+		markAmounts(sentence)
+		isReportedSpeech := sentence.has(stranger) && sentence.has(reported)
 		hasVerdict := index+1 < len(sentences) && sentences[index+1].has(verdict)
-		if !sentence.has(warning|verdict) && !hasVerdict {
+		if !sentence.has(warning|verdict) && !hasVerdict && !isReportedSpeech {
 			parsed.statements = append(parsed.statements, sentence)
 		}
 	}
@@ -58,21 +64,37 @@ func markNegations(sentence span) {
 		negatedUntil, segmentStart := -1, 0
 		for index := range clause {
 			current := &clause[index]
-			if current.is(before | after | afterSuffix) {
+			if current.is(before | after | afterSuffix | consequence) {
 				negatedUntil, segmentStart = -1, index
 			}
 			current.isNegated = current.start < negatedUntil
 			if current.is(negation | clauseNegation) {
 				negatedUntil = current.end + maxNegationDistance
 			}
-			if current.is(clauseNegation) {
+			if current.is(before) {
+				// The object of "without" or "before" is outside a later negation too.
+				segmentStart = index + 2
+			}
+			if current.is(clauseNegation | negationSuffix) {
 				for previous := segmentStart; previous <= index; previous++ {
-					clause[previous].isNegated = true
+					// "Being abroad I cannot show it" negates the showing, not the location.
+					clause[previous].isNegated = !clause[previous].is(abroad | country | away)
 				}
 			}
 		}
 	}
 	markNegatedLists(sentence)
+}
+
+func markAmounts(sentence span) {
+	for index, current := range sentence {
+		if !current.is(amount) {
+			continue
+		}
+		if _, isFound := sentence.findNearest(index, pay|send, maxAmountDistance); isFound {
+			sentence[index].concepts |= money
+		}
+	}
 }
 
 // markNegatedLists extends a negation across commas: "no gift cards, crypto or vouchers".

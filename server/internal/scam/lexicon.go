@@ -37,8 +37,12 @@ type lexicon struct {
 
 var defaultLexicon = mustLoadLexicon()
 
+func newLexicon() *lexicon {
+	return &lexicon{roots: map[rune]*trieNode{}, spelling: newSpellingIndex()}
+}
+
 func mustLoadLexicon() *lexicon {
-	loaded := &lexicon{roots: map[rune]*trieNode{}, spelling: newSpellingIndex()}
+	loaded := newLexicon()
 	for languageIndex, language := range languages {
 		content, err := termFiles.ReadFile("terms/" + language + ".txt")
 		if err == nil {
@@ -46,6 +50,9 @@ func mustLoadLexicon() *lexicon {
 		}
 		if err != nil {
 			panic(fmt.Sprintf("embedded term file for language %q is invalid: %v", language, err))
+		}
+		for _, name := range listForeignCountries(language) {
+			loaded.addTerm(normalizeText(name), country, languageIndex)
 		}
 	}
 	return loaded

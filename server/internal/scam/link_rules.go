@@ -9,41 +9,43 @@ import (
 )
 
 var (
-	obfuscatedDotPattern = regexp.MustCompile(` ?[\[({] ?(?:\.|dot) ?[\])}] ?| (?:dot|punto|ponto|titik|chấm) | \. `)
-	obfuscatedAtPattern  = regexp.MustCompile(` ?[\[({] ?(?:@|at) ?[\])}] ?| arroba | @ `)
-	spelledEmailPattern  = regexp.MustCompile(`[a-z0-9] at ([a-z0-9-]+ (?:dot|\.) (?:com|net|org|edu)|(?:gmail|hotmail|outlook|yahoo|icloud|qq|naver)\.com)\b`)
-	emailPattern         = regexp.MustCompile(`[a-z0-9._+-]+@[a-z0-9-]+(?:\.[a-z0-9-]+)*\.[a-z]{2,}`)
-	ipAddressPattern     = regexp.MustCompile(`^\d{1,3}(?:\.\d{1,3}){3}$`)
+	obfuscationReplacer = newObfuscationReplacer()
+	spelledAtPattern    = regexp.MustCompile(` at ((?:gmail|hotmail|outlook|yahoo|icloud|qq|naver|protonmail)\.com)`)
+	emailPattern        = regexp.MustCompile(`[a-z0-9._+-]+@[a-z0-9-]+(?:\.[a-z0-9-]+)*\.[a-z]{2,}`)
+	// "com" is Portuguese for "with".
+	portugueseWithPattern = regexp.MustCompile(`\.(com (?:certeza|voc|vc|prazer|calma|licen|uma |meu |minha |quem ))`)
+	compoundNamePattern   = regexp.MustCompile(`[a-z]{4}-[a-z]{3}`)
+	ipAddressPattern      = regexp.MustCompile(`^\d{1,3}(?:\.\d{1,3}){3}$`)
 
 	trustedSuffixes = []string{".gov.au", ".edu.au"}
 	// commonTopLevelDomains are not also words, so "name.tld" alone is a link and not a missing space.
-	commonTopLevelDomains = strings.Fields("com net org info biz io co xyz app site online top club icu vip cc ly gl gg tk ml ga cf " +
-		"ru cn uk nz au kr vn br np th hk sg tv ws pw link click shop store tech website")
+	commonTopLevelDomains = strings.Fields("com net org info biz io co xyz icu vip cc ly gl gg tk cf ru cn uk nz au kr vn br np th hk sg ws")
+	// wordTopLevelDomains are also words, so they count only after a long name.
+	wordTopLevelDomains = strings.Fields("app site online top club link click shop store tech website page homes rentals me id")
 )
 
 func hasEmailAddress(text string) bool {
-	text = revealAddresses(text)
 	return strings.Contains(text, "@") && emailPattern.MatchString(text)
 }
 
 // hasUnknownLink reports whether text has a URL or bare domain outside trustedSuffixes.
 func hasUnknownLink(text string) bool {
-	words := strings.FieldsFunc(revealAddresses(text), func(character rune) bool {
+	words := strings.FieldsFunc(text, func(character rune) bool {
 		return character > '~' || strings.ContainsRune(" \t\r\n,;!()[]<>\"'", character)
 	})
 	return slices.ContainsFunc(words, isUnknownLink)
 }
 
 func isUnknownLink(word string) bool {
-	if !strings.Contains(word, ".") {
-		return false
-	}
 	if addresses := strings.Split(word, "://"); len(addresses) > 1 {
 		return slices.ContainsFunc(addresses[1:], func(address string) bool {
 			hostname, _ := splitAddress(address)
 			// The part before "@" is user information: "https://nsw.gov.au@host" opens host.
 			return !isTrustedHostname(hostname[strings.LastIndex(hostname, "@")+1:])
 		})
+	}
+	if !strings.Contains(word, ".") {
+		return false
 	}
 	if label, address, hasLabel := strings.Cut(word, ":"); hasLabel && !strings.Contains(label, ".") {
 		word = address
@@ -77,12 +79,13 @@ func isBareDomain(hostname string, hasPath bool) bool {
 	if labels[0] == "www" || slices.Contains(commonTopLevelDomains, topLevelDomain) {
 		return true
 	}
+	const minLongNameLength = 10
+	name := labels[len(labels)-2]
+	isLongName := len(name) >= minLongNameLength || len(labels) > 2
 	suffix, isRegistered := publicsuffix.PublicSuffix(hostname)
-	hasHyphenatedName := strings.Contains(labels[len(labels)-2], "-") && isLatinLetter(rune(hostname[0]))
-	if isRegistered {
-		return hasPath || hasHyphenatedName || strings.Contains(suffix, ".") && suffix != hostname
-	}
-	return strings.Contains(suffix, ".") || hasPath && (hasHyphenatedName || len(hostname) > 12)
+	hasMultipleLabelSuffix := strings.Contains(suffix, ".") && suffix != hostname
+	return hasMultipleLabelSuffix || compoundNamePattern.MatchString(name) || hasPath && (isRegistered || isLongName) ||
+		isLongName && slices.Contains(wordTopLevelDomains, topLevelDomain)
 }
 
 func isTrustedHostname(hostname string) bool {
@@ -91,12 +94,23 @@ func isTrustedHostname(hostname string) bool {
 
 // revealAddresses rewrites "name (at) host [dot] com" as "name@host.com".
 func revealAddresses(text string) string {
+	text = obfuscationReplacer.Replace(text)
 	if strings.Contains(text, " at ") {
-		text = spelledEmailPattern.ReplaceAllString(text, "x@$1")
+		text = spelledAtPattern.ReplaceAllString(text, "@$1")
 	}
-	containsMarker := func(marker string) bool { return strings.Contains(text, marker) }
-	if slices.ContainsFunc([]string{"(", "[", "{", " . ", " @ ", " dot ", "nto ", " titik ", " chấm ", " arroba "}, containsMarker) {
-		text = obfuscatedAtPattern.ReplaceAllString(obfuscatedDotPattern.ReplaceAllString(text, "."), "@")
+	return portugueseWithPattern.ReplaceAllString(text, ". $1")
+}
+
+func newObfuscationReplacer() *strings.Replacer {
+	var pairs []string
+	for _, brackets := range []string{"()", "[]", "{}"} {
+		for word, character := range map[string]string{".": ".", "dot": ".", "@": "@", "at": "@"} {
+			bracketed := brackets[:1] + word + brackets[1:]
+			pairs = append(pairs, " "+bracketed+" ", character, bracketed, character)
+		}
 	}
-	return text
+	for _, word := range []string{".", "dot", "punto", "ponto", "titik", "chấm"} {
+		pairs = append(pairs, " "+word+" ", ".")
+	}
+	return strings.NewReplacer(append(pairs, " @ ", "@", " arroba ", "@")...)
 }

@@ -8,8 +8,8 @@ func claimsOverseasLandlord(parsed *document) bool {
 	isUnableToShow := slices.ContainsFunc(parsed.statements, func(sentence span) bool { return sentence.has(cannotShow) })
 	for _, sentence := range parsed.statements {
 		for _, clause := range sentence.splitClauses() {
-			if statesAbsence(clause, isUnableToShow) && isAboutLandlord(sentence, clause) &&
-				(isUnableToShow || !sentence.has(notCurrent|unrelated)) {
+			if statesAbsence(clause, isUnableToShow, sentence.has(longAbsence)) && isAboutLandlord(sentence, clause) &&
+				(isUnableToShow || !clause.has(notCurrent) && !sentence.has(unrelated)) {
 				return true
 			}
 		}
@@ -17,16 +17,16 @@ func claimsOverseasLandlord(parsed *document) bool {
 	return false
 }
 
-func statesAbsence(clause span, isUnableToShow bool) bool {
+func statesAbsence(clause span, isUnableToShow, isLongAbsence bool) bool {
 	for index, current := range clause {
 		if !current.isAffirmed(abroad | country | away) {
 			continue
 		}
 		_, isLocated := clause.findNearest(index, located, maxObjectDistance)
-		if isAccountLocation(clause, index) && !isUnableToShow {
+		if isAccountLocation(clause, index) && (!isUnableToShow || clause.has(payment|send)) {
 			continue
 		}
-		if isUnableToShow || current.is(abroad) && (isLocated || clause.has(landlord)) || current.is(country) && isLocated {
+		if isUnableToShow || current.is(abroad|country) && (isLocated || isLongAbsence) || current.is(abroad) && clause.has(landlord) {
 			return true
 		}
 	}

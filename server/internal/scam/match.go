@@ -5,8 +5,8 @@ import (
 	"unicode"
 )
 
-// minDistinctiveLength is the letter count from which a term is unlikely to be a word
-// of another language, or to arise by joining adjacent words.
+// minDistinctiveLength is the letter count from which a term is unlikely to arise
+// by joining adjacent words or by changing an accent.
 const minDistinctiveLength = 7
 
 // match is an occurrence of terms. start and end are symbol indexes.
@@ -35,8 +35,8 @@ func (l *lexicon) findMatches(symbols []symbol) []match {
 		if !first.isWordStart && !first.isUnspaced && (!isDigit(symbols[max(start-1, 0)].base) || isDigit(first.base)) {
 			continue
 		}
-		if first.isWordStart && first.followsCurrency && isDigit(first.base) {
-			matches = append(matches, match{concepts: money, start: start, end: start + 1})
+		if number, isFound := matchNumber(symbols, start); isFound {
+			matches = append(matches, number)
 		}
 		node := l.roots[first.base]
 		for end := start + 1; node != nil; end++ {
@@ -52,6 +52,22 @@ func (l *lexicon) findMatches(symbols []symbol) []match {
 		}
 	}
 	return removeHiddenMatches(mergeMatches(removeOtherLanguages(matches, symbols)))
+}
+
+func matchNumber(symbols []symbol, start int) (match, bool) {
+	if !symbols[start].isWordStart || !isDigit(symbols[start].base) {
+		return match{}, false
+	}
+	end := start + 1
+	for end < len(symbols) && !symbols[end].isWordStart && isDigit(symbols[end].base) {
+		end++
+	}
+	if symbols[start].hasCurrencySign {
+		return match{concepts: money | amount, start: start, end: end}, true
+	}
+	isRound := (end-start == 3 || end-start == 4) && symbols[end-1].base == '0' && symbols[start].base != '0'
+	isPartOfLongerNumber := start > 1 && isDigit(symbols[start-1].base) && isDigit(symbols[start-2].base)
+	return match{concepts: amount, start: start, end: end}, isRound && !isPartOfLongerNumber
 }
 
 func acceptsTerm(candidate term, symbols []symbol, start, end int) bool {
@@ -94,10 +110,10 @@ func removeOtherLanguages(matches []match, symbols []symbol) []match {
 			coveredUntil[current.languageIndex] = current.end
 		}
 	}
-	const minLetterCount, maxEnglishRatio = 4, 4
+	const minLetterCount, maxEnglishRatio, maxAmbiguousLength = 4, 4, 9
 	requiredCount := max(slices.Max(letterCounts[englishIndex+1:]), minLetterCount, letterCounts[englishIndex]/maxEnglishRatio)
 	return slices.DeleteFunc(matches, func(current match) bool {
-		isAmbiguous := symbols[current.start].base < unicode.MaxASCII && current.end-current.start <= minDistinctiveLength
+		isAmbiguous := symbols[current.start].base < unicode.MaxASCII && current.end-current.start <= maxAmbiguousLength
 		isOtherLanguage := current.languageIndex != englishIndex && letterCounts[current.languageIndex] < requiredCount
 		return current.concepts&^(common|spelling) == 0 || isAmbiguous && isOtherLanguage
 	})
@@ -139,12 +155,21 @@ func getOverriddenConcepts(outer match) concept {
 	if outer.is(neutral) {
 		return ^concept(0)
 	}
-	overridden := negation | clauseNegation | conjunction | digit | before | beforeSuffix | after | afterSuffix
+	overridden := negation | clauseNegation | negationSuffix | conjunction | digit | before | beforeSuffix | after | afterSuffix | consequence
 	if outer.is(money | paymentTerms | account | otherObject | referenceLabel) {
 		overridden |= pay | send | hold | urgency | viewing | access
 	}
 	if outer.is(before | beforeSuffix | deferral) {
 		overridden |= urgency
+	}
+	if outer.is(money | method) {
+		overridden |= account | channel | messenger
+	}
+	if outer.is(hold | receive) {
+		overridden |= viewing | contactRequest
+	}
+	if outer.is(located | longAbsence) {
+		overridden |= notCurrent | pay
 	}
 	if outer.is(thirdParty | landlord) {
 		overridden |= thirdParty | landlord

@@ -17,54 +17,97 @@ type paymentOrder struct {
 }
 
 // requestsPayment reports whether the sender asks for money without deferring it.
-func requestsPayment(parsed *document) bool {
-	if demandsEarlyPayment(parsed) {
+func requestsPayment(parsed *document, isSenderHost bool) bool {
+	// Students mostly describe their own payments, so theirs must address the recipient.
+	sentences := slices.DeleteFunc(slices.Clone(parsed.statements), func(sentence span) bool {
+		return !isSenderHost && !isImperative(sentence) && !hasDirectRequest(sentence)
+	})
+	if demandsEarlyPayment(sentences) {
 		return true
 	}
 	if slices.ContainsFunc(parsed.statements, func(sentence span) bool { return getPaymentOrder(sentence).isDeferred }) {
 		return false
 	}
-	return slices.ContainsFunc(parsed.statements, func(sentence span) bool {
-		return !sentence.has(question|unrelated) && slices.ContainsFunc(sentence.splitClauses(), isPaymentInstruction)
+	hasLeverage := isSenderHost && parsed.matches.affirms(pressure|access|cannotShow)
+	describesTerms := parsed.matches.has(paymentTerms | tenancyStart)
+	isRequest := func(clause span) bool {
+		switch {
+		case clause.has(paymentTerms):
+			return false
+		case isPaymentInstruction(clause):
+			return true
+		case hasLeverage && (hasPaymentVerb(clause) || clause.affirms(receive|demand|urgency)):
+			return true
+		}
+		// A host who brings up paying, with no terms and no deferral, is asking for it.
+		isConcrete := clause.affirms(pay) && clause.affirms(money|viewing) || hasPaymentVerb(clause) && clause.affirms(amount) ||
+			clause.affirms(money) && clause.affirms(demand) && clause.has(before|viewing) ||
+			clause.affirms(fee) && clause.affirms(viewing|access)
+		return isSenderHost && (clause.affirms(advanceFee) || !describesTerms && isConcrete)
+	}
+	return slices.ContainsFunc(sentences, func(sentence span) bool {
+		return slices.ContainsFunc(findPaymentClauses(sentence, false), isRequest)
 	})
+}
+
+func hasDirectRequest(sentence span) bool {
+	return slices.ContainsFunc(sentence, func(current match) bool { return current.isAffirmed(demand) && !current.is(obligation) })
 }
 
 // demandsEarlyPayment reports whether the sender asks for money now, or as a
 // condition of a viewing, the address, the keys or holding the room.
-func demandsEarlyPayment(parsed *document) bool {
-	mentionsMoney := parsed.matches.affirms(money)
-	return slices.ContainsFunc(parsed.statements, func(sentence span) bool {
-		if sentence.has(question | unrelated) {
-			return false
-		}
-		if sentence.affirms(paymentDemand) {
+func demandsEarlyPayment(sentences []span) bool {
+	mentionsMoney := slices.ContainsFunc(sentences, func(sentence span) bool { return sentence.affirms(money | method) })
+	return slices.ContainsFunc(sentences, func(sentence span) bool {
+		if (sentence.affirms(paymentDemand) || withholdsAccess(sentence)) && !sentence.has(question|unrelated) {
 			return true
 		}
-		clauses := slices.DeleteFunc(sentence.splitClauses(), func(clause span) bool {
-			refersToMoney := mentionsMoney && clause.affirms(send) && !clause.has(otherObject|access|channel|contactRequest)
-			return clause.has(ownPayment) || !clause.affirms(payment) && !refersToMoney
-		})
+		clauses := findPaymentClauses(sentence, mentionsMoney)
 		if len(clauses) == 0 {
 			return false
 		}
 		order := getPaymentOrder(sentence)
-		if order.isPaymentFirst || slices.ContainsFunc(clauses, isUrgentPayment) {
-			return true
+		isCondition := order.isPaymentFirst || !order.isDeferred && sentence.affirms(hold) && sentence.affirms(payment)
+		return slices.ContainsFunc(clauses, func(clause span) bool {
+			// "The bond is $1,200" only states an amount, whatever the other clauses say.
+			isStatement := clause.has(paymentTerms) && !clause.affirms(pay|send|demand|hold|before|beforeSuffix)
+			return !isStatement && (isCondition || isUrgentPayment(clause))
+		})
+	})
+}
+
+// ignoreListingTerms stops "rent up front" and "bond before the keys" from counting as demands.
+func ignoreListingTerms(matches span) {
+	for index, current := range matches {
+		if current.is(advance | keys) {
+			matches[index].concepts &^= urgency | access
 		}
-		return !order.isDeferred && sentence.affirms(hold) && sentence.affirms(payment)
+	}
+}
+
+// findPaymentClauses returns the clauses about money that the recipient would pay.
+// With mentionsMoney, "send it" counts as such a clause.
+func findPaymentClauses(sentence span, mentionsMoney bool) []span {
+	if sentence.has(question | unrelated) {
+		return nil
+	}
+	return slices.DeleteFunc(sentence.splitClauses(), func(clause span) bool {
+		refersToMoney := mentionsMoney && clause.affirms(send) && !clause.has(otherObject|access|channel|contactRequest)
+		return clause.has(ownPayment) || !clause.affirms(payment) && !refersToMoney
 	})
 }
 
 // isPaymentInstruction recognises "please pay the bond" and "send $500 to my account".
 func isPaymentInstruction(clause span) bool {
-	if clause.has(ownPayment | paymentTerms) {
-		return false
-	}
-	hasVerb := clause.affirms(pay) || clause.affirms(send) && clause.affirms(money) && !clause.has(otherObject)
-	isImperative := slices.ContainsFunc(clause, func(current match) bool {
-		return current.isClauseStart && current.isAffirmed(pay|send)
-	})
-	return hasVerb && (clause.affirms(demand) || clause.affirms(money) && (isImperative || clause.affirms(account)))
+	return hasPaymentVerb(clause) && (clause.affirms(demand) || clause.affirms(money) && (isImperative(clause) || clause.affirms(account)))
+}
+
+func hasPaymentVerb(clause span) bool {
+	return clause.affirms(pay) || clause.affirms(send) && clause.affirms(money) && !clause.has(otherObject)
+}
+
+func isImperative(matches span) bool {
+	return slices.ContainsFunc(matches, func(current match) bool { return current.isClauseStart && current.isAffirmed(pay|send) })
 }
 
 // isUrgentPayment requires the urgency to modify the payment: "come today and pay later" is not urgent.
@@ -72,11 +115,12 @@ func isUrgentPayment(clause span) bool {
 	if getPaymentOrder(clause).isDeferred && clause.has(milestone) {
 		return false
 	}
-	if !clause.affirms(pay|send|demand) && clause.has(paymentTerms) {
-		return false
-	}
 	for index, current := range clause {
-		if !current.isAffirmed(urgency) {
+		// "The rent now includes Wi-Fi" needs a verb to be a request; "bond first" does not.
+		if !current.is(advance) && !clause.affirms(pay|send|demand|advanceFee) {
+			continue
+		}
+		if !current.isAffirmed(urgency) || current.is(advance) && clause.has(paymentTerms) && !clause.has(demand) {
 			continue
 		}
 		modified, isFound := clause.findNearest(index, payment|send|milestone, maxCueDistance)
@@ -93,9 +137,11 @@ func getPaymentOrder(sentence span) paymentOrder {
 		var object match
 		switch {
 		case current.is(before | after):
-			object, _ = sentence.findNext(index, payment|milestone|access, maxObjectDistance)
-		case current.is(beforeSuffix | afterSuffix):
-			object, _ = sentence.findPrevious(index, payment|milestone|access, maxObjectDistance)
+			if next, _ := sentence.findNext(index, payment|receive|milestone|access, maxObjectDistance); next.clause == current.clause {
+				object = next
+			}
+		case current.is(beforeSuffix | afterSuffix | consequence):
+			object, _ = sentence.findPrevious(index, payment|receive|milestone|access, maxObjectDistance)
 		case current.is(urgency):
 			// "See the room first" defers whatever payment the sentence mentions.
 			modified, _ := sentence.findNearest(index, payment|send|milestone, maxListGap)
@@ -104,15 +150,19 @@ func getPaymentOrder(sentence span) paymentOrder {
 		default:
 			continue
 		}
+		if current.is(beforeSuffix) && current.is(viewing) {
+			// The term includes its object.
+			object = current
+		}
 		isBefore := current.is(before | beforeSuffix)
 		switch {
 		case isBefore && object.is(viewing|access) && !sentence.has(tenancyStart):
 			order.isPaymentFirst = true
-		case isBefore && object.is(payment) && (sentence.has(cannotShow) || withholdsAccess(sentence)):
+		case isBefore && object.is(payment) && sentence.has(cannotShow):
 			order.isPaymentFirst = true
-		case !isBefore && object.isAffirmed(payment) && sentence.has(viewing|access|hold):
+		case !isBefore && object.isAffirmed(payment|receive) && sentence.has(viewing|access|hold):
 			order.isPaymentFirst = true
-		case isBefore && object.is(payment|tenancyStart), !isBefore && object.is(milestone):
+		case isBefore && object.is(payment|tenancyStart) && sentence.has(milestone), current.is(after|afterSuffix) && object.is(milestone):
 			order.isDeferred = true
 		}
 	}
@@ -121,35 +171,25 @@ func getPaymentOrder(sentence span) paymentOrder {
 	return order
 }
 
-// withholdsAccess recognises the first half of "no address until you pay".
+// withholdsAccess recognises "no address until you pay" and "if the money is not in, I will not hold it".
 func withholdsAccess(sentence span) bool {
-	index := slices.IndexFunc(sentence, func(current match) bool { return current.is(viewing | access | hold) })
-	return index >= 0 && sentence[index].isNegated && !sentence[:index].has(pay)
-}
-
-// proposesUntraceablePayment reports whether the sender asks for or offers a
-// payment that cannot be recovered, or one to an account outside Australia.
-func proposesUntraceablePayment(parsed *document) bool {
-	mentionsPayment := parsed.matches.has(payment)
-	return slices.ContainsFunc(parsed.statements, func(sentence span) bool {
-		if sentence.has(unrelated) {
-			return false
-		}
-		if sentence.affirms(method) && (mentionsPayment || sentence.has(send|proposal|demand)) {
-			return true
-		}
-		for index, current := range sentence {
-			if current.isAffirmed(abroad|country) && isAccountLocation(sentence, index) && (mentionsPayment || sentence.has(send)) {
-				return true
-			}
-		}
+	if !sentence.has(payment) || sentence.has(tenancyStart|deferral|ownPayment) {
 		return false
-	})
-}
-
-// isAccountLocation reports whether the foreign location at index describes a bank account.
-func isAccountLocation(sentence span, index int) bool {
-	const maxAccountDistance = 14
-	_, isFound := sentence.findNearest(index, account, maxAccountDistance)
-	return isFound
+	}
+	negationCount, isWithheld, isConditional := 0, false, false
+	for index, current := range sentence {
+		switch {
+		case current.is(negation | clauseNegation | negationSuffix):
+			negationCount++
+		case current.is(before | after):
+			object, _ := sentence.findNext(index, payment|milestone|access, maxObjectDistance)
+			isConditional = isConditional || object.is(payment)
+		case current.is(beforeSuffix):
+			object, _ := sentence.findPrevious(index, payment|milestone|access, maxObjectDistance)
+			isConditional = isConditional || object.is(payment)
+		}
+		isWithheld = isWithheld || current.isNegated && current.is(access|hold|viewing)
+	}
+	// "Do not pay if you have not seen it" also has two negations, so those need more than a viewing.
+	return isWithheld && (isConditional || negationCount > 1 && sentence.has(access|hold) && !sentence.has(viewing))
 }

@@ -16,6 +16,10 @@ const (
 	FlagUnknownLink             Flag = "unknown_link"
 )
 
+var allFlags = []Flag{
+	FlagPaymentBeforeInspection, FlagUntraceablePayment, FlagOffPlatformContact, FlagOverseasLandlord, FlagUnknownLink,
+}
+
 // Message is a chat message with the context that the rules depend on.
 type Message struct {
 	Text string
@@ -42,7 +46,7 @@ func Check(message Message) Result {
 	}
 	matchesRule := func(rule func(*document) bool) bool { return slices.ContainsFunc(documents, rule) }
 
-	hasPaymentRequest := matchesRule(requestsPayment)
+	hasPaymentRequest := matchesRule(func(parsed *document) bool { return requestsPayment(parsed, message.IsSenderHost) })
 	return Result{
 		HasPaymentRequest: hasPaymentRequest,
 		Flags: collectFlags(map[Flag]bool{
@@ -51,7 +55,7 @@ func Check(message Message) Result {
 			FlagOffPlatformContact:      !message.IsInspectionConfirmed && matchesRule(movesOffPlatform),
 			FlagOverseasLandlord:        message.IsSenderHost && matchesRule(claimsOverseasLandlord),
 			// An engine can respace a URL, so only the original's links count.
-			FlagUnknownLink: hasUnknownLink(documents[0].text),
+			FlagUnknownLink: hasUnknownLink(documents[0].revealedText),
 		}),
 	}
 }
@@ -60,18 +64,16 @@ func Check(message Message) Result {
 // states payment terms, so only a demand for early payment is flagged.
 func CheckListingText(text string) []Flag {
 	parsed := parseDocument(text)
+	ignoreListingTerms(parsed.matches)
 	return collectFlags(map[Flag]bool{
-		FlagPaymentBeforeInspection: demandsEarlyPayment(parsed),
+		FlagPaymentBeforeInspection: demandsEarlyPayment(parsed.statements),
 		FlagUntraceablePayment:      proposesUntraceablePayment(parsed),
 		FlagOffPlatformContact:      movesOffPlatform(parsed),
 		FlagOverseasLandlord:        claimsOverseasLandlord(parsed),
-		FlagUnknownLink:             hasUnknownLink(parsed.text),
+		FlagUnknownLink:             hasUnknownLink(parsed.revealedText),
 	})
 }
 
 func collectFlags(isRaised map[Flag]bool) []Flag {
-	flags := []Flag{
-		FlagPaymentBeforeInspection, FlagUntraceablePayment, FlagOffPlatformContact, FlagOverseasLandlord, FlagUnknownLink,
-	}
-	return slices.DeleteFunc(flags, func(flag Flag) bool { return !isRaised[flag] })
+	return slices.DeleteFunc(slices.Clone(allFlags), func(flag Flag) bool { return !isRaised[flag] })
 }

@@ -12,7 +12,7 @@ type symbol struct {
 	isUnspaced      bool
 	clause          int
 	sentence        int
-	followsCurrency bool
+	hasCurrencySign bool
 }
 
 // splitSymbols converts normalised text to symbols. correctWord may replace each word.
@@ -20,7 +20,6 @@ func splitSymbols(text string, correctWord func([]rune) []rune) []symbol {
 	characters := []rune(strings.ReplaceAll(text, "'", ""))
 	symbols := make([]symbol, 0, len(characters))
 	var clause, sentence int
-	var followsCurrency bool
 	for index := 0; index < len(characters); {
 		end := findWordEnd(characters, index)
 		if end == index {
@@ -30,13 +29,12 @@ func splitSymbols(text string, correctWord func([]rune) []rune) []symbol {
 				clause++
 			case endsClause(characters, index):
 				clause++
-			case unicode.Is(unicode.Sc, characters[index]):
-				followsCurrency = true
 			}
 			index++
 			continue
 		}
 		isUnspacedWord := isUnspaced(characters[index])
+		hasCurrencySign := getCharacter(characters, index-1) == '$' || strings.ContainsRune("$불刀", getCharacter(characters, end))
 		for offset, character := range correctWord(characters[index:end]) {
 			if unicode.Is(unicode.Inherited, character) {
 				continue
@@ -44,10 +42,9 @@ func splitSymbols(text string, correctWord func([]rune) []rune) []symbol {
 			symbols = append(symbols, symbol{
 				base: removeAccent(character), accented: character,
 				isWordStart: offset == 0, isUnspaced: isUnspacedWord,
-				clause: clause, sentence: sentence, followsCurrency: followsCurrency,
+				clause: clause, sentence: sentence, hasCurrencySign: hasCurrencySign,
 			})
 		}
-		followsCurrency = false
 		index = end
 	}
 	return symbols

@@ -1,0 +1,30 @@
+package scam
+
+import "slices"
+
+// proposesUntraceablePayment reports whether the sender asks for or offers a
+// payment that cannot be recovered, or one to an account outside Australia.
+func proposesUntraceablePayment(parsed *document) bool {
+	mentionsPayment := parsed.matches.has(payment)
+	return slices.ContainsFunc(parsed.statements, func(sentence span) bool {
+		if sentence.has(unrelated) {
+			return false
+		}
+		if sentence.affirms(method) && (mentionsPayment || sentence.has(send|proposal|demand)) {
+			return true
+		}
+		for index, current := range sentence {
+			if current.isAffirmed(abroad|country) && isAccountLocation(sentence, index) && (mentionsPayment || sentence.has(send)) {
+				return true
+			}
+		}
+		return false
+	})
+}
+
+// isAccountLocation reports whether the foreign location at index describes a bank account.
+func isAccountLocation(sentence span, index int) bool {
+	const maxAccountDistance = 14
+	_, isFound := sentence.findNearest(index, account, maxAccountDistance)
+	return isFound
+}
