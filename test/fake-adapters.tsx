@@ -37,7 +37,7 @@ export function createFakeAdapters(overrides: Partial<Adapters> = {}): Adapters 
     network: { addConnectionListener: jest.fn(() => jest.fn()) },
     notifications: {
       ...createFakePermission('denied'),
-      getDeviceToken: jest.fn(async () => ({ platform: 'ios', token: 'device-token' })),
+      getDeviceToken: jest.fn(async () => ({ platform: 'ios' as const, token: 'device-token' })),
       addTokenListener: jest.fn(() => jest.fn()),
       takeLaunchNotification: jest.fn(() => null),
       addTapListener: jest.fn(() => jest.fn()),

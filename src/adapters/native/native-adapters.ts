@@ -4,6 +4,7 @@ import type { Adapters } from '@/adapters/adapters';
 import { NativeMap } from '@/adapters/map-native';
 import { nativeCamera, NativeCameraView } from '@/adapters/native/camera';
 import { NativeDatePicker } from '@/adapters/native/date-picker';
+import { fileUploadTransport } from '@/adapters/native/file-upload-transport';
 import { NativeLottieView } from '@/adapters/native/lottie';
 import { nativeNetwork } from '@/adapters/native/network';
 import { nativeNotifications } from '@/adapters/native/notifications';
@@ -20,5 +21,6 @@ export const nativeAdapters: Adapters = {
   notifications: nativeNotifications,
   secureStore: nativeSecureStore,
   createUploadPart: createNativeUploadPart,
+  fileUploadTransport,
   openSettings: () => Linking.openSettings(),
 };

@@ -1,12 +1,18 @@
 import { Stack } from 'expo-router';
 
 import { STACK_SCREEN_OPTIONS } from '@/components/navigation/screen-options';
+import { PushNotificationHandler } from '@/components/notifications/push-notification-handler';
+import { VerificationSheetHost } from '@/components/verification/verification-sheet-host';
 
 export function MemberLayout() {
   return (
-    <Stack screenOptions={STACK_SCREEN_OPTIONS}>
-      <Stack.Screen name="index" options={{ animation: 'none' }} />
-      <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
-    </Stack>
+    <>
+      <Stack screenOptions={STACK_SCREEN_OPTIONS}>
+        <Stack.Screen name="index" options={{ animation: 'none' }} />
+        <Stack.Screen name="(tabs)" options={{ animation: 'fade' }} />
+      </Stack>
+      <PushNotificationHandler />
+      <VerificationSheetHost />
+    </>
   );
 }

@@ -1,0 +1,55 @@
+import { defineConfig } from '@playwright/test';
+
+import { findChromium } from './e2e/support/chromium';
+import { API_PORT, API_URL, PREVIEW_PORT, PREVIEW_URL } from './e2e/support/servers';
+
+// Both the preview and the tests' API client read the app's own setting.
+process.env.EXPO_PUBLIC_API_URL = API_URL;
+
+// The first start compiles the Go server.
+const SERVER_START_TIMEOUT_MS = 480_000;
+const reuseExistingServer = Boolean(process.env.E2E_REUSE_SERVERS);
+
+export default defineConfig({
+  globalSetup: './e2e/support/global-setup.ts',
+  forbidOnly: Boolean(process.env.CI),
+  fullyParallel: true,
+  workers: 2,
+  timeout: 180_000,
+  expect: { timeout: 20_000 },
+  reporter: 'list',
+  use: {
+    baseURL: PREVIEW_URL,
+    actionTimeout: 30_000,
+    viewport: { width: 390, height: 844 },
+    locale: 'en-AU',
+    timezoneId: 'Australia/Sydney',
+    screenshot: 'only-on-failure',
+    launchOptions: { executablePath: findChromium() },
+  },
+  projects: [
+    { name: 'flows', testDir: './e2e', testIgnore: '**/screenshots/**' },
+    { name: 'screenshots', testDir: './e2e/screenshots', use: { reducedMotion: 'reduce' } },
+  ],
+  webServer: [
+    {
+      name: 'api',
+      command: `go run ./dev -ephemeral -listen-address 127.0.0.1:${API_PORT}`,
+      cwd: 'server',
+      url: `${API_URL}/readyz`,
+      // The server drops its temporary database on SIGTERM.
+      gracefulShutdown: { signal: 'SIGTERM', timeout: 30_000 },
+
+      timeout: SERVER_START_TIMEOUT_MS,
+      reuseExistingServer,
+    },
+    {
+      name: 'preview',
+      command: `npx expo start dev/preview --port ${PREVIEW_PORT}`,
+      env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
+      url: PREVIEW_URL,
+      timeout: SERVER_START_TIMEOUT_MS,
+      reuseExistingServer,
+    },
+  ],
+});
