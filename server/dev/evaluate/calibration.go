@@ -11,7 +11,6 @@ import (
 // parameterSteps changes one parameter by one step, up (1) or down (-1).
 var parameterSteps = []func(parameters *estimate.Parameters, direction int){
 	func(p *estimate.Parameters, direction int) { p.WaitFraction += 0.05 * float64(direction) },
-	func(p *estimate.Parameters, direction int) { p.TransferTime += time.Duration(direction) * time.Minute },
 	func(p *estimate.Parameters, direction int) { p.FeederWait += time.Duration(direction) * time.Minute },
 	func(p *estimate.Parameters, direction int) {
 		p.FeederWaitPerKM += time.Duration(direction) * time.Minute
@@ -29,7 +28,7 @@ func calibrateParameters(network *estimate.Network, references []referenceJourne
 			for _, direction := range []int{-1, 1} {
 				candidate := best
 				applyStep(&candidate, direction)
-				if candidate.WaitFraction < 0 || candidate.TransferTime < 0 || candidate.FeederWait < 0 || candidate.FeederWaitPerKM < 0 {
+				if candidate.WaitFraction < 0 || candidate.FeederWait < 0 || candidate.FeederWaitPerKM < 0 {
 					continue
 				}
 				if candidateError := sumAbsoluteErrors(network, references, candidate); candidateError < bestError {

@@ -54,7 +54,7 @@ func (d door) isRegional() bool {
 
 func (s *search) addFeederRide(from *step, metres, lineMetres float64) step {
 	wait := s.parameters.FeederWait + time.Duration(lineMetres/1000*float64(s.parameters.FeederWaitPerKM))
-	return from.addRide(newLocalBusSegment(metres, s.parameters.FeederSpeedKPH), wait+s.getTransferTime(from))
+	return from.addRide(newLocalBusSegment(metres, s.parameters.FeederSpeedKPH), wait)
 }
 
 func newLocalBusSegment(metres, speedKPH float64) journey.Segment {

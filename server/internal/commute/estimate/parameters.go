@@ -6,8 +6,6 @@ import "time"
 type Parameters struct {
 	// WaitFraction is the expected wait as a fraction of a line's headway.
 	WaitFraction float64
-	// TransferTime is added at each change of vehicle.
-	TransferTime time.Duration
 	// FeederWait is the expected wait for a local bus next to a listed line.
 	FeederWait time.Duration
 	// FeederWaitPerKM is added for each kilometre from the door to the nearest listed line, because
@@ -20,8 +18,7 @@ type Parameters struct {
 // DefaultParameters are calibrated on Adelaide only, so the other cities remain a test of the model.
 var DefaultParameters = Parameters{
 	WaitFraction:    0.5,
-	TransferTime:    1 * time.Minute,
-	FeederWait:      6 * time.Minute,
-	FeederWaitPerKM: 5 * time.Minute,
-	FeederSpeedKPH:  12,
+	FeederWait:      4 * time.Minute,
+	FeederWaitPerKM: 2 * time.Minute,
+	FeederSpeedKPH:  11,
 }

@@ -74,10 +74,10 @@ func (s *search) rideLine(riddenLine *line) {
 	for _, visit := range riddenLine.stops {
 		if boarding != nil {
 			ride := journey.Segment{Mode: riddenLine.mode, Line: riddenLine.name, Duration: visit.offset - boardingOffset}
-			keepCheaper(&s.best[visit.stopIndex], boarding.addRide(ride, lineWait+s.getTransferTime(boarding)))
+			keepCheaper(&s.best[visit.stopIndex], boarding.addRide(ride, lineWait))
 		}
 		if candidate := s.beforeRides[visit.stopIndex]; candidate != nil {
-			if startCost := candidate.cost + s.getTransferTime(candidate) - visit.offset; startCost < bestStartCost {
+			if startCost := candidate.cost - visit.offset; startCost < bestStartCost {
 				boarding, boardingOffset, bestStartCost = candidate, visit.offset, startCost
 			}
 		}
@@ -118,13 +118,6 @@ func (s *search) findDirectPath(destination door) *step {
 		keepCheaper(&best, ride.addWalk(feederWalk))
 	}
 	return best
-}
-
-func (s *search) getTransferTime(from *step) time.Duration {
-	if from.hasRide() {
-		return s.parameters.TransferTime
-	}
-	return 0
 }
 
 func newJourney(lastStep *step) *journey.Journey {
