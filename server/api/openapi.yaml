@@ -467,6 +467,16 @@ paths:
           description: The sum of the threads' unread counts.
           content: { application/json: { schema: { $ref: '#/components/schemas/UnreadMessageCount' } } }
         default: { $ref: '#/components/responses/Problem' }
+  /threads/listings:
+    get:
+      operationId: listThreadListings
+      summary: List the caller's own listings that have threads
+      x-access: member
+      responses:
+        '200':
+          description: The newest 100 listings, in one page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ThreadListingPage' } } }
+        default: { $ref: '#/components/responses/Problem' }
   /threads/{id}:
     parameters: [{ $ref: '#/components/parameters/ID' }]
     get:
@@ -776,7 +786,6 @@ components:
         - malformed_request
         - media_unavailable
         - message_empty
-        - message_rate_limited
         - message_too_long
         - not_found
         - own_listing_thread
@@ -797,7 +806,6 @@ components:
         - text_contains_scam_pattern
         - thread_closed
         - thread_not_found
-        - thread_rate_limited
         - unauthenticated
         - upload_interrupted
         - validation_failed
@@ -1328,6 +1336,12 @@ components:
       required: [items, nextCursor]
       properties:
         items: { type: array, items: { $ref: '#/components/schemas/Thread' } }
+        nextCursor: { type: string, nullable: true }
+    ThreadListingPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/ListingPreview' } }
         nextCursor: { type: string, nullable: true }
     ListingThreadRequest:
       type: object

@@ -16,7 +16,7 @@ CREATE UNIQUE INDEX threads_listing_seeker_key ON threads (listing_id, initiator
 CREATE UNIQUE INDEX threads_roommate_pair_key
     ON threads (least(initiator_id, recipient_id), greatest(initiator_id, recipient_id))
     WHERE type = 'roommate' AND initiator_id IS NOT NULL AND recipient_id IS NOT NULL;
-CREATE INDEX threads_initiator_index ON threads (initiator_id, created_at);
+CREATE INDEX threads_initiator_index ON threads (initiator_id);
 CREATE INDEX threads_recipient_index ON threads (recipient_id);
 
 CREATE TABLE thread_members (
@@ -62,6 +62,14 @@ SELECT threads.*, members.user_id AS viewer_id, members.last_read_sequence
 FROM thread_members members
 JOIN threads ON threads.id = members.thread_id
 WHERE NOT EXISTS (SELECT FROM blocked_pairs WHERE user_id = threads.initiator_id AND other_id = threads.recipient_id);
+
+-- The users who receive what sender_id sends to a thread.
+CREATE VIEW thread_recipients AS
+SELECT senders.thread_id, senders.user_id AS sender_id, users.id AS user_id, users.language
+FROM thread_members senders
+JOIN thread_members members ON members.thread_id = senders.thread_id AND members.user_id <> senders.user_id
+JOIN users ON users.id = members.user_id AND users.suspended_at IS NULL
+WHERE NOT EXISTS (SELECT FROM blocked_pairs WHERE user_id = senders.user_id AND other_id = members.user_id);
 
 -- The messages that viewer_id may read.
 CREATE VIEW visible_messages AS

@@ -40,6 +40,16 @@ paths:
           description: The sum of the threads' unread counts.
           content: { application/json: { schema: { $ref: '#/components/schemas/UnreadMessageCount' } } }
         default: { $ref: '#/components/responses/Problem' }
+  /threads/listings:
+    get:
+      operationId: listThreadListings
+      summary: List the caller's own listings that have threads
+      x-access: member
+      responses:
+        '200':
+          description: The newest 100 listings, in one page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ThreadListingPage' } } }
+        default: { $ref: '#/components/responses/Problem' }
   /threads/{id}:
     parameters: [{ $ref: '#/components/parameters/ID' }]
     get:
@@ -108,6 +118,12 @@ schemas:
     required: [items, nextCursor]
     properties:
       items: { type: array, items: { $ref: '#/components/schemas/Thread' } }
+      nextCursor: { type: string, nullable: true }
+  ThreadListingPage:
+    type: object
+    required: [items, nextCursor]
+    properties:
+      items: { type: array, items: { $ref: '#/components/schemas/ListingPreview' } }
       nextCursor: { type: string, nullable: true }
   ListingThreadRequest:
     type: object
@@ -220,5 +236,3 @@ errorCodes:
   - own_listing_thread
   - message_empty
   - message_too_long
-  - message_rate_limited
-  - thread_rate_limited

@@ -1,4 +1,4 @@
-// Package chat stores threads and messages.
+// Package chat stores threads and messages. The views in its migration decide who sees which.
 package chat
 
 import (
