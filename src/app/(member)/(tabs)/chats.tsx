@@ -1,0 +1,3 @@
+import { ChatsScreen } from '@/components/chat/chats-screen';
+
+export default ChatsScreen;

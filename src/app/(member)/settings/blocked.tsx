@@ -1,0 +1,3 @@
+import { BlockedMembersScreen } from '@/components/chat/blocked-members-screen';
+
+export default BlockedMembersScreen;

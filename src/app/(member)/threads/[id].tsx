@@ -1,0 +1,3 @@
+import { ThreadScreen } from '@/components/chat/thread-screen';
+
+export default ThreadScreen;
