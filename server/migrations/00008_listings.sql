@@ -39,6 +39,10 @@ CREATE TABLE listings (
     approximate_lat       double precision NOT NULL DEFAULT 0,
     approximate_lng       double precision NOT NULL DEFAULT 0,
 
+    -- What the fake-listing checks or a moderator last accepted. Only changes are checked again.
+    cleared_photos        text[],
+    cleared_rent_weekly   integer NOT NULL DEFAULT 0,
+
     published_at          timestamptz,
     commutes_computed_at  timestamptz,
     host_active_at        timestamptz NOT NULL DEFAULT now(),

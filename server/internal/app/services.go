@@ -60,7 +60,7 @@ func newServices(dependencies Dependencies, db *gorm.DB, jobs *job.Queue) httpap
 		Chat: services.Chat, Notifications: services.Notifications,
 	}
 	services.Saved = &saved.Service{
-		DB: db, Clock: dependencies.Clock,
+		DB: db,
 		Notifications: services.Notifications,
 	}
 	services.Accounts = &account.Service{

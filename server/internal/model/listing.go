@@ -84,6 +84,9 @@ type Listing struct {
 	ApproximateLat float64
 	ApproximateLng float64
 
+	ClearedPhotos     pq.StringArray `gorm:"type:text[]"`
+	ClearedRentWeekly int
+
 	PublishedAt         *time.Time
 	CommutesComputedAt  *time.Time
 	HostActiveAt        time.Time
@@ -168,4 +171,12 @@ type LowRent struct {
 	RentWeekly       int `json:"rentWeekly"`
 	MedianRentWeekly int `json:"medianRentWeekly"`
 	ListingCount     int `json:"listingCount"`
+}
+
+// ListingTranslation caches one part of a listing's text in one language.
+type ListingTranslation struct {
+	ListingID  uuid.UUID
+	Language   Language
+	SourceHash []byte
+	Text       string
 }

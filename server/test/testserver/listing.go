@@ -6,8 +6,10 @@ import (
 	"github.com/google/uuid"
 	"github.com/lib/pq"
 	"github.com/stretchr/testify/require"
+	"gorm.io/gorm"
 
 	"verandah/server/internal/geography"
+	"verandah/server/internal/listing"
 	"verandah/server/internal/model"
 )
 
@@ -75,6 +77,14 @@ func (s *Server) CreateLiveListing(host *Client, options ...ListingOption) *mode
 	}
 	approximateLocation := geography.OffsetPoint(geography.Point{Lat: row.Lat, Lng: row.Lng}, 200, 1)
 	row.ApproximateLat, row.ApproximateLng = approximateLocation.Lat, approximateLocation.Lng
-	require.NoError(s.T, s.DB.Create(row).Error)
+	s.Transact(func(tx *gorm.DB) error {
+		if err := tx.Create(row).Error; err != nil {
+			return err
+		}
+		if err := s.App.Listings.RefreshCommutes(tx, row); err != nil {
+			return err
+		}
+		return listing.RefreshSearchEntries(tx, row.ID)
+	})
 	return row
 }
