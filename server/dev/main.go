@@ -101,6 +101,7 @@ func runServer(ctx context.Context, listenAddress string, isEphemeral bool) (err
 	application.Engine.GET("/dev/sms", func(c *gin.Context) { c.JSON(http.StatusOK, smsSender.ListMessages()) })
 	application.Engine.GET("/dev/mail", func(c *gin.Context) { c.JSON(http.StatusOK, mailSender.ListMessages()) })
 	application.Engine.GET("/dev/push", func(c *gin.Context) { c.JSON(http.StatusOK, pushSender.ListMessages()) })
+	application.Engine.POST("/dev/users/:id/verify", newVerifyUserHandler(db))
 
 	if err := seed.SeedOnce(ctx, db, application); err != nil {
 		return fmt.Errorf("seed sample data: %w", err)

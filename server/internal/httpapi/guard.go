@@ -90,6 +90,9 @@ func guardOperations(operations map[string]operation, authService *auth.Service)
 			writeProblem(c, err)
 			return
 		}
+		if operation.route.Operation.RequestBody != nil && !operation.hasJSONBody {
+			c.Request.Body = newStallTimeoutBody(c.Writer, c.Request.Body, uploadStallTimeout)
+		}
 		c.Next()
 	}
 }

@@ -77,7 +77,7 @@ func checkPublicText(listing *model.Listing) []apperror.FieldError {
 		switch {
 		case containsStreetAddress(part.text, listing.AddressLine):
 			fields = append(fields, apperror.FieldError{Field: part.field, Code: apperror.TextContainsAddress})
-		case slices.Contains(flags, scam.OffPlatformContact) || slices.Contains(flags, scam.UnknownLink):
+		case slices.Contains(flags, scam.FlagOffPlatformContact) || slices.Contains(flags, scam.FlagUnknownLink):
 			fields = append(fields, apperror.FieldError{Field: part.field, Code: apperror.TextContainsContactDetails})
 		case len(flags) > 0:
 			fields = append(fields, apperror.FieldError{Field: part.field, Code: apperror.TextContainsScamPattern})
