@@ -1,5 +1,6 @@
 import { useState } from 'react';
 
+import { NotificationBell } from '@/components/notifications/notification-bell';
 import { PanelScreen } from '@/components/ui/panel-screen';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { useSearchCriteria } from '@/hooks/use-search-criteria';
@@ -26,6 +27,7 @@ export function SearchScreen() {
   return (
     <PanelScreen
       titleContent={<CampusButton {...searchProps} />}
+      actions={<NotificationBell />}
       headerContent={<SearchField {...searchProps} onOpenFilters={filterSheet.open} />}
     >
       {isHydrated && view === 'list' && <SearchList {...searchProps} onViewChange={setView} />}
