@@ -22,7 +22,9 @@ export const PERTH_CAMPUS = createCampus({
 /** Renders Search for a student of the Sydney campus. The caller mocks `GET /listings`. */
 export async function renderSearch(userOverrides: Partial<User> = {}) {
   mockApi('GET /campuses', createPage([SYDNEY_CAMPUS, PERTH_CAMPUS]));
-  const view = renderScreen(<SearchScreen />, { user: createUser({ campusId: SYDNEY_CAMPUS.id, ...userOverrides }) });
+  const view = renderScreen(<SearchScreen />, {
+    user: createUser({ campusId: SYDNEY_CAMPUS.id, ...userOverrides }),
+  });
   await flushUpdates(100);
   return view;
 }

@@ -10,14 +10,22 @@ jest.mock('react-native-maps', () => {
     useImperativeHandle(ref, () => ({ animateToRegion: jest.fn() }));
     return <View {...props} />;
   }
-  return { __esModule: true, default: MapView, Circle: View, Marker: View, PROVIDER_GOOGLE: 'google' };
+  return {
+    __esModule: true,
+    default: MapView,
+    Circle: View,
+    Marker: View,
+    PROVIDER_GOOGLE: 'google',
+  };
 });
 
 const CENTER = { lat: -34, lng: 151 };
 const REGION = { latitude: -34, longitude: 151, latitudeDelta: 1, longitudeDelta: 2 };
 
 function renderMap(props: Partial<MapProps>) {
-  render(<NativeMap accessibilityLabel="Map" camera={{ center: CENTER, spanMeters: 1000 }} {...props} />);
+  render(
+    <NativeMap accessibilityLabel="Map" camera={{ center: CENTER, spanMeters: 1000 }} {...props} />,
+  );
   return screen.getByLabelText('Map');
 }
 
@@ -41,7 +49,9 @@ test('a dragged pin reports its coordinates', () => {
   const onPinMove = jest.fn();
   renderMap({ pin: { coordinates: CENTER, label: 'Pin' }, onPinMove });
 
-  fireEvent(screen.getByLabelText('Pin'), 'dragEnd', { nativeEvent: { coordinate: { latitude: -33, longitude: 150 } } });
+  fireEvent(screen.getByLabelText('Pin'), 'dragEnd', {
+    nativeEvent: { coordinate: { latitude: -33, longitude: 150 } },
+  });
 
   expect(onPinMove).toHaveBeenCalledWith({ lat: -33, lng: 150 });
 });

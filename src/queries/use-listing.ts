@@ -5,7 +5,7 @@ import { getListing, getListingTranslation, type Listing } from '@/api/generated
 import { listingKeys } from './keys/listings';
 import { useCurrentUser } from './use-current-user';
 
-/** `campusId` is the commute's destination; null means the profile's campus. */
+/** `campusId` is the commute's destination. */
 export function useListing(id: string, campusId: string | null) {
   return useQuery({
     queryKey: listingKeys.detail(id, campusId),

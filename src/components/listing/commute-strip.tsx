@@ -9,10 +9,10 @@ import { Text } from '@/components/ui/text';
 import { colors, gradients, spacing } from '@/constants/theme';
 
 export function useCommuteLabel({ commuteMinutes, commuteSource }: ListingSummary): string {
-  const { t } = useTranslation('listing');
+  const { t } = useTranslation('commute');
 
-  if (commuteMinutes === null) return t('commute.unavailable');
-  return t(commuteSource === 'timetable' ? 'commute.exact' : 'commute.estimate', {
+  if (commuteMinutes === null) return t('unavailable');
+  return t(commuteSource === 'timetable' ? 'minutes' : 'aboutMinutes', {
     minutes: commuteMinutes,
   });
 }
@@ -40,7 +40,7 @@ export function CommuteStrip({
       <IconText icon={TramFront} color="gray900">
         <Trans
           t={t}
-          i18nKey="commute.toCampus"
+          i18nKey="commuteToCampus"
           values={{ duration: commuteLabel, campus: campusName }}
           components={{ bold: <Text weight="bold" /> }}
         />

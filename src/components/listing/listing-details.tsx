@@ -11,6 +11,7 @@ import type { useListing } from '@/queries/use-listing';
 
 import { AreaSection } from './area-section';
 import { AvailabilityNotice } from './availability-notice';
+import { CommuteSection } from './commute-section';
 import { HostCard } from './host-card';
 import { HouseRulesSection } from './house-rules-section';
 import { InclusionsSection } from './inclusions-section';
@@ -26,14 +27,15 @@ const HEADER_HEIGHT = 60;
 
 type ListingDetailsProps = {
   listing: Listing;
-  refetch: ReturnType<typeof useListing>['refetch'];
+  campusId: string | null;
+  query: Pick<ReturnType<typeof useListing>, 'refetch' | 'isPlaceholderData'>;
 };
 
-export function ListingDetails({ listing, refetch }: ListingDetailsProps) {
+export function ListingDetails({ listing, campusId, query }: ListingDetailsProps) {
   const insets = useSafeAreaInsets();
   const isOwner = useCurrentUser().id === listing.host.id;
   const { text, translationState, toggleOriginal } = useListingText(listing);
-  const { isRefreshing, refresh } = usePullToRefresh(refetch);
+  const { isRefreshing, refresh } = usePullToRefresh(query.refetch);
   const [isHeaderSolid, setIsHeaderSolid] = useState(false);
   const solidHeaderOffset = useGalleryHeight() - sizes.panelOverlap - insets.top - HEADER_HEIGHT;
 
@@ -59,6 +61,11 @@ export function ListingDetails({ listing, refetch }: ListingDetailsProps) {
         <View style={styles.panel}>
           <AvailabilityNotice status={listing.status} isOwner={isOwner} />
           <ListingOverview listing={listing} title={text.title} />
+          <CommuteSection
+            commute={listing.commute}
+            campusId={campusId}
+            isLoading={query.isPlaceholderData}
+          />
           <ListingDescription
             listing={listing}
             description={text.description}

@@ -1,4 +1,5 @@
 import { act, screen } from '@testing-library/react-native';
+import { useVideoPlayer } from 'expo-video';
 
 import type { Listing, ListingTranslation, User } from '@/api/generated';
 import { ListingScreen } from '@/components/listing/listing-screen';
@@ -9,8 +10,24 @@ import { createPage, mockApi, mockApiProblem } from '@/test/mock-api';
 import { flushUpdates, renderScreen } from '@/test/render-screen';
 import { pressByRole } from '@/test/render-search';
 
+jest.mock('expo-video', () => {
+  const player = {
+    status: 'readyToPlay',
+    play: jest.fn(),
+    addListener: () => ({ remove: jest.fn() }),
+  };
+  return { useVideoPlayer: jest.fn(() => player), VideoView: () => null };
+});
+
 const LISTING = createListing();
-const ADDRESS = { addressLine: '14 Wattlebird Lane', suburb: 'Kingsford', state: 'NSW', postcode: '2032', lat: -33.923, lng: 151.226 } as const;
+const ADDRESS = {
+  addressLine: '14 Wattlebird Lane',
+  suburb: 'Kingsford',
+  state: 'NSW',
+  postcode: '2032',
+  lat: -33.923,
+  lng: 151.226,
+} as const;
 const TRANSLATION: ListingTranslation = {
   status: 'translated',
   title: 'Habitación soleada',
@@ -49,7 +66,10 @@ test('a past available date reads as now', async () => {
 test('without an address, the map has a 500 m circle and no pin', async () => {
   await renderListing();
 
-  expect(screen.getByTestId('map').props.circle).toMatchObject({ center: LISTING.approximateLocation, radiusMeters: 500 });
+  expect(screen.getByTestId('map').props.circle).toMatchObject({
+    center: LISTING.approximateLocation,
+    radiusMeters: 500,
+  });
   expect(screen.getByTestId('map')).not.toHaveProp('pin');
 });
 
@@ -57,7 +77,10 @@ test('a revealed address is shown with its pin', async () => {
   await renderListing({ address: ADDRESS });
 
   expect(screen.getByText(ADDRESS.addressLine)).toBeOnTheScreen();
-  expect(screen.getByTestId('map').props.pin.coordinates).toEqual({ lat: ADDRESS.lat, lng: ADDRESS.lng });
+  expect(screen.getByTestId('map').props.pin.coordinates).toEqual({
+    lat: ADDRESS.lat,
+    lng: ADDRESS.lng,
+  });
 });
 
 test('extra bills are added to the rent', async () => {
@@ -114,6 +137,15 @@ test('the gallery opens full screen', async () => {
   await pressByRole('button', 'View photos full screen');
 
   expect(screen.getByText('Photo 1 of 2')).toBeOnTheScreen();
+});
+
+test('the video loads only when its button is pressed', async () => {
+  await renderListing({ video: { key: 'video-1', durationSec: 72 } });
+  expect(useVideoPlayer).not.toHaveBeenCalled();
+
+  await pressByRole('button', /Verified video.*1:12/);
+
+  expect(useVideoPlayer).toHaveBeenCalledWith({ uri: expect.stringContaining('/media/video-1') });
 });
 
 test('a taken room says so', async () => {

@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
 import { StackScreen } from '@/components/ui/stack-screen';
+import { useCurrentUser } from '@/queries/use-current-user';
 import { useListing } from '@/queries/use-listing';
 import { hasErrorCode } from '@/utils/api-error';
 import { navigateBack } from '@/utils/navigate-back';
@@ -21,8 +22,10 @@ const MISSING_LISTING_CODES = [
 
 export function ListingScreen() {
   const { t } = useTranslation('listing');
-  const { id, campusId } = useLocalSearchParams<{ id: string; campusId?: string }>();
-  const listingQuery = useListing(id, campusId ?? null);
+  const user = useCurrentUser();
+  const parameters = useLocalSearchParams<{ id: string; campusId?: string }>();
+  const campusId = parameters.campusId ?? user.campusId;
+  const listingQuery = useListing(parameters.id, campusId);
 
   // This precedes the cached data, which is outdated once the listing is removed or its host is blocked.
   if (MISSING_LISTING_CODES.some((code) => hasErrorCode(listingQuery.error, code))) {
@@ -38,7 +41,7 @@ export function ListingScreen() {
     );
   }
   if (listingQuery.data)
-    return <ListingDetails listing={listingQuery.data} refetch={listingQuery.refetch} />;
+    return <ListingDetails listing={listingQuery.data} campusId={campusId} query={listingQuery} />;
 
   return (
     <StackScreen>

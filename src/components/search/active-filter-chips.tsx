@@ -8,13 +8,13 @@ import { EMPTY_FILTERS, getActiveFilterNames, type FilterName } from '@/utils/se
 import type { SearchProps } from './search-props';
 
 export function ActiveFilterChips({ criteria, onCriteriaChange }: Omit<SearchProps, 'campus'>) {
-  const { t } = useTranslation(['search', 'listing']);
+  const { t } = useTranslation(['search', 'listing', 'commute']);
   const { suburb, maxRentWeekly, maxCommuteMinutes, roomType, moveIn, householdGender } = criteria;
 
   const labels: Record<FilterName, string | null | undefined> = {
     suburb: suburb?.name,
     maxRentWeekly: t('chips.maxRent', { amount: maxRentWeekly }),
-    maxCommuteMinutes: t('listing:commute.exact', { minutes: maxCommuteMinutes }),
+    maxCommuteMinutes: t('commute:minutes', { minutes: maxCommuteMinutes }),
     roomType: roomType && t(`filters.roomTypes.${roomType}`),
     moveIn: moveIn && t('chips.moveIn', { date: formatCalendarDate(moveIn, 'dayMonth') }),
     householdGender: householdGender && t(`listing:household.${householdGender}`),

@@ -23,7 +23,7 @@ const COMMUTE_RANGE = { minimumValue: 5, maximumValue: 90, step: 5 };
 type FilterFieldsProps = { criteria: SearchCriteria; onChange: (criteria: SearchCriteria) => void };
 
 export function FilterFields({ criteria, onChange }: FilterFieldsProps) {
-  const { t } = useTranslation(['search', 'listing']);
+  const { t } = useTranslation(['search', 'listing', 'commute']);
   const campus = useCampus(criteria.campusId);
   const state = campus?.state ?? criteria.state;
   const anyOption = { value: null, label: t('filters.any') };
@@ -63,7 +63,7 @@ export function FilterFields({ criteria, onChange }: FilterFieldsProps) {
           {...COMMUTE_RANGE}
           label={t('filters.maxCommute')}
           limit={criteria.maxCommuteMinutes}
-          formatLimit={(minutes) => t('listing:commute.exact', { minutes })}
+          formatLimit={(minutes) => t('commute:minutes', { minutes })}
           onChange={(maxCommuteMinutes) => updateCriteria({ maxCommuteMinutes })}
         />
       ) : (

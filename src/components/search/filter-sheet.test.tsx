@@ -14,11 +14,14 @@ const LISTING = createListingSummary();
 /** Ensuites have no results, and other searches have 24 without a rent limit and 3 with one. */
 async function renderOpenFilters() {
   const requestSpy = mockApi('GET /listings', ({ query }) =>
-    query.roomType === 'ensuite' ? createListingPage([]) : createListingPage([LISTING], { totalCount: query.maxRentWeekly ? 3 : 24 }),
+    query.roomType === 'ensuite'
+      ? createListingPage([])
+      : createListingPage([LISTING], { totalCount: query.maxRentWeekly ? 3 : 24 }),
   );
   await renderSearch();
   await pressByRole('button', 'Filters');
-  return () => requestSpy.mock.calls.map(([request]) => request.query).findLast((query) => !query.limit);
+  return () =>
+    requestSpy.mock.calls.map(([request]) => request.query).findLast((query) => !query.limit);
 }
 
 async function dragSlider(label: string, ...values: number[]) {

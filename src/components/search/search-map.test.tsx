@@ -8,21 +8,30 @@ import { pressByRole, renderSearch } from '@/test/render-search';
 const LISTING = createListingSummary();
 
 async function renderMap() {
-  const requestSpy = mockApi('GET /listings', ({ query }) => createListingPage(query.bounds ? [] : [LISTING]));
+  const requestSpy = mockApi('GET /listings', ({ query }) =>
+    createListingPage(query.bounds ? [] : [LISTING]),
+  );
   await renderSearch();
   await pressByRole('tab', 'Map');
   return requestSpy;
 }
 
 async function moveMap() {
-  fireEvent(screen.getByTestId('map'), 'boundsChange', { south: -34, west: 151, north: -33.9, east: 151.1 });
+  fireEvent(screen.getByTestId('map'), 'boundsChange', {
+    south: -34,
+    west: 151,
+    north: -33.9,
+    east: 151.1,
+  });
   await flushUpdates(100);
 }
 
 test('a rent marker sits on the approximate location', async () => {
   await renderMap();
 
-  expect(screen.getByTestId('map').props.priceMarkers).toMatchObject([{ label: '$320', coordinates: LISTING.approximateLocation }]);
+  expect(screen.getByTestId('map').props.priceMarkers).toMatchObject([
+    { label: '$320', coordinates: LISTING.approximateLocation },
+  ]);
 });
 
 test('a selected marker shows its 500 m circle and its card', async () => {
@@ -30,7 +39,10 @@ test('a selected marker shows its 500 m circle and its card', async () => {
 
   fireEvent(screen.getByTestId('map'), 'priceMarkerPress', LISTING.id);
 
-  expect(screen.getByTestId('map')).toHaveProp('circle', { center: LISTING.approximateLocation, radiusMeters: 500 });
+  expect(screen.getByTestId('map')).toHaveProp('circle', {
+    center: LISTING.approximateLocation,
+    radiusMeters: 500,
+  });
   expect(screen.getByRole('link', { name: /Kingsford/ })).toBeOnTheScreen();
 });
 

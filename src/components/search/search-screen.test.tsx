@@ -12,7 +12,9 @@ import { PERTH_CAMPUS, pressByRole, renderSearch, SYDNEY_CAMPUS } from '@/test/r
 jest.mock('expo-location', () => ({
   Accuracy: {},
   requestForegroundPermissionsAsync: jest.fn(),
-  getCurrentPositionAsync: jest.fn(async () => ({ coords: { latitude: -33.868819, longitude: 151.209295 } })),
+  getCurrentPositionAsync: jest.fn(async () => ({
+    coords: { latitude: -33.868819, longitude: 151.209295 },
+  })),
 }));
 
 const LISTING = createListingSummary();
@@ -23,7 +25,9 @@ function mockListings(...items: (typeof LISTING)[]) {
 
 function mockLocationPermission(granted: boolean) {
   const status = (granted ? 'granted' : 'denied') as Location.PermissionStatus;
-  jest.mocked(Location.requestForegroundPermissionsAsync).mockResolvedValue({ granted, status, canAskAgain: true, expires: 'never' });
+  jest
+    .mocked(Location.requestForegroundPermissionsAsync)
+    .mockResolvedValue({ granted, status, canAskAgain: true, expires: 'never' });
 }
 
 async function selectSort(name: string) {
@@ -44,7 +48,10 @@ test("the search starts at the profile's campus", async () => {
 
   await renderSearch();
 
-  expect(requestSpy.mock.lastCall?.[0].query).toEqual({ campusId: SYDNEY_CAMPUS.id, sort: 'newest' });
+  expect(requestSpy.mock.lastCall?.[0].query).toEqual({
+    campusId: SYDNEY_CAMPUS.id,
+    sort: 'newest',
+  });
 });
 
 test.each([
@@ -119,7 +126,11 @@ test('sorting by distance sends the device position rounded to about 100 m', asy
 
   await selectSort('Nearest to me');
 
-  expect(requestSpy.mock.lastCall?.[0].query).toMatchObject({ sort: 'distance', lat: '-33.869', lng: '151.209' });
+  expect(requestSpy.mock.lastCall?.[0].query).toMatchObject({
+    sort: 'distance',
+    lat: '-33.869',
+    lng: '151.209',
+  });
 });
 
 test('a denied location sorts by distance from the campus', async () => {
@@ -129,7 +140,10 @@ test('a denied location sorts by distance from the campus', async () => {
 
   await selectSort('Nearest to me');
 
-  expect(requestSpy.mock.lastCall?.[0].query).toEqual({ campusId: SYDNEY_CAMPUS.id, sort: 'distance' });
+  expect(requestSpy.mock.lastCall?.[0].query).toEqual({
+    campusId: SYDNEY_CAMPUS.id,
+    sort: 'distance',
+  });
   expect(screen.getByText('Location is off. Using your campus.')).toBeOnTheScreen();
 });
 
@@ -158,7 +172,9 @@ test('a new profile campus replaces the stored one', async () => {
   await pressByRole('button', /Rooms near/);
   await pressByRole('radio', /UNSW Kensington/);
 
-  act(() => void queryClient.setQueryData(meKeys.current, createUser({ campusId: PERTH_CAMPUS.id })));
+  act(
+    () => void queryClient.setQueryData(meKeys.current, createUser({ campusId: PERTH_CAMPUS.id })),
+  );
   await flushUpdates(100);
 
   expect(requestSpy.mock.lastCall?.[0].query.campusId).toBe(PERTH_CAMPUS.id);

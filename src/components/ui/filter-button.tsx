@@ -18,6 +18,7 @@ export function FilterButton({ activeCount, onPress, isOnDark = false }: FilterB
   return (
     <Touchable
       aria-label={activeCount > 0 ? t('activeFilters', { activeCount }) : t('filters')}
+      testID="filter-button"
       onPress={() => onPress()}
       style={[styles.button, isOnDark && styles.onDark]}
     >

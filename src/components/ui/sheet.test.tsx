@@ -16,7 +16,12 @@ function NestedSheets() {
     <>
       <Button label="Open" onPress={sheet.open} />
       <Sheet isOpen={sheet.isOpen} onClose={sheet.close} title="Outer sheet">
-        <SelectField label="State" options={[{ value: 'VIC', label: 'Victoria' }]} value={null} onChange={jest.fn()} />
+        <SelectField
+          label="State"
+          options={[{ value: 'VIC', label: 'Victoria' }]}
+          value={null}
+          onChange={jest.fn()}
+        />
       </Sheet>
     </>
   );
@@ -29,7 +34,13 @@ function mockBackButton() {
     listeners.add(listener);
     return { remove: () => void listeners.delete(listener) };
   });
-  return () => act(() => void [...listeners].reverse().some((listener) => listener({ type: 'hardwareBackPress', timeStamp: 0 })));
+  return () =>
+    act(
+      () =>
+        void [...listeners]
+          .reverse()
+          .some((listener) => listener({ type: 'hardwareBackPress', timeStamp: 0 })),
+    );
 }
 
 test('a closed sheet can open again', () => {

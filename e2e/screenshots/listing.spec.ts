@@ -1,0 +1,78 @@
+import type { Page } from '@playwright/test';
+
+import { overrideApiFields } from '../support/api-simulation';
+import { saveScreenshot } from '../support/screenshots';
+import { findSeededListing, SAMPLE_LISTING_TITLE } from '../support/search';
+import { expect, test } from '../support/test';
+import { getTestLogin, registerUser } from '../support/users';
+
+async function getListingPath(): Promise<string> {
+  const { id } = await findSeededListing(getTestLogin('student'));
+  return `/listings/${id}`;
+}
+
+async function scrollToHeading(page: Page, name: string): Promise<void> {
+  await page.getByRole('heading', { name }).evaluate((heading) => {
+    heading.style.scrollMarginTop = '130px';
+    heading.scrollIntoView();
+  });
+}
+
+test('listing: populated', async ({ openApp }) => {
+  const page = await openApp(await registerUser(), await getListingPath());
+  await expect(page.getByRole('heading', { name: SAMPLE_LISTING_TITLE })).toBeVisible();
+  await saveScreenshot(page, 'listing/top');
+
+  await page.getByRole('button', { name: 'View photos full screen' }).click();
+  await page.getByRole('button', { name: 'Next photo' }).click();
+  await expect(page.getByText(/^Photo 2 of/)).toBeVisible();
+  await saveScreenshot(page, 'listing/photos');
+  await page.getByRole('button', { name: 'Close' }).click();
+
+  await page.getByRole('button', { name: /Verified video/ }).click();
+  await page.waitForFunction(() => (document.querySelector('video')?.currentTime ?? 0) > 0);
+  await page.locator('video').evaluate((video: HTMLVideoElement) => video.pause());
+  await saveScreenshot(page, 'listing/video');
+  await page.getByRole('button', { name: 'Close' }).click();
+
+  await scrollToHeading(page, 'About this room');
+  await saveScreenshot(page, 'listing/description');
+  await scrollToHeading(page, 'The area');
+  await saveScreenshot(page, 'listing/area');
+  await page.getByRole('button', { name: /Hosted by/ }).click();
+  await saveScreenshot(page, 'listing/host');
+});
+
+test('listing: owner', async ({ openApp }) => {
+  const page = await openApp(getTestLogin('host'), await getListingPath());
+  await expect(page.getByRole('button', { name: 'Edit listing' })).toBeVisible();
+  await saveScreenshot(page, 'listing/owner');
+  await scrollToHeading(page, 'The address');
+  await saveScreenshot(page, 'listing/address');
+});
+
+test('listing: taken', async ({ openApp }) => {
+  const page = await openApp(getTestLogin('student'), await getListingPath(), {
+    beforeLoad: (newPage) => overrideApiFields(newPage, '/listings/{id}', { status: 'filled' }),
+  });
+  await expect(page.getByText('This room is taken')).toBeVisible();
+  await saveScreenshot(page, 'listing/taken');
+});
+
+test('listing: missing', async ({ openApp }) => {
+  const page = await openApp(getTestLogin('student'), `/listings/${crypto.randomUUID()}`);
+  await expect(page.getByText('This room is no longer listed')).toBeVisible();
+  await saveScreenshot(page, 'listing/missing');
+});
+
+for (const state of ['loading', 'error'] as const) {
+  test(`listing: ${state}`, async ({ openApp }) => {
+    const page = await openApp(getTestLogin('student'), await getListingPath(), {
+      apiStates: { '/listings/{id}': state },
+    });
+    await expect(
+      page.getByRole('button', { name: state === 'error' ? 'Try again' : 'Back' }),
+    ).toBeVisible();
+    await saveScreenshot(page, `listing/${state}`);
+  });
+}
