@@ -11,7 +11,7 @@ function getLuminance(color: string): number {
   return 0.2126 * red + 0.7152 * green + 0.0722 * blue;
 }
 
-test.each([
+test.each<[string, string]>([
   [colors.gray600, colors.gray150],
   [colors.gray800, colors.lime300],
   [colors.lime700, colors.white],
@@ -22,7 +22,7 @@ test.each([
   [colors.blue700, colors.blue100],
   [colors.gray300, gradients.slate.colors[1]],
   [colors.gray700, gradients.commute.colors[1]],
-  ...avatarColors.map(({ foreground, background }) => [foreground, background]),
+  ...avatarColors.map(({ foreground, background }): [string, string] => [foreground, background]),
 ])('%s text on %s meets WCAG AA', (foreground, background) => {
   const luminances = [getLuminance(foreground), getLuminance(background)];
 

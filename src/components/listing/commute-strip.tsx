@@ -11,7 +11,7 @@ import { colors, gradients, spacing } from '@/constants/theme';
 export function useCommuteLabel({ commuteMinutes, commuteSource }: ListingSummary): string {
   const { t } = useTranslation('commute');
 
-  if (commuteMinutes === null) return t('unavailable');
+  if (commuteMinutes === null) return t('unavailable.title');
   return t(commuteSource === 'timetable' ? 'minutes' : 'aboutMinutes', {
     minutes: commuteMinutes,
   });

@@ -9,7 +9,10 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { colors, motion, spacing } from '@/constants/theme';
 import { useStatusBarStyle } from '@/hooks/use-status-bar-style';
+import { useCurrentUser } from '@/queries/use-current-user';
 import { navigateBack } from '@/utils/navigate-back';
+
+import { ShareToTeamButton } from './share-to-team-button';
 
 type ListingHeaderProps = {
   listing: Listing;
@@ -21,6 +24,8 @@ type ListingHeaderProps = {
 export function ListingHeader({ listing, title, isSolid }: ListingHeaderProps) {
   const { t } = useTranslation(['listing', 'ui']);
   const insets = useSafeAreaInsets();
+  const isShareable = useCurrentUser().role === 'student' && listing.status === 'live';
+  const buttonVariant = isSolid ? 'gray' : 'white';
   useStatusBarStyle(isSolid ? 'dark' : 'light');
 
   return (
@@ -34,7 +39,7 @@ export function ListingHeader({ listing, title, isSolid }: ListingHeaderProps) {
       <IconButton
         icon={ChevronLeft}
         label={t('ui:back')}
-        variant={isSolid ? 'gray' : 'white'}
+        variant={buttonVariant}
         onPress={navigateBack}
       />
       <View style={styles.titles}>
@@ -49,6 +54,7 @@ export function ListingHeader({ listing, title, isSolid }: ListingHeaderProps) {
           </>
         )}
       </View>
+      {isShareable && <ShareToTeamButton listingId={listing.id} variant={buttonVariant} />}
     </View>
   );
 }
