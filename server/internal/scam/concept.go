@@ -47,6 +47,8 @@ const (
 	deferral      // Postpones payment on its own: "on the day you move in".
 	paymentTerms  // Describes routine payment: "fortnightly".
 	ownPayment    // The sender pays, or the payment is already made: "I paid".
+	otherExpense  // A household cost: "electricity".
+	information   // Facts about money instead of money: "the amounts again".
 	paymentDemand // A demand for early payment on its own: "viewing fee".
 	account       // A bank account or wallet.
 	method        // An untraceable payment method.
@@ -78,7 +80,7 @@ var conceptsByName = map[string]concept{
 	"stranger": stranger, "reported": reported, "consequence": consequence, "advance": advance,
 	"amount": amount, "advanceFee": advanceFee, "pressure": pressure, "receive": receive,
 	"negationSuffix": negationSuffix, "obligation": obligation, "messenger": messenger, "channelTopic": channelTopic,
-	"fee": fee, "keys": keys, "longAbsence": longAbsence,
+	"fee": fee, "keys": keys, "otherExpense": otherExpense, "information": information, "longAbsence": longAbsence,
 	"question": question, "unrelated": unrelated,
 	"before": before, "beforeSuffix": beforeSuffix, "after": after, "afterSuffix": afterSuffix,
 	"money": money, "pay": pay, "send": send, "otherObject": otherObject, "demand": demand, "urgency": urgency,

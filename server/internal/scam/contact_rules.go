@@ -27,6 +27,10 @@ func movesOffPlatform(parsed *document) bool {
 	if strings.Contains(parsed.text, "@") && handlePattern.MatchString(parsed.text) {
 		return true
 	}
+	if parsed.matches.affirms(channel) && strings.Contains(parsed.text, "_") && !strings.Contains(parsed.text, "/") {
+		// Beside a channel, an underscore marks a handle.
+		return true
+	}
 	return slices.ContainsFunc(parsed.statements, func(sentence span) bool {
 		if sentence.has(unrelated) {
 			return false

@@ -52,8 +52,8 @@ func assignClauses(matches span, symbols []symbol) {
 			conjunctionEnd = current.end
 		}
 		first := symbols[current.start]
-		current.sentence = first.sentence
-		current.clause = first.clause + conjunctionCount
+		current.sentence = int(first.sentence)
+		current.clause = int(first.clause) + conjunctionCount
 		current.isClauseStart = current.start == 0 || current.start == conjunctionEnd || symbols[current.start-1].clause != first.clause
 	}
 }
@@ -87,11 +87,14 @@ func markNegations(sentence span) {
 }
 
 func markAmounts(sentence span) {
+	hasDemand := sentence.has(demand) && !sentence.has(milestone)
 	for index, current := range sentence {
 		if !current.is(amount) {
 			continue
 		}
-		if _, isFound := sentence.findNearest(index, pay|send, maxAmountDistance); isFound {
+		_, hasVerb := sentence.findNearest(index, pay|send|fee, maxAmountDistance)
+		_, isInAdvance := sentence.findNearest(index, advance, maxAmountDistance)
+		if hasVerb || isInAdvance && hasDemand {
 			sentence[index].concepts |= money
 		}
 	}
@@ -132,6 +135,15 @@ func (s span) splitClauses() []span {
 
 func (s span) has(concepts concept) bool {
 	return slices.ContainsFunc(s, func(current match) bool { return current.is(concepts) })
+}
+
+// collectConcepts returns one match with all of the span's concepts, for lookups inside a loop.
+func (s span) collectConcepts() match {
+	var collected match
+	for _, current := range s {
+		collected.concepts |= current.concepts
+	}
+	return collected
 }
 
 func (s span) affirms(concepts concept) bool {

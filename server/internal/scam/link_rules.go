@@ -10,7 +10,7 @@ import (
 
 var (
 	obfuscationReplacer = newObfuscationReplacer()
-	spelledAtPattern    = regexp.MustCompile(` at ((?:gmail|hotmail|outlook|yahoo|icloud|qq|naver|protonmail)\.com)`)
+	spelledAtPattern    = regexp.MustCompile(` at ([a-z0-9-]+ dot (?:com|net|org|edu)|(?:gmail|hotmail|outlook|yahoo|icloud|qq|naver|protonmail)\.com)`)
 	emailPattern        = regexp.MustCompile(`[a-z0-9._+-]+@[a-z0-9-]+(?:\.[a-z0-9-]+)*\.[a-z]{2,}`)
 	// "com" is Portuguese for "with".
 	portugueseWithPattern = regexp.MustCompile(`\.(com (?:certeza|voc|vc|prazer|calma|licen|uma |meu |minha |quem ))`)
@@ -94,10 +94,7 @@ func isTrustedHostname(hostname string) bool {
 
 // revealAddresses rewrites "name (at) host [dot] com" as "name@host.com".
 func revealAddresses(text string) string {
-	text = obfuscationReplacer.Replace(text)
-	if strings.Contains(text, " at ") {
-		text = spelledAtPattern.ReplaceAllString(text, "@$1")
-	}
+	text = obfuscationReplacer.Replace(spelledAtPattern.ReplaceAllString(text, "@$1"))
 	return portugueseWithPattern.ReplaceAllString(text, ". $1")
 }
 

@@ -30,7 +30,7 @@ func (m match) isAffirmed(concepts concept) bool {
 
 // findMatches returns the terms in symbols, ordered by start and then by end.
 func (l *lexicon) findMatches(symbols []symbol) []match {
-	matches := make([]match, 0, len(symbols)/2)
+	matches := make([]match, 0, len(symbols)/3)
 	for start, first := range symbols {
 		if !first.isWordStart && !first.isUnspaced && (!isDigit(symbols[max(start-1, 0)].base) || isDigit(first.base)) {
 			continue
@@ -65,8 +65,12 @@ func matchNumber(symbols []symbol, start int) (match, bool) {
 	if symbols[start].hasCurrencySign {
 		return match{concepts: money | amount, start: start, end: end}, true
 	}
-	isRound := (end-start == 3 || end-start == 4) && symbols[end-1].base == '0' && symbols[start].base != '0'
-	isPartOfLongerNumber := start > 1 && isDigit(symbols[start-1].base) && isDigit(symbols[start-2].base)
+	isRound := end-start >= 2 && end-start <= 4 && symbols[end-1].base == '0' && symbols[start].base != '0'
+	isPartOfLongerNumber := start > 0 && isDigit(symbols[start-1].base)
+	if end-start == 2 && symbols[start].base < '4' {
+		// 10, 20 and 30 are more often times or dates.
+		return match{}, false
+	}
 	return match{concepts: amount, start: start, end: end}, isRound && !isPartOfLongerNumber
 }
 
@@ -163,7 +167,7 @@ func getOverriddenConcepts(outer match) concept {
 		overridden |= urgency
 	}
 	if outer.is(money | method) {
-		overridden |= account | channel | messenger
+		overridden |= otherExpense | account | channel | messenger
 	}
 	if outer.is(hold | receive) {
 		overridden |= viewing | contactRequest

@@ -10,7 +10,7 @@ func proposesUntraceablePayment(parsed *document) bool {
 		if sentence.has(unrelated) {
 			return false
 		}
-		if sentence.affirms(method) && (mentionsPayment || sentence.has(send|proposal|demand)) {
+		if sentence.affirms(method) && (mentionsPayment || sentence.has(send|proposal|demand|receive|amount|pressure|hold)) {
 			return true
 		}
 		for index, current := range sentence {

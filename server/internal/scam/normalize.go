@@ -29,10 +29,7 @@ func createReplacements(groups ...string) map[rune]rune {
 // normalizeText lowercases text, removes invisible characters and folds compatibility
 // forms, look-alike letters and every script's digits. It keeps accents.
 func normalizeText(text string) string {
-	if !strings.ContainsFunc(text, func(character rune) bool { return character >= unicode.MaxASCII }) {
-		return strings.Map(normalizeCharacter, text)
-	}
-	return norm.NFC.String(strings.Map(normalizeCharacter, norm.NFKD.String(strings.ToValidUTF8(text, " "))))
+	return strings.Map(normalizeCharacter, norm.NFKC.String(strings.ToValidUTF8(text, " ")))
 }
 
 func normalizeCharacter(character rune) rune {

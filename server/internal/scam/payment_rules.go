@@ -93,7 +93,9 @@ func findPaymentClauses(sentence span, mentionsMoney bool) []span {
 	}
 	return slices.DeleteFunc(sentence.splitClauses(), func(clause span) bool {
 		refersToMoney := mentionsMoney && clause.affirms(send) && !clause.has(otherObject|access|channel|contactRequest)
-		return clause.has(ownPayment) || !clause.affirms(payment) && !refersToMoney
+		isAboutOtherMoney := clause.has(ownPayment) || clause.has(otherExpense) && !clause.affirms(hold|access|viewing|advanceFee) ||
+			clause.has(information) && !clause.affirms(pay)
+		return isAboutOtherMoney || !clause.affirms(payment) && !refersToMoney
 	})
 }
 
@@ -115,12 +117,15 @@ func isUrgentPayment(clause span) bool {
 	if getPaymentOrder(clause).isDeferred && clause.has(milestone) {
 		return false
 	}
+	// "The rent now includes Wi-Fi" needs a verb to be a request; "bond first" does not.
+	hasVerb := clause.affirms(pay | send | demand | advanceFee)
+	describesTerms := clause.has(paymentTerms) && !clause.has(demand)
 	for index, current := range clause {
-		// "The rent now includes Wi-Fi" needs a verb to be a request; "bond first" does not.
-		if !current.is(advance) && !clause.affirms(pay|send|demand|advanceFee) {
-			continue
+		isRequest := hasVerb
+		if current.is(advance) {
+			isRequest = !describesTerms
 		}
-		if !current.isAffirmed(urgency) || current.is(advance) && clause.has(paymentTerms) && !clause.has(demand) {
+		if !isRequest || !current.isAffirmed(urgency) {
 			continue
 		}
 		modified, isFound := clause.findNearest(index, payment|send|milestone, maxCueDistance)
@@ -133,6 +138,7 @@ func isUrgentPayment(clause span) bool {
 
 func getPaymentOrder(sentence span) paymentOrder {
 	order := paymentOrder{isDeferred: sentence.has(deferral)}
+	mentioned := sentence.collectConcepts()
 	for index, current := range sentence {
 		var object match
 		switch {
@@ -156,13 +162,13 @@ func getPaymentOrder(sentence span) paymentOrder {
 		}
 		isBefore := current.is(before | beforeSuffix)
 		switch {
-		case isBefore && object.is(viewing|access) && !sentence.has(tenancyStart):
+		case isBefore && object.is(viewing|access) && !mentioned.is(tenancyStart):
 			order.isPaymentFirst = true
-		case isBefore && object.is(payment) && sentence.has(cannotShow):
+		case isBefore && object.is(payment) && mentioned.is(cannotShow):
 			order.isPaymentFirst = true
-		case !isBefore && object.isAffirmed(payment|receive) && sentence.has(viewing|access|hold):
+		case !isBefore && object.isAffirmed(payment|receive) && mentioned.is(viewing|access|hold):
 			order.isPaymentFirst = true
-		case isBefore && object.is(payment|tenancyStart) && sentence.has(milestone), current.is(after|afterSuffix) && object.is(milestone):
+		case isBefore && object.is(payment|tenancyStart) && mentioned.is(milestone|hold), current.is(after|afterSuffix) && object.is(milestone):
 			order.isDeferred = true
 		}
 	}

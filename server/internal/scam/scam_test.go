@@ -1,9 +1,13 @@
 package scam
 
 import (
+	"os"
+	"path/filepath"
+	"strings"
 	"testing"
 
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 )
 
 const bondRequest = "Please transfer the bond today before the viewing"
@@ -165,5 +169,19 @@ func TestListingTextWithScamPatternIsFlagged(t *testing.T) {
 		"More photos at example.com":                      FlagUnknownLink,
 	} {
 		assert.Equal(t, []Flag{expected}, CheckListingText(text), text)
+	}
+}
+
+func TestPhraseTableSentencesAreNotFlagged(t *testing.T) {
+	paths, err := filepath.Glob("../translation/phrases/*.csv")
+	require.NoError(t, err)
+	require.NotEmpty(t, paths)
+
+	for _, path := range paths {
+		content, err := os.ReadFile(filepath.Clean(path))
+		require.NoError(t, err)
+		for row := range strings.Lines(string(content)) {
+			assertNotFlagged(t, strings.Split(row, "|")[1:]...)
+		}
 	}
 }

@@ -7,19 +7,18 @@ import (
 
 // symbol is one letter or digit of the text. Spaces and punctuation become its properties.
 type symbol struct {
-	base, accented  rune
-	isWordStart     bool
-	isUnspaced      bool
-	clause          int
-	sentence        int
-	hasCurrencySign bool
+	base, accented   rune
+	clause, sentence int32
+	isWordStart      bool
+	isUnspaced       bool
+	hasCurrencySign  bool
 }
 
 // splitSymbols converts normalised text to symbols. correctWord may replace each word.
 func splitSymbols(text string, correctWord func([]rune) []rune) []symbol {
 	characters := []rune(strings.ReplaceAll(text, "'", ""))
 	symbols := make([]symbol, 0, len(characters))
-	var clause, sentence int
+	var clause, sentence int32
 	for index := 0; index < len(characters); {
 		end := findWordEnd(characters, index)
 		if end == index {
@@ -36,7 +35,7 @@ func splitSymbols(text string, correctWord func([]rune) []rune) []symbol {
 		isUnspacedWord := isUnspaced(characters[index])
 		hasCurrencySign := getCharacter(characters, index-1) == '$' || strings.ContainsRune("$불刀", getCharacter(characters, end))
 		for offset, character := range correctWord(characters[index:end]) {
-			if unicode.Is(unicode.Inherited, character) {
+			if character > unicode.MaxLatin1 && unicode.Is(unicode.Inherited, character) {
 				continue
 			}
 			symbols = append(symbols, symbol{
