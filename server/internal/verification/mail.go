@@ -46,9 +46,9 @@ var codeMailTexts = map[model.Language]mailText{
 		"Mã hết hạn sau 10 phút. Đừng chia sẻ mã với bất kỳ ai. Nếu bạn không yêu cầu mã, hãy bỏ qua email này.",
 	},
 	"ko": {
-		"Verandah 인증 코드",
-		"학생 이메일을 인증하려면 Verandah에 아래 코드를 입력하세요.",
-		"코드는 10분 후 만료돼요. 다른 사람에게 알려 주지 마세요. 요청한 적이 없다면 이 메일은 무시하셔도 돼요.",
+		"Verandah 인증번호",
+		"학생 이메일을 인증하려면 Verandah에 아래 인증번호를 입력하세요.",
+		"인증번호는 10분 후 만료돼요. 다른 사람에게 알려 주지 마세요. 요청한 적이 없다면 이 메일은 무시하셔도 돼요.",
 	},
 	"pt": {
 		"Seu código do Verandah",
