@@ -39,7 +39,7 @@ type stream struct {
 	Index       int    `json:"index"`
 	CodecType   string `json:"codec_type"`
 	CodecName   string `json:"codec_name"`
-	PixelFormat string `json:"pix_fmt"`
+	Profile     string `json:"profile"`
 	Transfer    string `json:"color_transfer"`
 	Width       int    `json:"width"`
 	Height      int    `json:"height"`

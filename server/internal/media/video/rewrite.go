@@ -17,6 +17,9 @@ const (
 		"tonemap=mobius:desat=0,zscale=transfer=bt709:matrix=bt709:range=limited"
 )
 
+// copiedProfiles lists the 8-bit 4:2:0 H.264 profiles, which phones decode in hardware.
+var copiedProfiles = []string{"Constrained Baseline", "Baseline", "Main", "High"}
+
 // Rewrite writes the file at inputPath to outputPath as an H.264 and AAC MP4 file with its index
 // first and without metadata, chapters or data tracks. Streams that are already compatible are copied.
 func Rewrite(ctx context.Context, inputPath, outputPath string) (Properties, error) {
@@ -41,8 +44,7 @@ func Rewrite(ctx context.Context, inputPath, outputPath string) (Properties, err
 func buildVideoOptions(input stream) []string {
 	mapOptions := []string{"-map", fmt.Sprintf("0:%d", input.Index)}
 	isHDR := input.Transfer == "arib-std-b67" || input.Transfer == "smpte2084"
-	isYUV420 := input.PixelFormat == "yuv420p" || input.PixelFormat == "yuvj420p"
-	if input.CodecName == "h264" && isYUV420 && !isHDR && max(input.Width, input.Height) <= maxCopiedSide {
+	if input.CodecName == "h264" && slices.Contains(copiedProfiles, input.Profile) && !isHDR && max(input.Width, input.Height) <= maxCopiedSide {
 		// NAL unit type 6 (SEI) is where action cameras and camcorders store coordinates.
 		return append(mapOptions, "-c:v", "copy", "-bsf:v", "filter_units=remove_types=6")
 	}

@@ -115,7 +115,7 @@ func TestRewriteTranscodesIncompatibleStreams(t *testing.T) {
 			_, actual := rewriteFile(t, mediafixture.CreateVideoFile(t, 1, options...))
 
 			assert.Equal(t, "h264", actual.videoStream.CodecName)
-			assert.Equal(t, "yuv420p", actual.videoStream.PixelFormat)
+			assert.Equal(t, "High", actual.videoStream.Profile)
 			assert.NotEqual(t, "arib-std-b67", actual.videoStream.Transfer)
 			assert.Equal(t, "aac", actual.audioStream.CodecName)
 		})
