@@ -23,6 +23,3 @@ type Service struct {
 	Notifications *notification.Service
 	Logger        *slog.Logger
 }
-
-// RegisterJobs registers the package's background work.
-func (s *Service) RegisterJobs(_ *job.Registry) {}

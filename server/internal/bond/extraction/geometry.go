@@ -25,6 +25,10 @@ func (c component) getSize() int {
 	return max(c.bounds.Dx(), c.bounds.Dy())
 }
 
+func (c component) hasGlyphProportions() bool {
+	return 4*min(c.bounds.Dx(), c.bounds.Dy()) >= c.getSize()
+}
+
 func findComponents(source raster, threshold uint8) []component {
 	var components []component
 	isVisited := make([]bool, len(source.pixels))
@@ -58,7 +62,7 @@ func selectGlyphs(components []component) []component {
 	var glyphs []component
 	for _, candidate := range components {
 		size := candidate.getSize()
-		if size >= minGlyphSize && size <= maxGlyphSize && 4*min(candidate.bounds.Dx(), candidate.bounds.Dy()) >= size {
+		if size >= minGlyphSize && size <= maxGlyphSize && candidate.hasGlyphProportions() {
 			glyphs = append(glyphs, candidate)
 		}
 	}
@@ -102,7 +106,8 @@ func eraseRules(target raster, glyphSize int) {
 	var ruleIndexes []int
 	minRuleLength := 3 * glyphSize
 	for _, candidate := range findComponents(target, ruleThreshold) {
-		if candidate.getSize() < minRuleLength {
+		isLargeGlyph := candidate.hasGlyphProportions() && candidate.getSize() < 8*glyphSize
+		if candidate.getSize() < minRuleLength || isLargeGlyph {
 			continue
 		}
 		for _, index := range candidate.indexes {

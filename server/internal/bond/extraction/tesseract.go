@@ -49,7 +49,7 @@ func recognizeWords(ctx context.Context, source raster, segmentationMode string)
 			}
 		}
 		words = append(words, word{
-			text:       strings.TrimSpace(fields[11]),
+			text:       strings.Trim(fields[11], " \r\n‘“[]"),
 			bounds:     image.Rect(values[6], values[7], values[6]+values[8], values[7]+values[9]),
 			confidence: float64(values[10]),
 			lineID:     [3]int(values[2:5]),
@@ -69,12 +69,12 @@ func getThresholdingMethod(segmentationMode string) string {
 
 // getMeanConfidence weights words by length, so that specks read as punctuation count for little.
 func getMeanConfidence(words []word) float64 {
-	total, length := 0.0, 1
+	total, length := 0.0, 0
 	for _, current := range words {
 		total += current.confidence * float64(len(current.text))
 		length += len(current.text)
 	}
-	return total / float64(length)
+	return total / float64(max(1, length))
 }
 
 func areWordsReliable(words []word) bool {
@@ -102,6 +102,10 @@ func formatLayout(words []word) string {
 
 	var text strings.Builder
 	for _, row := range groupRows(words) {
+		// The remains of a rule, read as letters, would separate a heading from its value.
+		if getMeanConfidence(row) < maxNoiseConfidence && !slices.ContainsFunc(row, word.hasDigit) {
+			continue
+		}
 		line := ""
 		for index, current := range row {
 			spaceCount := 1

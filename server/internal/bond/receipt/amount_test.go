@@ -52,6 +52,7 @@ func TestBondIsFoundInProse(t *testing.T) {
 		"year in a bank reference":    "Payment sent\n$1,200.00\nReference   Bond 2027",
 		"total, then its parts":       "I got $1,800 from Li, made up of $1,200 bond and $600 rent.",
 		"total including the bond":    "Paid $1,800 including a bond of $1,200.",
+		"remainder of a payment":      "Thanks for $1,800. $600 covers a fortnight and the remaining $1,200 is your bond.",
 		"person named Bond":           "Bond: $1,200\nRent paid to J Bond   $1,500",
 		"instalments and their total": "Bond instalment 1   $600\nBond instalment 2   $600\nTotal bond   $1,200",
 		"instalments only":            "Bond instalment 1   $700\nBond instalment 2   $500",
@@ -93,6 +94,7 @@ func TestOtherAmountsAreNotTheBond(t *testing.T) {
 		"phone number":          "Bond enquiries: 1300 137 164",
 		"postcode":              "Your bond is for Kensington NSW 2033",
 		"holding deposit":       "Holding deposit $1,200",
+		"worked example":        "If the rent is $300 a week, the bond can be $1,200.",
 		"refund":                "Bond refund: $1,200",
 	})
 }

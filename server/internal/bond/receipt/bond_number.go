@@ -13,7 +13,7 @@ const (
 var (
 	// States number their bonds in different, undocumented formats, so only the label identifies one.
 	bondNumberLabelPattern = regexp.MustCompile(`\b(?:bond(?: lodge?ment| registration| record| file| identification)?|lodge?ment|` +
-		`rtba|rta|rbo|cbs)(?:'s)? ?(?:` + numberWords + `)` +
+		`rtba|rta|rbo|cbs)(?:'s)?[ /]?(?:` + numberWords + `)` +
 		`|\b(?:lodged|registered|(?:held|recorded) by)\b[^$]{0,90}? (?:under|with|as) (?:the )?(?:` + numberWords + `)` +
 		`|\bbond\b[^$.]{0,40}? (?:allocated|assigned|given|issued|has|carries) (?:the |a )?(?:` + numberWords + `)` +
 		`|\b(?:` + numberWords + `) (?:of|for) (?:your|the|this) (?:rental |security )?bond\b`)

@@ -39,11 +39,11 @@ var labelRules = []struct {
 	kind    amountKind
 	pattern *regexp.Regexp
 }{
-	{kindUnrelated, regexp.MustCompile(`\b(?:max(?:imum)?|limit|cap(?:ped)?|exceeds?|more than|up to \D*$|penalt(?:y|ies)|fines?|example|previous|refund(?:ed)?)\b.*|\b(?:above|over|less than|under) $`)},
+	{kindUnrelated, regexp.MustCompile(`\b(?:max(?:imum)?|limit|cap(?:ped)?|exceeds?|more than|up to \D*$|penalt(?:y|ies)|fines?|example|(?:can|may|could) be|previous|refund(?:ed)?)\b.*|\b(?:above|over|less than|under) $`)},
 	{kindOtherCharge, combinedPaymentPattern},
 	{kindOtherCharge, regexp.MustCompile(`\b(?:pet|key|keys|remote|fob|holding|utility|utilities|card) ` + bondWords + `.*|\bbond (?:clean\w*|loan|(?:\w+ )?fee)\b.*`)},
 	{kindBondDue, regexp.MustCompile(`\bbond (?:amount )?(?:required|due|payable|agreed|requested)\b|\b(?:required|agreed) bond\b`)},
-	{kindUnrelated, regexp.MustCompile(`\b(?:bond )?(?:balance )?(?:outstanding|owing|remaining|unpaid)\b(?: bond)?`)},
+	{kindUnrelated, regexp.MustCompile(`\b(?:bond )?(?:balance )?(?:outstanding|owing|unpaid)\b(?: bond)?|\bbond remaining\b`)},
 	{kindBondShare, regexp.MustCompile(`\b(?:bond )?(?:share|contribution|instalment|portion)\b(?: of (?:the )?bond)?`)},
 	// "Bond, equal to four weeks' rent" describes the size of the bond.
 	{kindBond, regexp.MustCompile(`\b` + bondWords + `[ ,:-]*(?:(?:amount|of|is|being|equal to|equals|equivalent to|=)[ :]+)*` + weekCountWords + `(?: of)? rent\b`)},

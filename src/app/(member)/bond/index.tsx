@@ -1,0 +1,1 @@
+export { BondGuideScreen as default } from '@/components/bond/bond-guide-screen';

@@ -1,0 +1,1 @@
+export { ReceiptCheckScreen as default } from '@/components/bond/receipt-check-screen';

@@ -1,0 +1,1 @@
+export { ReceiptHistoryScreen as default } from '@/components/bond/receipt-history-screen';

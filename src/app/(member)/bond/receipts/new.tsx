@@ -1,0 +1,1 @@
+export { NewReceiptCheckScreen as default } from '@/components/bond/new-receipt-check-screen';

@@ -1,0 +1,1 @@
+export { BondRuleEditorScreen as default } from '@/components/bond/bond-rule-editor-screen';

@@ -1,0 +1,25 @@
+import { Redirect } from 'expo-router';
+import { useTranslation } from 'react-i18next';
+
+import { useBondParameters } from '@/components/bond/bond-parameters';
+import { BondRuleForm } from '@/components/bond/bond-rule-form';
+import { BondSkeleton } from '@/components/bond/bond-skeleton';
+import { ErrorState } from '@/components/ui/error-state';
+import { StackScreen } from '@/components/ui/stack-screen';
+import { useBondRules } from '@/queries/use-bond-rules';
+import { useCurrentUser } from '@/queries/use-current-user';
+
+export function BondRuleEditorScreen() {
+  const { t } = useTranslation('bond');
+  const { role } = useCurrentUser();
+  const { state } = useBondParameters();
+  const rulesQuery = useBondRules();
+
+  if (role !== 'moderator' || !state) return <Redirect href="/bond" />;
+  if (rulesQuery.data) return <BondRuleForm rule={rulesQuery.data[state]} />;
+  return (
+    <StackScreen title={t('editor.title', { state })}>
+      {rulesQuery.isPending ? <BondSkeleton /> : <ErrorState error={rulesQuery.error} onRetry={rulesQuery.refetch} />}
+    </StackScreen>
+  );
+}
