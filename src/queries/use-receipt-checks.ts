@@ -27,7 +27,8 @@ export function useReceiptChecks() {
     initialPageParam: undefined as string | undefined,
     getNextPageParam: (page) => page.nextCursor,
     select: (data) => data.pages.flatMap((page) => page.items),
-    refetchInterval: ({ state }) => state.data?.pages[0]?.items.some(isPending) === true && POLL_INTERVAL_MS,
+    refetchInterval: ({ state }) =>
+      state.data?.pages[0]?.items.some(isPending) === true && POLL_INTERVAL_MS,
     // The stored rules stay readable offline, so a failure here does not cover them.
     meta: { isBackground: true },
   });

@@ -6,7 +6,6 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
-	"gorm.io/gorm/clause"
 
 	"verandah/server/internal/apperror"
 	"verandah/server/internal/database"
@@ -14,8 +13,8 @@ import (
 	"verandah/server/internal/ratelimit"
 )
 
-// Text recognition is expensive, and all users share its workers.
-const maxChecksPerHour = 20
+// MaxChecksPerHour limits each user, because all users share the text recognition workers.
+const MaxChecksPerHour = 20
 
 // CheckRequest names an uploaded receipt and either a listing or typed terms to check it against.
 type CheckRequest struct {
@@ -29,36 +28,33 @@ type CheckRequest struct {
 
 // CreateCheck stores a pending check and queues it. A repeated request.ID returns the stored check.
 func (s *Service) CreateCheck(ctx context.Context, userID uuid.UUID, request CheckRequest) (model.ReceiptCheck, error) {
-	if stored, err := s.GetCheck(ctx, userID, request.ID); !apperror.HasCode(err, apperror.NotFound) {
-		return stored, err
+	insertionError := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error { return s.insertCheck(tx, userID, request) })
+	// A retry fails to insert, because its file is attached already, and then finds the earlier attempt's row.
+	check, err := s.GetCheck(ctx, userID, request.ID)
+	if err != nil && insertionError != nil {
+		return check, insertionError
 	}
-	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		check, err := newPendingCheck(tx, userID, request)
-		if err != nil {
-			return err
-		}
-		if err := s.Media.Attach(tx, userID, model.MediaReceipt, request.FileKey); err != nil {
-			return err
-		}
-		insertion := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&check)
-		if insertion.Error != nil {
-			return insertion.Error
-		}
-		if insertion.RowsAffected == 0 {
-			// Only a concurrent retry of this request may have stored the row.
-			_, err := getOwnCheck(tx.Where("file_key = ?", request.FileKey), userID, request.ID)
-			return database.ReplaceNotFound(err, apperror.Conflict.Errorf("id %s or fileKey %s belongs to another check", request.ID, request.FileKey))
-		}
-		counter := ratelimit.Counter{Key: "receipts:" + userID.String(), Limit: maxChecksPerHour, Window: time.Hour}
-		if err := ratelimit.Consume(tx, counter); err != nil {
-			return err
-		}
-		return s.Jobs.Enqueue(tx, checkReceiptArgs{CheckID: check.ID})
-	})
+	return check, err
+}
+
+func (s *Service) insertCheck(tx *gorm.DB, userID uuid.UUID, request CheckRequest) error {
+	check, err := newPendingCheck(tx, userID, request)
 	if err != nil {
-		return model.ReceiptCheck{}, err
+		return err
 	}
-	return s.GetCheck(ctx, userID, request.ID)
+	if err := s.Media.Attach(tx, userID, model.MediaReceipt, request.FileKey); err != nil {
+		return err
+	}
+	if err := tx.Create(&check).Error; database.IsViolation(err, "receipt_checks_pkey") {
+		return apperror.Conflict.Errorf("id %s belongs to another check", request.ID)
+	} else if err != nil {
+		return err
+	}
+	counter := ratelimit.Counter{Key: "receipts:" + userID.String(), Limit: MaxChecksPerHour, Window: time.Hour}
+	if err := ratelimit.Consume(tx, counter); err != nil {
+		return err
+	}
+	return s.Jobs.Enqueue(tx, checkReceiptArgs{CheckID: check.ID})
 }
 
 // GetCheck returns one of the user's checks. Another user's check is reported as not found.

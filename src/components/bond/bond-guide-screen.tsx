@@ -28,7 +28,8 @@ function BondGuideContent({ state }: { state: State }) {
   const checksQuery = useReceiptChecks();
 
   if (rulesQuery.isPending) return <BondSkeleton />;
-  if (rulesQuery.isLoadingError) return <ErrorState error={rulesQuery.error} onRetry={rulesQuery.refetch} />;
+  if (rulesQuery.isLoadingError)
+    return <ErrorState error={rulesQuery.error} onRetry={rulesQuery.refetch} />;
 
   async function refresh() {
     const [rulesResult] = await Promise.all([rulesQuery.refetch(), checksQuery.refetch()]);
@@ -43,7 +44,9 @@ function BondGuideContent({ state }: { state: State }) {
         <Button
           label={t('checkReceipt')}
           icon={ScanLine}
-          onPress={() => router.push({ pathname: '/bond/receipts/new', params: { state, listingId } })}
+          onPress={() =>
+            router.push({ pathname: '/bond/receipts/new', params: { state, listingId } })
+          }
         />
       }
     >
@@ -77,7 +80,13 @@ export function BondGuideScreen() {
         )
       }
       headerContent={
-        <ChipGroup options={STATE_OPTIONS} value={state} onChange={setSelectedState} layout="fill" isOnDark />
+        <ChipGroup
+          options={STATE_OPTIONS}
+          value={state}
+          onChange={setSelectedState}
+          layout="fill"
+          isOnDark
+        />
       }
     >
       <BondGuideContent state={state} />

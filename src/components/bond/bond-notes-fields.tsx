@@ -49,7 +49,10 @@ export function BondNotesFields({ control, storedNotes }: BondNotesFieldsProps) 
       )}
       <SelectField
         label={t('editor.translation')}
-        options={TRANSLATION_LANGUAGES.map((code) => ({ value: code, label: LANGUAGE_NAMES[code] }))}
+        options={TRANSLATION_LANGUAGES.map((code) => ({
+          value: code,
+          label: LANGUAGE_NAMES[code],
+        }))}
         value={language}
         onChange={setLanguage}
       />

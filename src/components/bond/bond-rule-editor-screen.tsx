@@ -19,7 +19,11 @@ export function BondRuleEditorScreen() {
   if (rulesQuery.data) return <BondRuleForm rule={rulesQuery.data[state]} />;
   return (
     <StackScreen title={t('editor.title', { state })}>
-      {rulesQuery.isPending ? <BondSkeleton /> : <ErrorState error={rulesQuery.error} onRetry={rulesQuery.refetch} />}
+      {rulesQuery.isPending ? (
+        <BondSkeleton />
+      ) : (
+        <ErrorState error={rulesQuery.error} onRetry={rulesQuery.refetch} />
+      )}
     </StackScreen>
   );
 }

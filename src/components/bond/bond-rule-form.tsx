@@ -95,7 +95,12 @@ export function BondRuleForm({ rule }: { rule: BondRule }) {
         footer={
           <>
             <FieldError message={errors.root?.server?.message} />
-            <Button label={t('editor.save')} disabled={!isDirty} isLoading={isSubmitting} onPress={submit} />
+            <Button
+              label={t('editor.save')}
+              disabled={!isDirty}
+              isLoading={isSubmitting}
+              onPress={submit}
+            />
           </>
         }
       >
@@ -106,11 +111,19 @@ export function BondRuleForm({ rule }: { rule: BondRule }) {
           hint={t('editor.maxWeeksHint')}
           inputMode="numeric"
         />
-        <FormTextField control={control} name="lodgeDays" label={t('editor.lodgeDays')} inputMode="numeric" />
+        <FormTextField
+          control={control}
+          name="lodgeDays"
+          label={t('editor.lodgeDays')}
+          inputMode="numeric"
+        />
         <FormChipGroup
           control={control}
           name="lodgeDaysUnit"
-          options={LODGE_DAYS_UNITS.map((unit) => ({ value: unit, label: t(`editor.units.${unit}`) }))}
+          options={LODGE_DAYS_UNITS.map((unit) => ({
+            value: unit,
+            label: t(`editor.units.${unit}`),
+          }))}
           layout="fill"
         />
         <FormTextField control={control} name="lodgeBody" label={t('matches.body_found')} />

@@ -59,7 +59,10 @@ export function BondRuleSection({ rule }: { rule: BondRule }) {
     <Column gap="sm">
       <SectionHeading title={t(`rules.title.${rule.state}`)} />
       <Row gap="sm" align="stretch" isWrapping>
-        <RuleTile label={t('rules.maxBond')} value={t('rules.weeksOfRent', { count: rule.maxWeeks })} />
+        <RuleTile
+          label={t('rules.maxBond')}
+          value={t('rules.weeksOfRent', { count: rule.maxWeeks })}
+        />
         <RuleTile
           label={t('rules.lodgedWithin')}
           value={t(`rules.days.${rule.lodgeDaysUnit}`, { count: rule.lodgeDays })}

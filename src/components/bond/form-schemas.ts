@@ -29,16 +29,18 @@ const typedTermsSchema = z.object({
 
 const fileKeySchema = z.string().min(1, { error: () => i18n.t('bond:form.fileRequired') });
 
-export type ReceiptFormValues = z.input<typeof typedTermsSchema> & { listingId: string; fileKey: string };
+export type ReceiptFormValues = z.input<typeof typedTermsSchema> & {
+  listingId: string;
+  fileKey: string;
+};
 
 export type ReceiptFormOutput = Omit<ReceiptCheckRequest, 'id'>;
 
 /** The typed terms are required only when no listing is chosen. */
 export function getReceiptFormSchema({ listingId }: ReceiptFormValues) {
-  const schema: z.ZodType<ReceiptFormOutput, Partial<ReceiptFormValues>> =
-    listingId === TYPED_TERMS
-      ? typedTermsSchema.extend({ fileKey: fileKeySchema })
-      : z.object({ listingId: z.string(), fileKey: fileKeySchema });
+  const schema: z.ZodType<ReceiptFormOutput, Partial<ReceiptFormValues>> = listingId === TYPED_TERMS
+    ? typedTermsSchema.extend({ fileKey: fileKeySchema })
+    : z.object({ listingId: z.string(), fileKey: fileKeySchema });
   return schema as z.ZodType<ReceiptFormOutput, ReceiptFormValues>;
 }
 

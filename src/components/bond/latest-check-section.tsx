@@ -71,7 +71,9 @@ export function LatestCheckSection({ rules }: { rules: BondRules }) {
       <ReceiptResultCard
         check={latestCheck}
         rules={rules}
-        onPress={() => router.push({ pathname: '/bond/receipts/[id]', params: { id: latestCheck.id } })}
+        onPress={() =>
+          router.push({ pathname: '/bond/receipts/[id]', params: { id: latestCheck.id } })
+        }
       />
     </Column>
   );

@@ -31,7 +31,13 @@ function useDefaultValues(listings: ReceiptListing[]): ReceiptFormValues {
   const defaultListing = listings.find((listing) =>
     listingId ? listing.id === listingId : !rentWeekly && (!state || listing.state === state),
   );
-  return { listingId: defaultListing?.id ?? TYPED_TERMS, state: state ?? 'NSW', rentWeekly, bondAmount, fileKey: '' };
+  return {
+    listingId: defaultListing?.id ?? TYPED_TERMS,
+    state: state ?? 'NSW',
+    rentWeekly,
+    bondAmount,
+    fileKey: '',
+  };
 }
 
 function ReceiptForm({ listings }: { listings: ReceiptListing[] }) {
@@ -47,7 +53,11 @@ function ReceiptForm({ listings }: { listings: ReceiptListing[] }) {
   const listingOptions = listings.map((listing) => ({
     value: listing.id,
     label: listing.title,
-    description: t('form.listingTerms', { suburb: listing.suburb, rent: listing.rentWeekly, bond: listing.bondAmount }),
+    description: t('form.listingTerms', {
+      suburb: listing.suburb,
+      rent: listing.rentWeekly,
+      bond: listing.bondAmount,
+    }),
   }));
 
   const submit = form.handleSubmit(async (values) => {
@@ -65,7 +75,12 @@ function ReceiptForm({ listings }: { listings: ReceiptListing[] }) {
       footer={
         <>
           <FieldError message={formState.errors.root?.server?.message} />
-          <Button label={t('form.submit')} disabled={isUploading} isLoading={formState.isSubmitting} onPress={submit} />
+          <Button
+            label={t('form.submit')}
+            disabled={isUploading}
+            isLoading={formState.isSubmitting}
+            onPress={submit}
+          />
         </>
       }
     >
@@ -78,15 +93,37 @@ function ReceiptForm({ listings }: { listings: ReceiptListing[] }) {
           hint={listingOptions.find((option) => option.value === listingId)?.description}
           options={[
             ...listingOptions,
-            { value: TYPED_TERMS, label: t('form.otherListing'), description: t('form.otherListingHint') },
+            {
+              value: TYPED_TERMS,
+              label: t('form.otherListing'),
+              description: t('form.otherListingHint'),
+            },
           ]}
         />
       )}
       {listingId === TYPED_TERMS && (
         <>
-          <FormChipGroup control={control} name="state" label={t('form.state')} options={STATE_OPTIONS} layout="fill" />
-          <FormTextField control={control} name="rentWeekly" label={t('form.rent')} prefix="$" inputMode="numeric" />
-          <FormTextField control={control} name="bondAmount" label={t('form.bond')} prefix="$" inputMode="numeric" />
+          <FormChipGroup
+            control={control}
+            name="state"
+            label={t('form.state')}
+            options={STATE_OPTIONS}
+            layout="fill"
+          />
+          <FormTextField
+            control={control}
+            name="rentWeekly"
+            label={t('form.rent')}
+            prefix="$"
+            inputMode="numeric"
+          />
+          <FormTextField
+            control={control}
+            name="bondAmount"
+            label={t('form.bond')}
+            prefix="$"
+            inputMode="numeric"
+          />
         </>
       )}
       <IconText icon={Lock} variant="caption" color="gray600">
@@ -103,7 +140,9 @@ export function NewReceiptCheckScreen() {
   return (
     <StackScreen title={t('checkReceipt')}>
       {listingsQuery.isPending && <BondSkeleton />}
-      {listingsQuery.isLoadingError && <ErrorState error={listingsQuery.error} onRetry={listingsQuery.refetch} />}
+      {listingsQuery.isLoadingError && (
+        <ErrorState error={listingsQuery.error} onRetry={listingsQuery.refetch} />
+      )}
       {listingsQuery.data && <ReceiptForm listings={listingsQuery.data} />}
     </StackScreen>
   );

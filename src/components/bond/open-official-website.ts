@@ -5,5 +5,7 @@ import { i18n } from '@/i18n/i18n';
 import { showSnackbar } from '@/stores/snackbar-store';
 
 export function openOfficialWebsite({ websiteUrl }: BondRule): void {
-  Linking.openURL(websiteUrl).catch(() => showSnackbar(i18n.t('bond:rules.websiteFailed', { websiteUrl })));
+  Linking.openURL(websiteUrl).catch(() =>
+    showSnackbar(i18n.t('bond:rules.websiteFailed', { websiteUrl })),
+  );
 }

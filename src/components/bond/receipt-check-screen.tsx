@@ -97,21 +97,29 @@ function ReceiptCheckContent({ id }: { id: string }) {
       />
     );
   }
-  if (checkQuery.isLoadingError) return <ErrorState error={checkQuery.error} onRetry={checkQuery.refetch} />;
-  if (rulesQuery.isLoadingError) return <ErrorState error={rulesQuery.error} onRetry={rulesQuery.refetch} />;
+  if (checkQuery.isLoadingError)
+    return <ErrorState error={checkQuery.error} onRetry={checkQuery.refetch} />;
+  if (rulesQuery.isLoadingError)
+    return <ErrorState error={rulesQuery.error} onRetry={rulesQuery.refetch} />;
   if (checkQuery.isPending || rulesQuery.isPending) return <BondSkeleton />;
 
   const check = checkQuery.data;
   if (check.result === 'pending') {
     return (
-      <EmptyState illustration="receipt-check" title={t('result.pending.title')} message={t('result.pending.message')}>
+      <EmptyState
+        illustration="receipt-check"
+        title={t('result.pending.title')}
+        message={t('result.pending.message')}
+      >
         <Spinner />
       </EmptyState>
     );
   }
 
   function checkAnotherReceipt() {
-    const terms = check.listingId ? {} : { rentWeekly: check.rentWeekly, bondAmount: check.bondAmount };
+    const terms = check.listingId
+      ? {}
+      : { rentWeekly: check.rentWeekly, bondAmount: check.bondAmount };
     router.replace({
       pathname: '/bond/receipts/new',
       params: { state: check.state, listingId: check.listingId, ...terms },

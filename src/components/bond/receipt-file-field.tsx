@@ -76,7 +76,8 @@ export function ReceiptFileField({ control, onUploadingChange }: ReceiptFileFiel
   useEffect(() => onUploadingChange(isUploading), [isUploading, onUploadingChange]);
 
   function renderContent() {
-    if (field.value && uploadedFile) return <UploadedFileCard file={uploadedFile} onRemove={() => field.onChange('')} />;
+    if (field.value && uploadedFile)
+      return <UploadedFileCard file={uploadedFile} onRemove={() => field.onChange('')} />;
     if (upload) return <UploadCard upload={upload} onCancel={cancel} onRetry={retry} />;
     return (
       <Row gap="sm" align="stretch">

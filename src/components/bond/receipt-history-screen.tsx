@@ -16,7 +16,9 @@ import { useReceiptChecks } from '@/queries/use-receipt-checks';
 
 function ReceiptHistoryCard({ check }: { check: ReceiptCheck }) {
   return (
-    <Card onPress={() => router.push({ pathname: '/bond/receipts/[id]', params: { id: check.id } })}>
+    <Card
+      onPress={() => router.push({ pathname: '/bond/receipts/[id]', params: { id: check.id } })}
+    >
       <Row gap="sm">
         <ReceiptSummary check={check} />
         <Icon icon={ChevronRight} color="gray600" />
@@ -30,7 +32,8 @@ function ReceiptHistoryContent() {
   const checksQuery = useReceiptChecks();
 
   if (checksQuery.isPending) return <SkeletonList variant="row" />;
-  if (checksQuery.isLoadingError) return <ErrorState error={checksQuery.error} onRetry={checksQuery.refetch} />;
+  if (checksQuery.isLoadingError)
+    return <ErrorState error={checksQuery.error} onRetry={checksQuery.refetch} />;
   if (checksQuery.data.length === 0) {
     return (
       <EmptyState

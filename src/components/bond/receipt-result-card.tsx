@@ -65,7 +65,10 @@ export function ReceiptResultCard({ check, rules, onPress }: ReceiptResultCardPr
           <MatchRow key={match.code} match={match} />
         ))}
         {check.result === 'pass' && (
-          <Notice icon={ShieldAlert} message={t('result.notProof', { body: rules[check.state].lodgeBody })} />
+          <Notice
+            icon={ShieldAlert}
+            message={t('result.notProof', { body: rules[check.state].lodgeBody })}
+          />
         )}
       </Column>
     </Card>

@@ -19,7 +19,10 @@ const BADGES = {
 
 export function ReceiptSummary({ check }: { check: ReceiptCheck }) {
   const { t } = useTranslation('bond');
-  const terms = t('result.terms', { location: check.suburb ?? check.state, rent: check.rentWeekly });
+  const terms = t('result.terms', {
+    location: check.suburb ?? check.state,
+    rent: check.rentWeekly,
+  });
 
   return (
     <Column gap="xs" align="flex-start" isFlexible>
