@@ -28,10 +28,14 @@ type Config struct {
 	SecretKey            Secret        `env:"SECRET_KEY,notEmpty"`
 	DailyCodeLimit       int           `env:"DAILY_CODE_LIMIT" envDefault:"10000"`
 	LogLevel             slog.Level    `env:"LOG_LEVEL" envDefault:"info"`
+	TransitFeedDirectory string        `env:"TRANSIT_FEED_DIRECTORY"`
 
-	MediaDirectory       string `env:"MEDIA_DIRECTORY"`
-	MediaBucketURL       string `env:"MEDIA_BUCKET_URL"`
-	TransitFeedDirectory string `env:"TRANSIT_FEED_DIRECTORY"`
+	MediaDirectory    string     `env:"MEDIA_DIRECTORY"`
+	S3Bucket          string     `env:"S3_BUCKET"`
+	S3URL             ServiceURL `env:"S3_URL"`
+	S3Region          string     `env:"S3_REGION" envDefault:"us-east-1"`
+	S3AccessKeyID     string     `env:"S3_ACCESS_KEY_ID"`
+	S3SecretAccessKey string     `env:"S3_SECRET_ACCESS_KEY"`
 
 	KannelURL      ServiceURL `env:"KANNEL_URL,notEmpty"`
 	KannelUsername string     `env:"KANNEL_USERNAME,notEmpty"`
@@ -111,12 +115,12 @@ func (c Config) validateServer() error {
 
 func (c Config) validateMedia() error {
 	switch {
-	case (c.MediaDirectory == "") == (c.MediaBucketURL == ""):
-		return errors.New("MEDIA_DIRECTORY, MEDIA_BUCKET_URL: set exactly one")
+	case (c.MediaDirectory == "") == (c.S3Bucket == ""):
+		return errors.New("MEDIA_DIRECTORY, S3_BUCKET: set exactly one")
 	case c.MediaDirectory != "" && !filepath.IsAbs(c.MediaDirectory):
 		return fmt.Errorf("MEDIA_DIRECTORY: is %q, expected an absolute path", c.MediaDirectory)
-	case c.MediaBucketURL != "" && !strings.HasPrefix(c.MediaBucketURL, "s3://"):
-		return errors.New("MEDIA_BUCKET_URL: must start with s3://")
+	case c.S3Bucket != "" && (c.S3URL.URL == nil || c.S3AccessKeyID == "" || c.S3SecretAccessKey == ""):
+		return errors.New("S3_URL, S3_ACCESS_KEY_ID, S3_SECRET_ACCESS_KEY: all are required with S3_BUCKET")
 	default:
 		return nil
 	}

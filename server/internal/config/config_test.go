@@ -64,7 +64,7 @@ func TestEachInvalidVariableIsNamed(t *testing.T) {
 		{"DAILY_CODE_LIMIT", "many"},
 		{"LOG_LEVEL", "loud"},
 		{"MEDIA_DIRECTORY", "media"},
-		{"MEDIA_BUCKET_URL", "s3://media"},
+		{"S3_BUCKET", "media"},
 		{"KANNEL_URL", "kannel.example:13013"},
 		{"SMTP_HOST", "smtp.example:587"},
 		{"SMTP_PORT", "70000"},
@@ -77,6 +77,12 @@ func TestEachInvalidVariableIsNamed(t *testing.T) {
 
 		assert.ErrorContains(t, err, testCase.variable, testCase.value)
 	}
+}
+
+func TestBucketWithoutCredentialsIsRejected(t *testing.T) {
+	_, err := Load(newEnvironment(map[string]string{"MEDIA_DIRECTORY": "", "S3_BUCKET": "media", "S3_URL": "https://s3.example"}))
+
+	assert.ErrorContains(t, err, "S3_ACCESS_KEY_ID")
 }
 
 func TestErrorDoesNotRepeatACredential(t *testing.T) {
