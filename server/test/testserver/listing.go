@@ -8,6 +8,7 @@ import (
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
 
+	"verandah/server/api"
 	"verandah/server/internal/geography"
 	"verandah/server/internal/listing"
 	"verandah/server/internal/model"
@@ -87,4 +88,78 @@ func (s *Server) CreateLiveListing(host *Client, options ...ListingOption) *mode
 		return listing.RefreshSearchEntries(tx, row.ID)
 	})
 	return row
+}
+
+// NewListingContent returns content that passes the automated checks, with a newly uploaded photo.
+func (c *Client) NewListingContent() Object {
+	return Object{
+		"title":         "Sunny room with a study desk",
+		"description":   "A quiet room in a friendly share house.",
+		"rentWeekly":    300,
+		"bondAmount":    1200,
+		"availableFrom": "2027-02-01",
+		"photos":        []uuid.UUID{c.UploadPhoto(model.MediaListingPhoto)},
+		"suburbId":      c.Server.GetSuburb("Kingsford", model.StateNSW).ID,
+		"addressLine":   ListingAddressLine,
+		"location":      api.Coordinates{Lat: ListingLat, Lng: ListingLng},
+	}
+}
+
+// GetHostListingPath returns the path of a listing for its host.
+func GetHostListingPath(listingID uuid.UUID) string {
+	return "/host/listings/" + listingID.String()
+}
+
+// SaveDraft creates a draft and returns its ID.
+func (c *Client) SaveDraft(content Object) uuid.UUID {
+	return Decode[api.HostListing](c.Put(GetHostListingPath(uuid.New()), content)).ID
+}
+
+// PublishListing creates and submits a listing, and returns it after its background checks.
+func (c *Client) PublishListing(content Object) api.HostListing {
+	listingID := c.SaveDraft(content)
+	c.Post(GetHostListingPath(listingID)+"/publish", nil).RequireSuccess()
+	c.Server.WaitForJobs()
+	return c.GetHostListing(listingID)
+}
+
+// EditListing replaces a listing's content and returns it after its background checks.
+func (c *Client) EditListing(listingID uuid.UUID, content Object) api.HostListing {
+	c.Put(GetHostListingPath(listingID), content).RequireSuccess()
+	c.Server.WaitForJobs()
+	return c.GetHostListing(listingID)
+}
+
+// GetHostListing returns one of the client's own listings.
+func (c *Client) GetHostListing(listingID uuid.UUID) api.HostListing {
+	return Decode[api.HostListing](c.Get(GetHostListingPath(listingID)))
+}
+
+// GetListing returns a listing's detail.
+func (c *Client) GetListing(listingID uuid.UUID) api.Listing {
+	return Decode[api.Listing](c.Get("/listings/" + listingID.String()))
+}
+
+// SearchListingIDs follows every cursor of a search and returns the IDs in order.
+func (c *Client) SearchListingIDs(query string) []uuid.UUID {
+	listingIDs := []uuid.UUID{}
+	for cursorParameter := ""; ; {
+		page := Decode[api.ListingPage](c.Get("/listings?" + query + cursorParameter))
+		for _, item := range page.Items {
+			listingIDs = append(listingIDs, item.ID)
+		}
+		if page.NextCursor == nil {
+			return listingIDs
+		}
+		cursorParameter = "&cursor=" + *page.NextCursor
+	}
+}
+
+// AssertSearchEntriesMatchSource asserts that the table search_entries equals its view.
+func (s *Server) AssertSearchEntriesMatchSource() {
+	s.T.Helper()
+	var actual, expected []string
+	require.NoError(s.T, s.DB.Raw("SELECT entry::text FROM search_entries entry ORDER BY 1").Scan(&actual).Error)
+	require.NoError(s.T, s.DB.Raw("SELECT entry::text FROM search_entry_source entry ORDER BY 1").Scan(&expected).Error)
+	require.Equal(s.T, expected, actual)
 }
