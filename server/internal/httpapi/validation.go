@@ -1,15 +1,9 @@
 package httpapi
 
 import (
-	"bytes"
-	"encoding/json"
 	"errors"
-	"io"
-	"maps"
-	"net/http"
 	"slices"
 	"time"
-	"unicode/utf8"
 
 	"github.com/getkin/kin-openapi/openapi3"
 	"github.com/getkin/kin-openapi/openapi3filter"
@@ -19,8 +13,6 @@ import (
 	"verandah/server/internal/apperror"
 	"verandah/server/internal/input"
 )
-
-const maxJSONBodyBytes = 64 << 10
 
 func init() {
 	// These are the parsers that the generated types use, so a value that passes validation also binds.
@@ -47,7 +39,7 @@ func validateRequest(c *gin.Context, operation operation) error {
 		}
 	}
 	if operation.hasJSONBody {
-		if err := bufferJSONBody(c); err != nil {
+		if err := bufferJSONBody(c, operation.route.Operation.RequestBody.Value.Content.Get(gin.MIMEJSON).Schema.Value); err != nil {
 			return err
 		}
 	}
@@ -65,46 +57,7 @@ func validateRequest(c *gin.Context, operation operation) error {
 	if fields := listFieldErrors(err, ""); len(fields) > 0 {
 		return apperror.NewValidationError(fields...)
 	}
-	return apperror.MalformedRequest.Errorf("body must be a JSON object with Content-Type application/json")
-}
-
-// bufferJSONBody enforces the size limit and rejects text that PostgreSQL cannot store.
-func bufferJSONBody(c *gin.Context) error {
-	controller := http.NewResponseController(c.Writer)
-	if err := controller.SetReadDeadline(time.Now().Add(requestTimeout)); err != nil {
-		return err
-	}
-	body, err := io.ReadAll(http.MaxBytesReader(c.Writer, c.Request.Body, maxJSONBodyBytes))
-	if _, isTooLarge := errors.AsType[*http.MaxBytesError](err); isTooLarge {
-		return apperror.RequestTooLarge.Errorf("body exceeds %d bytes", maxJSONBodyBytes)
-	}
-	if err != nil || !utf8.Valid(body) {
-		return apperror.MalformedRequest.Errorf("body is incomplete or not UTF-8")
-	}
-	c.Request.Body = io.NopCloser(bytes.NewReader(body))
-
-	var fields map[string]any
-	if bytes.Contains(body, []byte(`\u0000`)) && json.Unmarshal(body, &fields) == nil {
-		for name, value := range fields {
-			if !isStorableValue(value) {
-				return newInvalidFieldError(name)
-			}
-		}
-	}
-	return controller.SetReadDeadline(time.Time{})
-}
-
-func isStorableValue(value any) bool {
-	switch typed := value.(type) {
-	case string:
-		return input.IsStorable(typed)
-	case []any:
-		return !slices.ContainsFunc(typed, func(element any) bool { return !isStorableValue(element) })
-	case map[string]any:
-		return isStorableValue(slices.Collect(maps.Values(typed)))
-	default:
-		return true
-	}
+	return newMalformedBodyError()
 }
 
 func newInvalidFieldError(field string) error {
