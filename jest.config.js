@@ -1,5 +1,5 @@
 process.env.EXPO_PUBLIC_API_URL = 'http://api.test';
-process.env.TZ ??= 'Australia/Sydney';
+process.env.TZ = 'Australia/Sydney';
 
 const UNTRANSPILED_PACKAGES = [
   'react-native',
@@ -37,6 +37,8 @@ function createProject(platform) {
 
 module.exports = {
   projects: [createProject('ios'), createProject('android')],
+  // Jest leaves one core idle by default, which on two cores means no parallelism.
+  maxWorkers: '100%',
   // The first test of a file also pays for transforming the modules that it loads.
   testTimeout: 120_000,
 };

@@ -19,6 +19,9 @@ jest.mock('@gorhom/bottom-sheet', () => ({
   ...jest.requireActual('./mocks/bottom-sheet'),
 }));
 
+// expo-video extends a native class at import.
+jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(), VideoView: () => null }));
+
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
 jest.mock('expo-localization', () => ({

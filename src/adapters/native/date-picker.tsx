@@ -9,7 +9,7 @@ import { Sheet } from '@/components/ui/sheet';
 import { colors } from '@/constants/theme';
 
 /** Android has a system dialog. It opens once, because reopening it discards the selection. */
-function DialogDatePicker({
+export function DialogDatePicker({
   mode,
   value,
   minimumDate,
@@ -34,7 +34,7 @@ function DialogDatePicker({
 }
 
 /** iOS has only an inline control, which a sheet presents. */
-function SheetDatePicker({
+export function SheetDatePicker({
   mode,
   value,
   minimumDate,

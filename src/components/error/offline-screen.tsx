@@ -12,7 +12,7 @@ import { Footer } from '@/components/ui/footer';
 import { IconButton } from '@/components/ui/icon-button';
 import { Illustration } from '@/components/ui/illustration';
 import { Text } from '@/components/ui/text';
-import { colors, spacing } from '@/constants/theme';
+import { colors, radii, spacing } from '@/constants/theme';
 import { cancelFailedRequests, retryFailedRequests, useOfflineStore } from '@/stores/offline-store';
 
 export function OfflineScreen() {
@@ -75,7 +75,7 @@ export function OfflineScreen() {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.white },
-  close: { alignSelf: 'flex-end', marginHorizontal: spacing.gutter },
+  close: { alignSelf: 'flex-end', marginHorizontal: spacing.gutter, borderRadius: radii.pill },
   content: {
     flexGrow: 1,
     alignItems: 'center',

@@ -7,6 +7,7 @@ import { STACK_SCREEN_OPTIONS } from '@/components/navigation/screen-options';
 import { ErrorState } from '@/components/ui/error-state';
 import { Spinner } from '@/components/ui/spinner';
 import { Column } from '@/components/ui/stack';
+import { useDeferredListingLink } from '@/hooks/use-deferred-listing-link';
 import { useLanguageSynchronization } from '@/hooks/use-language-synchronization';
 import { useCurrentUserQuery } from '@/queries/use-current-user';
 import { useSessionStore } from '@/stores/session-store';
@@ -17,6 +18,7 @@ export function RootNavigator() {
   const userQuery = useCurrentUserQuery('always');
   const user = isSignedIn ? userQuery.data : undefined;
   useLanguageSynchronization(user);
+  useDeferredListingLink();
 
   useEffect(() => {
     if (!isRestoring) SplashScreen.hide();
