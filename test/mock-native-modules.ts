@@ -22,6 +22,8 @@ jest.mock('@gorhom/bottom-sheet', () => ({
 // expo-video extends a native class at import.
 jest.mock('expo-video', () => ({ useVideoPlayer: jest.fn(), VideoView: () => null }));
 
+jest.mock('socket.io-client', () => jest.requireActual('./mocks/socket-io-client'));
+
 jest.mock('expo-crypto', () => ({ randomUUID: jest.requireActual('node:crypto').randomUUID }));
 
 jest.mock('expo-localization', () => ({

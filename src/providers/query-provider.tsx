@@ -13,24 +13,27 @@ import { useAdapters } from '@/adapters/adapters-context';
 import { createQueryClient } from '@/queries/query-client';
 import { USER_STORAGE_PREFIX } from '@/stores/user-store';
 
-const persistOptions: PersistQueryClientProviderProps['persistOptions'] = {
-  persister: createAsyncStoragePersister({
-    storage: AsyncStorage,
-    key: `${USER_STORAGE_PREFIX}query-cache`,
-  }),
-  maxAge: Infinity,
-  // Stored responses may not match a newer version's types.
-  buster: Constants.expoConfig?.version,
-  dehydrateOptions: {
-    // The default would drop a query's data after a refetch fails offline.
-    shouldDehydrateQuery: (query) => Boolean(query.meta?.isPersisted && query.state.data),
-    shouldDehydrateMutation: () => false,
-  },
-};
+function createPersistOptions(): PersistQueryClientProviderProps['persistOptions'] {
+  return {
+    persister: createAsyncStoragePersister({
+      storage: AsyncStorage,
+      key: `${USER_STORAGE_PREFIX}query-cache`,
+    }),
+    maxAge: Infinity,
+    // Stored responses may not match a newer version's types.
+    buster: Constants.expoConfig?.version,
+    dehydrateOptions: {
+      // The default would drop a query's data after a refetch fails offline.
+      shouldDehydrateQuery: (query) => Boolean(query.meta?.isPersisted && query.state.data),
+      shouldDehydrateMutation: () => false,
+    },
+  };
+}
 
 export function QueryProvider({ children }: { children: ReactNode }) {
   const { network } = useAdapters();
   const [queryClient] = useState(createQueryClient);
+  const [persistOptions] = useState(createPersistOptions);
 
   useEffect(() => onlineManager.setEventListener(network.addConnectionListener), [network]);
 

@@ -12,6 +12,7 @@ import type { IconComponent } from '@/components/ui/icon';
 import { TabBar } from '@/components/ui/tab-bar';
 import { ROLE_TABS, type TabName } from '@/constants/role-tabs';
 import { useCurrentUser } from '@/queries/use-current-user';
+import { useUnreadMessageCount } from '@/queries/use-threads';
 
 const TABS: { name: TabName; TabIcon: IconComponent }[] = [
   { name: 'queue', TabIcon: ShieldCheck },
@@ -26,6 +27,11 @@ const TABS: { name: TabName; TabIcon: IconComponent }[] = [
 export function TabsLayout() {
   const { t } = useTranslation();
   const { role } = useCurrentUser();
+  const unreadCount = useUnreadMessageCount();
+  const unreadOptions = unreadCount > 0 && {
+    tabBarBadge: unreadCount,
+    tabBarAccessibilityLabel: t('tabUnreadLabel', { tab: t('tabs.chats'), count: unreadCount }),
+  };
 
   return (
     <Tabs screenOptions={{ headerShown: false }} tabBar={(props) => <TabBar {...props} />}>
@@ -36,6 +42,7 @@ export function TabsLayout() {
             options={{
               title: t(`tabs.${name}`),
               tabBarIcon: ({ color, size }) => <TabIcon aria-hidden color={color} size={size} />,
+              ...(name === 'chats' && unreadOptions),
             }}
           />
         </Tabs.Protected>
