@@ -34,7 +34,9 @@ func normalizeText(text string) string {
 
 func normalizeCharacter(character rune) rune {
 	const devanagariNukta = '\u093c'
-	character = unicode.ToLower(character)
+	if !isCommonHanOrHangul(character) {
+		character = unicode.ToLower(character)
+	}
 	if character < unicode.MaxASCII && character != '`' {
 		return character
 	}
@@ -42,6 +44,8 @@ func normalizeCharacter(character rune) rune {
 		return replacement
 	}
 	switch {
+	case isCommonHanOrHangul(character):
+		return character
 	case character == devanagariNukta, unicode.In(character, unicode.Cf, unicode.Me, unicode.Variation_Selector):
 		return -1
 	case unicode.IsDigit(character):
@@ -61,7 +65,7 @@ func convertDigit(character rune) rune {
 
 // removeAccent returns the base letter of an accented Latin letter.
 func removeAccent(character rune) rune {
-	if character < unicode.MaxASCII || !unicode.Is(unicode.Latin, character) {
+	if character < unicode.MaxASCII || isCommonHanOrHangul(character) || !unicode.Is(unicode.Latin, character) {
 		return character
 	}
 	if decomposition := norm.NFD.PropertiesString(string(character)).Decomposition(); len(decomposition) > 0 && decomposition[0] < unicode.MaxASCII {
@@ -73,7 +77,12 @@ func removeAccent(character rune) rune {
 // isUnspaced reports whether terms in the character's script match without word boundaries.
 // Korean is included because it attaches particles and its spacing varies.
 func isUnspaced(character rune) bool {
-	return character >= '\u0e00' && unicode.In(character, unicode.Han, unicode.Hangul, unicode.Thai)
+	return isCommonHanOrHangul(character) || character >= '\u0e00' && unicode.In(character, unicode.Han, unicode.Hangul, unicode.Thai)
+}
+
+// isCommonHanOrHangul covers the two main blocks, whose letters need no Unicode table lookup.
+func isCommonHanOrHangul(character rune) bool {
+	return character >= '\u4e00' && character <= '\u9fff' || character >= '\uac00' && character <= '\ud7a3'
 }
 
 func isDigit(character rune) bool {
@@ -88,5 +97,5 @@ func isWordCharacter(character rune) bool {
 	if character < unicode.MaxASCII {
 		return isLatinLetter(character) || isDigit(character)
 	}
-	return unicode.IsLetter(character) || unicode.IsMark(character)
+	return isCommonHanOrHangul(character) || unicode.IsLetter(character) || unicode.IsMark(character)
 }
