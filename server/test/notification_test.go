@@ -57,6 +57,17 @@ func TestNotificationIsListedUnreadWithItsTarget(t *testing.T) {
 	assert.Equal(t, &notice.Target.ID, actual[0].TargetID)
 }
 
+func TestNotificationTellsTheRecipientsSocket(t *testing.T) {
+	server := testserver.New(t)
+	recipient := server.CreateVerifiedStudent()
+	socket := recipient.ConnectSocket()
+
+	sendSampleNotice(recipient, server.CreateVerifiedHost())
+
+	actual := testserver.ListEvents[api.ResourceChangedEvent](socket, "resource:changed")
+	assert.Contains(t, actual, api.ResourceChangedEvent{Resource: "notifications"})
+}
+
 func TestNotificationListHasOnlyTheCallersRows(t *testing.T) {
 	server := testserver.New(t)
 	createUserWithNotifications(server, 1)
