@@ -17,8 +17,8 @@ type Parameters struct {
 
 // DefaultParameters are calibrated on Adelaide only, so the other cities remain a test of the model.
 var DefaultParameters = Parameters{
-	WaitFraction:    0.5,
+	WaitFraction:    0.4,
 	FeederWait:      4 * time.Minute,
-	FeederWaitPerKM: 2 * time.Minute,
+	FeederWaitPerKM: 5 * time.Minute,
 	FeederSpeedKPH:  11,
 }
