@@ -9,6 +9,7 @@ import (
 
 	"verandah/server/api"
 	"verandah/server/internal/apperror"
+	"verandah/server/internal/model"
 	"verandah/server/test/testserver"
 )
 
@@ -47,6 +48,16 @@ func TestBlockPreventsThreadAboutAnotherListing(t *testing.T) {
 	putBlock(thread.Host, thread.Seeker)
 
 	thread.Seeker.Post("/threads", testserver.Object{"listingId": server.CreateLiveListing(thread.Host).ID}).AssertProblem(apperror.ListingNotFound)
+}
+
+func TestBlockCancelsInspectionsBetweenUsers(t *testing.T) {
+	server := testserver.New(t)
+	thread := server.CreateListingThread()
+	inspection := server.CreateInspection(thread.Listing, thread.Seeker, model.InspectionConfirmed)
+
+	putBlock(thread.Host, thread.Seeker)
+
+	assert.Equal(t, 1, server.CountRows("inspections", "id = ? AND status = 'cancelled'", inspection.ID))
 }
 
 func TestBlockNeedsNoVerifiedID(t *testing.T) {

@@ -33,6 +33,9 @@ func (s *Service) BlockUser(ctx context.Context, blockerID, blockedID uuid.UUID)
 		if insertion.Error != nil || insertion.RowsAffected == 0 {
 			return insertion.Error
 		}
+		if err := s.Inspections.CancelBetweenUsers(tx, blockerID, blockedID); err != nil {
+			return err
+		}
 		return s.Chat.PublishVisibilityChange(tx, blockerID, blockedID)
 	})
 }

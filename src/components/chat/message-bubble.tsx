@@ -24,7 +24,7 @@ export function MessageBubble({ kind, text, listing, isOwn, onOpenOptions }: Mes
 
   if (kind === 'listing') {
     const style = [styles.bubble, sideStyle, styles.outlined, styles.card];
-    return <ListingSummary listing={listing} thumbnailSize={64} titleLineCount={2} style={style} />;
+    return <ListingSummary listing={listing} style={style} />;
   }
   if (kind === 'deleted') {
     return (

@@ -81,6 +81,7 @@ export function MessageList({ thread, onOpenSheet }: MessageListProps) {
     <>
       <FlashList
         ref={listRef}
+        testID="message-list"
         data={items}
         keyExtractor={(item) => item.content.id}
         renderItem={({ item }) => (

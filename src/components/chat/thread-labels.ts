@@ -23,6 +23,8 @@ export function getThreadRoleLabel({ type, otherMembers, isCallerHost }: Thread)
 
 export function getListingLabel(listing: ListingPreview | undefined): string {
   if (!listing) return t('thread.listingUnavailable');
+  if (listing.status === 'filled') return `${listing.suburb} · ${t('thread.listingFilled')}`;
+  if (listing.status === 'paused') return `${listing.suburb} · ${t('thread.listingPaused')}`;
   return t('thread.listingLine', { suburb: listing.suburb, rent: listing.rentWeekly });
 }
 
