@@ -1,6 +1,7 @@
 import { defineConfig } from '@playwright/test';
 
 import { findChromium } from './e2e/support/chromium';
+import { LIBRETRANSLATE_URL } from './e2e/support/libretranslate';
 import { API_PORT, API_URL, PREVIEW_PORT, PREVIEW_URL } from './e2e/support/servers';
 
 // Both the preview and the tests' API client read the app's own setting.
@@ -33,9 +34,16 @@ export default defineConfig({
   ],
   webServer: [
     {
+      name: 'libretranslate',
+      command: 'npx tsx e2e/support/libretranslate-server.ts',
+      url: `${LIBRETRANSLATE_URL}/languages`,
+      reuseExistingServer,
+    },
+    {
       name: 'api',
       command: `go run ./dev -ephemeral -listen-address 127.0.0.1:${API_PORT}`,
       cwd: 'server',
+      env: { LIBRETRANSLATE_URL },
       url: `${API_URL}/readyz`,
       // The server drops its temporary database on SIGTERM.
       gracefulShutdown: { signal: 'SIGTERM', timeout: 30_000 },

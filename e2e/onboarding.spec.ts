@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { signOut } from '@/api/generated';
 
 import { expectNoSeriousAxeViolations } from './support/accessibility';
+import { createLiveListing } from './support/listings';
 import { expect, test } from './support/test';
 import { createPhone, readCode, registerUser } from './support/users';
 
@@ -70,4 +71,18 @@ test('the sign-in screens have no serious accessibility violation', async ({ ope
   await page.getByLabel('Six-digit code').fill(await readCode('sms', phone));
   await expect(page.getByText('What brings you here?')).toBeVisible();
   await expectNoSeriousAxeViolations(page);
+});
+
+test('a listing link that is opened while signed out resumes after sign-in', async ({
+  openApp,
+}) => {
+  const listing = await createLiveListing(await registerUser({ role: 'host' }), {
+    title: 'Room behind a link',
+  });
+  const student = await registerUser();
+  const page = await openApp(null, `/listings/${listing.id}`);
+
+  await signInWithCode(page, student.user.phone);
+
+  await expect(page.getByRole('heading', { name: 'Room behind a link' })).toBeVisible();
 });

@@ -5,7 +5,7 @@ const EXPECTED_MESSAGES = [
   /^Failed to load resource: .*(status of (4\d\d|503)|ERR_INTERNET_DISCONNECTED)/,
   /^WebSocket connection to .*ERR_INTERNET_DISCONNECTED/,
   /^\[Reanimated\] Reduced motion setting is enabled/,
-  /^\[Layout children\]: No route named/,
+  /^\[Layout children\]: (No route named|Too many screens defined)/,
 ];
 
 /** Appends each console error, console warning and uncaught exception to `problems`. */

@@ -109,7 +109,7 @@ export function CodeEntry({
         error={isIncomplete ? t('code.incomplete') : submissionError}
         autoFocus
         keyboardType="number-pad"
-        autoComplete="sms-otp"
+        autoComplete="one-time-code"
         textContentType="oneTimeCode"
         containerStyle={styles.field}
         style={styles.input}

@@ -88,7 +88,7 @@ test('the field offers the code from the SMS', () => {
   renderCodeScreen();
 
   expect(screen.getByLabelText('Six-digit code').props).toMatchObject({
-    autoComplete: 'sms-otp',
+    autoComplete: 'one-time-code',
     textContentType: 'oneTimeCode',
   });
 });
