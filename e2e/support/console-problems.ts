@@ -5,6 +5,8 @@ const EXPECTED_MESSAGES = [
   /^Failed to load resource: .*(status of (4\d\d|503)|ERR_INTERNET_DISCONNECTED)/,
   /^WebSocket connection to .*ERR_INTERNET_DISCONNECTED/,
   /^\[Reanimated\] Reduced motion setting is enabled/,
+  // The bottom sheet's browser build logs this when a list inside it unmounts.
+  /^could not find scrollable ref!/,
   /^\[Layout children\]: (No route named|Too many screens defined)/,
 ];
 
