@@ -21,8 +21,78 @@ paths:
           description: The changed account.
           content: { application/json: { schema: { $ref: '#/components/schemas/User' } } }
         default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: deleteCurrentUser
+      summary: Delete the caller's account
+      x-access: account
+      responses:
+        '204': { description: The account is deleted. }
+        default: { $ref: '#/components/responses/Problem' }
+  /me/photo:
+    put:
+      operationId: setCurrentUserPhoto
+      summary: Use an uploaded avatar as the caller's photo
+      x-access: member
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/UserPhotoRequest' } } }
+      responses:
+        '200':
+          description: The changed account.
+          content: { application/json: { schema: { $ref: '#/components/schemas/User' } } }
+        default: { $ref: '#/components/responses/Problem' }
+    delete:
+      operationId: deleteCurrentUserPhoto
+      summary: Remove the caller's photo
+      x-access: member
+      responses:
+        '200':
+          description: The changed account.
+          content: { application/json: { schema: { $ref: '#/components/schemas/User' } } }
+        default: { $ref: '#/components/responses/Problem' }
+  /me/phone:
+    post:
+      operationId: requestPhoneChangeCode
+      summary: Send a code to the caller's new number
+      x-access: member
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/PhoneChangeCodeRequest' } } }
+      responses:
+        '200':
+          description: The code was sent.
+          content: { application/json: { schema: { $ref: '#/components/schemas/PhoneCodeDelivery' } } }
+        default: { $ref: '#/components/responses/Problem' }
+    put:
+      operationId: changePhone
+      summary: Change the caller's number and sign out their other devices
+      x-access: member
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/PhoneChangeRequest' } } }
+      responses:
+        '200':
+          description: The changed account.
+          content: { application/json: { schema: { $ref: '#/components/schemas/User' } } }
+        default: { $ref: '#/components/responses/Problem' }
 
 schemas:
+  UserPhotoRequest:
+    type: object
+    required: [key]
+    properties:
+      key: { type: string, format: uuid }
+  PhoneChangeCodeRequest:
+    type: object
+    required: [phone]
+    properties:
+      phone: { $ref: '#/components/schemas/TypedPhone' }
+  PhoneChangeRequest:
+    type: object
+    required: [phone, code]
+    properties:
+      phone: { $ref: '#/components/schemas/TypedPhone' }
+      code: { $ref: '#/components/schemas/TypedCode' }
   Role: { type: string, enum: [student, host, moderator] }
   IDStatus: { type: string, enum: [none, pending, verified, rejected] }
   Gender: { type: string, enum: [unspecified, female, male, non_binary] }
@@ -73,3 +143,5 @@ schemas:
 errorCodes:
   - verified_name_locked
   - adult_confirmation_required
+  - phone_in_use
+  - phone_unchanged

@@ -7,9 +7,9 @@ import (
 	"gorm.io/gorm"
 
 	"verandah/server/internal/apperror"
-	"verandah/server/internal/database"
 	"verandah/server/internal/geography"
 	"verandah/server/internal/input"
+	"verandah/server/internal/listing"
 	"verandah/server/internal/model"
 )
 
@@ -26,17 +26,46 @@ type ProfileUpdate struct {
 
 // UpdateProfile applies update and returns the changed user.
 func (s *Service) UpdateProfile(ctx context.Context, userID uuid.UUID, update ProfileUpdate) (*model.User, error) {
-	var user model.User
-	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if err := tx.Clauses(database.ForUpdate).Take(&user, "id = ?", userID).Error; err != nil {
-			return err
-		}
-		if fields := s.applyProfileUpdate(&user, update); len(fields) > 0 {
+	return s.changeUser(ctx, userID, func(_ *gorm.DB, user *model.User) error {
+		if fields := s.applyProfileUpdate(user, update); len(fields) > 0 {
 			return apperror.NewValidationError(fields...)
 		}
-		return tx.Save(&user).Error
+		return nil
 	})
-	return &user, err
+}
+
+// SetPhoto replaces the user's photo with an uploaded avatar, or removes it if key is nil.
+func (s *Service) SetPhoto(ctx context.Context, userID uuid.UUID, key *uuid.UUID) (*model.User, error) {
+	return s.changeUser(ctx, userID, func(tx *gorm.DB, user *model.User) error {
+		previousKey := user.PhotoKey
+		if key != nil && previousKey != nil && *key == *previousKey {
+			return nil
+		}
+		user.PhotoKey = key
+		if previousKey != nil {
+			if err := s.Media.Detach(tx, *previousKey); err != nil {
+				return err
+			}
+		}
+		if key == nil {
+			return nil
+		}
+		return s.Media.Attach(tx, userID, model.MediaAvatar, *key)
+	})
+}
+
+func (s *Service) changeUser(ctx context.Context, userID uuid.UUID, change func(*gorm.DB, *model.User) error) (*model.User, error) {
+	var user *model.User
+	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
+		if user, err = lockUser(tx, userID); err != nil {
+			return err
+		}
+		if err := change(tx, user); err != nil {
+			return err
+		}
+		return tx.Save(user).Error
+	})
+	return user, err
 }
 
 func (s *Service) applyProfileUpdate(user *model.User, update ProfileUpdate) []apperror.FieldError {
@@ -78,6 +107,7 @@ func (s *Service) applyProfileUpdate(user *model.User, update ProfileUpdate) []a
 	}
 	if update.Bio != nil {
 		user.Bio = input.TrimText(*update.Bio)
+		fields = append(fields, listing.CheckPublicText("bio", user.Bio, "")...)
 	}
 	if update.Gender != nil {
 		user.Gender = *update.Gender

@@ -2,31 +2,37 @@
 package account
 
 import (
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"verandah/server/internal/apperror"
 	"verandah/server/internal/auth"
 	"verandah/server/internal/chat"
 	"verandah/server/internal/clock"
+	"verandah/server/internal/database"
 	"verandah/server/internal/inspection"
-	"verandah/server/internal/job"
 	"verandah/server/internal/listing"
 	"verandah/server/internal/media"
-	"verandah/server/internal/notification"
+	"verandah/server/internal/model"
 	"verandah/server/internal/roommate"
 )
 
 // Service manages accounts.
 type Service struct {
-	DB            *gorm.DB
-	Clock         clock.Clock
-	Auth          *auth.Service
-	Media         *media.Service
-	Notifications *notification.Service
-	Chat          *chat.Service
-	Inspections   *inspection.Service
-	Listings      *listing.Service
-	Roommates     *roommate.Service
+	DB          *gorm.DB
+	Clock       clock.Clock
+	Auth        *auth.Service
+	Media       *media.Service
+	Chat        *chat.Service
+	Inspections *inspection.Service
+	Listings    *listing.Service
+	Roommates   *roommate.Service
 }
 
-// RegisterJobs registers the package's background work.
-func (s *Service) RegisterJobs(_ *job.Registry) {}
+func lockUser(tx *gorm.DB, userID uuid.UUID) (*model.User, error) {
+	var user model.User
+	if err := tx.Clauses(database.ForUpdate).Take(&user, "id = ?", userID).Error; err != nil {
+		return nil, database.ReplaceNotFound(err, apperror.NotFound.Errorf("userId %s does not exist", userID))
+	}
+	return &user, nil
+}

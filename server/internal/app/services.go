@@ -60,12 +60,12 @@ func newServices(dependencies Dependencies, db *gorm.DB, jobs *job.Queue) httpap
 		Chat: services.Chat, Notifications: services.Notifications,
 	}
 	services.Saved = &saved.Service{
-		DB: db,
+		DB:            db,
 		Notifications: services.Notifications,
 	}
 	services.Accounts = &account.Service{
 		DB: db, Clock: dependencies.Clock,
-		Auth: services.Auth, Media: services.Media, Notifications: services.Notifications, Chat: services.Chat, Inspections: services.Inspections, Listings: services.Listings, Roommates: services.Roommates,
+		Auth: services.Auth, Media: services.Media, Chat: services.Chat, Inspections: services.Inspections, Listings: services.Listings, Roommates: services.Roommates,
 	}
 	services.Moderation = &moderation.Service{
 		DB: db, Clock: dependencies.Clock,
@@ -86,6 +86,5 @@ func registerJobs(services httpapi.Services, registry *job.Registry) {
 	services.Verification.RegisterJobs(registry)
 	services.Roommates.RegisterJobs(registry)
 	services.Saved.RegisterJobs(registry)
-	services.Accounts.RegisterJobs(registry)
 	services.Moderation.RegisterJobs(registry)
 }

@@ -6,4 +6,6 @@ import "net/http"
 var (
 	VerifiedNameLocked        = define("verified_name_locked", http.StatusUnprocessableEntity)
 	AdultConfirmationRequired = define("adult_confirmation_required", http.StatusUnprocessableEntity)
+	PhoneInUse                = define("phone_in_use", http.StatusConflict)
+	PhoneUnchanged            = define("phone_unchanged", http.StatusUnprocessableEntity)
 )

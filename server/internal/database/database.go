@@ -7,7 +7,7 @@ import (
 	"fmt"
 	"io"
 	"net"
-	"strings"
+	"slices"
 
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
@@ -69,10 +69,11 @@ func IsViolation(err error, constraintName string) bool {
 	return isFound && postgresError.ConstraintName == constraintName
 }
 
-// IsUnavailable reports whether err means that PostgreSQL is unreachable, shutting down or out of connections.
+// IsUnavailable reports whether err means that PostgreSQL is unreachable, shutting down or out of connections,
+// or has aborted a deadlocked transaction. The same request can succeed later.
 func IsUnavailable(err error) bool {
 	if postgresError, isFound := errors.AsType[*pgconn.PgError](err); isFound {
-		return strings.HasPrefix(postgresError.Code, "57P") || strings.HasPrefix(postgresError.Code, "53")
+		return slices.Contains([]string{"40", "53", "57"}, postgresError.Code[:2])
 	}
 	_, isNetworkError := errors.AsType[*net.OpError](err)
 	return isNetworkError || errors.Is(err, io.ErrUnexpectedEOF)

@@ -29,6 +29,45 @@ func (h *Handler) UpdateCurrentUser(ctx context.Context, request api.UpdateCurre
 	return api.UpdateCurrentUser200JSONResponse(newUserResponse(user)), nil
 }
 
+func (h *Handler) SetCurrentUserPhoto(ctx context.Context, request api.SetCurrentUserPhotoRequestObject) (api.SetCurrentUserPhotoResponseObject, error) {
+	user, err := h.Accounts.SetPhoto(ctx, auth.UserFromContext(ctx).ID, &request.Body.Key)
+	if err != nil {
+		return nil, err
+	}
+	return api.SetCurrentUserPhoto200JSONResponse(newUserResponse(user)), nil
+}
+
+func (h *Handler) DeleteCurrentUserPhoto(ctx context.Context, _ api.DeleteCurrentUserPhotoRequestObject) (api.DeleteCurrentUserPhotoResponseObject, error) {
+	user, err := h.Accounts.SetPhoto(ctx, auth.UserFromContext(ctx).ID, nil)
+	if err != nil {
+		return nil, err
+	}
+	return api.DeleteCurrentUserPhoto200JSONResponse(newUserResponse(user)), nil
+}
+
+func (h *Handler) ChangePhone(ctx context.Context, request api.ChangePhoneRequestObject) (api.ChangePhoneResponseObject, error) {
+	user, err := h.Accounts.ChangePhone(ctx, auth.CallerFromContext(ctx), request.Body.Phone, request.Body.Code)
+	if err != nil {
+		return nil, err
+	}
+	return api.ChangePhone200JSONResponse(newUserResponse(user)), nil
+}
+
+func (h *Handler) RequestPhoneChangeCode(ctx context.Context, request api.RequestPhoneChangeCodeRequestObject) (api.RequestPhoneChangeCodeResponseObject, error) {
+	phone, err := h.Accounts.RequestPhoneChangeCode(ctx, auth.UserFromContext(ctx), request.Body.Phone, getClientIP(ctx))
+	if err != nil {
+		return nil, err
+	}
+	return api.RequestPhoneChangeCode200JSONResponse{Phone: phone, ResendAfterSeconds: int(h.Auth.Limits.CodeResendDelay.Seconds())}, nil
+}
+
+func (h *Handler) DeleteCurrentUser(ctx context.Context, _ api.DeleteCurrentUserRequestObject) (api.DeleteCurrentUserResponseObject, error) {
+	if err := h.Accounts.DeleteAccount(ctx, auth.UserFromContext(ctx).ID); err != nil {
+		return nil, err
+	}
+	return api.DeleteCurrentUser204Response{}, nil
+}
+
 func newUserResponse(user *model.User) api.User {
 	return api.User{
 		ID:                   user.ID,

@@ -22,7 +22,7 @@ const (
 
 // checkListing runs the automated checks that a listing must pass to leave the draft state, and after every later edit.
 func checkListing(tx *gorm.DB, listing *model.Listing) error {
-	fields := slices.Concat(checkRequiredFields(listing), checkPublicText(listing))
+	fields := slices.Concat(checkRequiredFields(listing), checkListingText(listing))
 	if listing.AvailableFrom != nil && listing.AvailableUntil != nil && !listing.AvailableUntil.After(*listing.AvailableFrom) {
 		fields = append(fields, apperror.FieldError{Field: "availableUntil", Code: apperror.AvailableUntilTooEarly})
 	}
@@ -65,25 +65,29 @@ func checkRequiredFields(listing *model.Listing) []apperror.FieldError {
 	return fields
 }
 
-func checkPublicText(listing *model.Listing) []apperror.FieldError {
-	var fields []apperror.FieldError
-	for _, part := range []struct{ field, text string }{
-		{"title", listing.Title},
-		{"description", listing.Description},
-		{"billsNote", listing.BillsNote},
-		{"houseRules", strings.Join(listing.HouseRules, ".\n")},
-	} {
-		flags := scam.CheckListingText(part.text)
-		switch {
-		case containsStreetAddress(part.text, listing.AddressLine):
-			fields = append(fields, apperror.FieldError{Field: part.field, Code: apperror.TextContainsAddress})
-		case slices.Contains(flags, scam.FlagOffPlatformContact) || slices.Contains(flags, scam.FlagUnknownLink):
-			fields = append(fields, apperror.FieldError{Field: part.field, Code: apperror.TextContainsContactDetails})
-		case len(flags) > 0:
-			fields = append(fields, apperror.FieldError{Field: part.field, Code: apperror.TextContainsScamPattern})
-		}
+func checkListingText(listing *model.Listing) []apperror.FieldError {
+	return slices.Concat(
+		CheckPublicText("title", listing.Title, listing.AddressLine),
+		CheckPublicText("description", listing.Description, listing.AddressLine),
+		CheckPublicText("billsNote", listing.BillsNote, listing.AddressLine),
+		CheckPublicText("houseRules", strings.Join(listing.HouseRules, ".\n"), listing.AddressLine),
+	)
+}
+
+// CheckPublicText reports a street address, contact details or a scam pattern in text that every member can read.
+// The street of addressLine, which may be empty, counts as an address even without a number.
+func CheckPublicText(field, text, addressLine string) []apperror.FieldError {
+	flags := scam.CheckListingText(text)
+	switch {
+	case containsStreetAddress(text, addressLine):
+		return []apperror.FieldError{{Field: field, Code: apperror.TextContainsAddress}}
+	case slices.Contains(flags, scam.FlagOffPlatformContact) || slices.Contains(flags, scam.FlagUnknownLink):
+		return []apperror.FieldError{{Field: field, Code: apperror.TextContainsContactDetails}}
+	case len(flags) > 0:
+		return []apperror.FieldError{{Field: field, Code: apperror.TextContainsScamPattern}}
+	default:
+		return nil
 	}
-	return fields
 }
 
 func checkBondCap(tx *gorm.DB, listing *model.Listing) ([]apperror.FieldError, error) {

@@ -5,6 +5,7 @@ import (
 	"fmt"
 	"time"
 
+	"github.com/google/uuid"
 	"gorm.io/gorm"
 
 	"verandah/server/internal/apperror"
@@ -39,7 +40,7 @@ func GetDefaultLimits() Limits {
 }
 
 // Counter limits the actions under Key to Limit in each Window, which starts at its first action.
-// Key must hold no phone number or address.
+// Key must hold no phone number or address. A user's key ends with the user's ID.
 type Counter struct {
 	Key    string
 	Limit  int
@@ -80,6 +81,11 @@ func Refund(tx *gorm.DB, counters ...Counter) error {
 		}
 	}
 	return nil
+}
+
+// DeleteUserCounters removes the counters whose key ends with userID.
+func DeleteUserCounters(tx *gorm.DB, userID uuid.UUID) error {
+	return tx.Exec("DELETE FROM rate_limit_counters WHERE key LIKE ?", "%"+userID.String()).Error
 }
 
 // DeleteExpiredCounters removes the counters whose window has ended.
