@@ -9,7 +9,7 @@ import { Touchable } from '@/components/ui/touchable';
 import { colors, radii, spacing } from '@/constants/theme';
 import { formatRelativeTime } from '@/utils/dates';
 
-import { CATEGORY_ICONS } from './category-icons';
+import { getNotificationIcon } from './category-icons';
 
 type NotificationRowProps = {
   notification: Notification;
@@ -26,8 +26,9 @@ export function NotificationRow({ notification, onPress }: NotificationRowProps)
   const content = (
     <>
       <IconDisc
-        icon={CATEGORY_ICONS[notification.category]}
-        background={isRead ? 'gray100' : 'lime100'}
+        icon={getNotificationIcon(notification)}
+        color={isRead ? 'gray600' : 'blue800'}
+        background={isRead ? 'gray100' : 'blue100'}
       />
       <Column gap="xxs" isFlexible>
         <Text variant="bodyLarge" weight={isRead ? 'medium' : 'bold'}>
