@@ -11,11 +11,12 @@ const FIELD_NAME = 'file';
  */
 export const fileUploadTransport: AxiosAdapter = async (config) => {
   const file: UploadFile = config.data.getAll(FIELD_NAME)[0];
+  const url = axios.getUri(config);
   const { Authorization } = config.headers;
 
   let result;
   try {
-    result = await new File(file.uri).upload(axios.getUri(config), {
+    result = await new File(file.uri).upload(url, {
       uploadType: UploadType.MULTIPART,
       fieldName: FIELD_NAME,
       mimeType: file.type,

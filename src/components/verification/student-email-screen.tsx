@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { CodeEntry } from '@/components/onboarding/code-entry';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { StudentEmailForm } from '@/components/verification/student-email-form';
+import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useConfirmStudentEmail, useRequestStudentEmailCode } from '@/queries/use-student-email';
 import { showSnackbar } from '@/stores/snackbar-store';
 import { navigateBack } from '@/utils/navigate-back';
@@ -14,6 +15,9 @@ export function StudentEmailScreen() {
   const confirmEmail = useConfirmStudentEmail();
   const [email, setEmail] = useState('');
   const [isEnteringCode, setIsEnteringCode] = useState(false);
+
+  const editEmail = () => setIsEnteringCode(false);
+  useHardwareBack(isEnteringCode ? editEmail : navigateBack);
 
   async function sendCode(typedEmail: string) {
     // Returning to the form and submitting the same address continues with the code already sent.
@@ -35,12 +39,12 @@ export function StudentEmailScreen() {
     );
   }
   return (
-    <StackScreen onBack={() => setIsEnteringCode(false)}>
+    <StackScreen onBack={editEmail}>
       <CodeEntry
         destination={email}
         resendAfterSeconds={requestCode.data?.resendAfterSeconds}
         description={t('email.codeDescription')}
-        onEdit={() => setIsEnteringCode(false)}
+        onEdit={editEmail}
         onSubmit={submitCode}
         onResend={() => requestCode.mutateAsync(email)}
       />

@@ -1,5 +1,4 @@
 import { router } from 'expo-router';
-import { formatIncompletePhoneNumber } from 'libphonenumber-js';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import Lock from 'lucide-react-native/icons/lock';
 import Mail from 'lucide-react-native/icons/mail';
@@ -17,6 +16,7 @@ import { TextLink } from '@/components/ui/text-link';
 import { IdStepCard } from '@/components/verification/id-step-card';
 import { StepCard } from '@/components/verification/step-card';
 import { spacing } from '@/constants/theme';
+import { formatPhone } from '@/utils/phone';
 
 type VerificationStepsProps = { user: User; verification: IdVerification };
 
@@ -51,7 +51,7 @@ export function VerificationSteps({ user, verification }: VerificationStepsProps
         testID="phone-step"
         icon={Smartphone}
         title={t('steps.phone.title')}
-        description={formatIncompletePhoneNumber(user.phone)}
+        description={formatPhone(user.phone)}
         status="verified"
       />
       {hasEmailStep && (
