@@ -55,7 +55,6 @@ export function ListingDetails({ listing, campusId, query }: ListingDetailsProps
         onScroll={(event) =>
           setIsHeaderSolid(event.nativeEvent.contentOffset.y > solidHeaderOffset)
         }
-        contentContainerStyle={{ paddingBottom: insets.bottom }}
       >
         <ListingGallery key={listing.photos.join()} photos={listing.photos} video={listing.video} />
         <View style={styles.panel}>

@@ -7,29 +7,36 @@ import { MessageHostButton } from '@/components/chat/message-host-button';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { Footer } from '@/components/ui/footer';
+import { navigateBack } from '@/utils/navigate-back';
 
-export function ListingFooter({ listing, isOwner }: { listing: Listing; isOwner: boolean }) {
+type ListingFooterProps = { listing: Listing; isOwner: boolean };
+
+function ListingActions({ listing, isOwner }: ListingFooterProps) {
   const { t } = useTranslation('listing');
 
-  if (listing.status === 'removed') return null;
-  if (!isOwner) {
-    if (listing.status !== 'live') return null;
+  if (isOwner && listing.status !== 'removed') {
     return (
-      <Footer isRaised>
-        <ButtonRow>
-          <MessageHostButton listing={listing} />
-        </ButtonRow>
-      </Footer>
-    );
-  }
-
-  return (
-    <Footer isRaised>
       <Button
         label={t('owner.edit')}
         icon={Pencil}
         onPress={() => router.push(`/listings/${listing.id}/edit`)}
       />
+    );
+  }
+  if (listing.status !== 'live')
+    return <Button label={t('missing.action')} variant="outline" onPress={navigateBack} />;
+
+  return (
+    <ButtonRow>
+      <MessageHostButton listing={listing} />
+    </ButtonRow>
+  );
+}
+
+export function ListingFooter(props: ListingFooterProps) {
+  return (
+    <Footer isRaised>
+      <ListingActions {...props} />
     </Footer>
   );
 }

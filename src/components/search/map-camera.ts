@@ -5,7 +5,7 @@ import { getDistanceMeters } from '@/utils/geometry';
 export const NEIGHBORHOOD_SPAN_METERS = 3500;
 const FRAMED_LISTING_COUNT = 5;
 /** Twice the radius, plus room for the markers. */
-const SPAN_PER_RADIUS = 2.4;
+const SPAN_PER_RADIUS = 2.7;
 const AUSTRALIA_CAMERA: MapCamera = { center: { lat: -28, lng: 134 }, spanMeters: 4_200_000 };
 
 /** Frames the listings nearest to `origin`, or to the first listing when there is no origin. */

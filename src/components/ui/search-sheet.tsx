@@ -1,8 +1,9 @@
-import { BottomSheetFlatList } from '@gorhom/bottom-sheet';
+import { BottomSheetScrollView } from '@gorhom/bottom-sheet';
+import { FlashList } from '@shopify/flash-list';
 import Search from 'lucide-react-native/icons/search';
 import { useEffect, type ReactElement, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, View, type ScrollViewProps } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { spacing } from '@/constants/theme';
@@ -36,6 +37,10 @@ type SearchSheetProps<Value> = {
   emptyContent?: ReactElement;
   footer?: ReactNode;
 };
+
+function SheetScrollView({ children, ...props }: ScrollViewProps) {
+  return <BottomSheetScrollView {...props}>{children}</BottomSheetScrollView>;
+}
 
 export function SearchSheet<Value>({
   isOpen,
@@ -80,11 +85,13 @@ export function SearchSheet<Value>({
         />
         {header}
       </View>
-      <BottomSheetFlatList
+      <FlashList
+        renderScrollComponent={SheetScrollView}
+        maintainVisibleContentPosition={{ disabled: true }}
         data={options}
         extraData={selectedValues}
-        keyExtractor={(option: Option<Value>) => String(option.value)}
-        renderItem={({ item }: { item: Option<Value> }) => (
+        keyExtractor={(option) => String(option.value)}
+        renderItem={({ item }) => (
           <OptionRow
             option={item}
             isSelected={selectedValues.includes(item.value)}
@@ -99,7 +106,6 @@ export function SearchSheet<Value>({
             </Text>
           )
         }
-        initialNumToRender={15}
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={{
           paddingHorizontal: spacing.sm,
