@@ -81,7 +81,7 @@ test('a room found on the map opens its listing', async ({ openApp }) => {
   await expect(page.getByTestId('map-price-marker').first()).toBeVisible();
 
   const requestPromise = page.waitForRequest(/bounds=/);
-  await page.getByTestId('map-surface').hover({ position: { x: 8, y: 200 } });
+  await page.getByRole('group', { name: 'Map of rooms' }).hover();
   await page.mouse.wheel(0, 100);
   await requestPromise;
   await selectTopMarker(page);
