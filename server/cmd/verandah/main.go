@@ -19,7 +19,7 @@ const usage = `Usage:
   verandah migrate                apply pending migrations
   verandah grant-moderator PHONE  make the account with this phone number a moderator
 
-Settings come from environment variables; see docs/configuration.md.`
+Settings come from environment variables; see docs/configuration.md`
 
 func main() {
 	ctx, stop := signal.NotifyContext(context.Background(), syscall.SIGINT, syscall.SIGTERM)
