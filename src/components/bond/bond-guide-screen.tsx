@@ -3,6 +3,7 @@ import Pencil from 'lucide-react-native/icons/pencil';
 import ScanLine from 'lucide-react-native/icons/scan-line';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import type { State } from '@/api/generated';
 import { STATE_OPTIONS, useBondParameters } from '@/components/bond/bond-parameters';
@@ -16,6 +17,7 @@ import { ErrorState } from '@/components/ui/error-state';
 import { IconButton } from '@/components/ui/icon-button';
 import { PanelScreen } from '@/components/ui/panel-screen';
 import { ScrollBody } from '@/components/ui/scroll-body';
+import { spacing } from '@/constants/theme';
 import { useBondRules } from '@/queries/use-bond-rules';
 import { useCampus } from '@/queries/use-campuses';
 import { useCurrentUser } from '@/queries/use-current-user';
@@ -75,21 +77,38 @@ export function BondGuideScreen() {
             icon={Pencil}
             label={t('editor.title', { state })}
             variant="translucent"
-            onPress={() => router.push({ pathname: '/bond/rules/[state]', params: { state } })}
+            onPress={() =>
+              router.push({ pathname: '/bond/rules/[stateCode]', params: { stateCode: state } })
+            }
           />
         )
       }
       headerContent={
-        <ChipGroup
-          options={STATE_OPTIONS}
-          value={state}
-          onChange={setSelectedState}
-          layout="fill"
-          isOnDark
-        />
+        <ScrollView
+          horizontal
+          showsHorizontalScrollIndicator={false}
+          style={styles.stateScroll}
+          contentContainerStyle={styles.stateRow}
+        >
+          <View style={styles.states}>
+            <ChipGroup
+              options={STATE_OPTIONS}
+              value={state}
+              onChange={setSelectedState}
+              layout="fill"
+              isOnDark
+            />
+          </View>
+        </ScrollView>
       }
     >
       <BondGuideContent state={state} />
     </PanelScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  stateScroll: { flexGrow: 0, marginHorizontal: -spacing.gutter },
+  stateRow: { flexGrow: 1, paddingHorizontal: spacing.gutter },
+  states: { flexGrow: 1 },
+});

@@ -12,11 +12,15 @@ type BondParameters = {
   bondAmount?: string;
 };
 
-/** Reads the route's parameters. An unknown `state`, as in a mistyped link, is ignored. */
+/** Returns undefined for an unknown code, as in a mistyped link. */
+export function parseState(code: string | undefined): State | undefined {
+  return STATES.find((state) => state === code?.toUpperCase());
+}
+
 export function useBondParameters(): BondParameters {
   const parameters = useLocalSearchParams<Partial<Record<keyof BondParameters, string>>>();
   return {
     ...parameters,
-    state: STATES.find((state) => state === parameters.state?.toUpperCase()),
+    state: parseState(parameters.state),
   };
 }

@@ -1,7 +1,7 @@
-import { Redirect } from 'expo-router';
+import { Redirect, useLocalSearchParams } from 'expo-router';
 import { useTranslation } from 'react-i18next';
 
-import { useBondParameters } from '@/components/bond/bond-parameters';
+import { parseState } from '@/components/bond/bond-parameters';
 import { BondRuleForm } from '@/components/bond/bond-rule-form';
 import { BondSkeleton } from '@/components/bond/bond-skeleton';
 import { ErrorState } from '@/components/ui/error-state';
@@ -12,7 +12,8 @@ import { useCurrentUser } from '@/queries/use-current-user';
 export function BondRuleEditorScreen() {
   const { t } = useTranslation('bond');
   const { role } = useCurrentUser();
-  const { state } = useBondParameters();
+  // The segment is not named `state`, which a navigator would read as its own initial state.
+  const state = parseState(useLocalSearchParams<{ stateCode: string }>().stateCode);
   const rulesQuery = useBondRules();
 
   if (role !== 'moderator' || !state) return <Redirect href="/bond" />;

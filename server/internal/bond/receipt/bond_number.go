@@ -13,7 +13,7 @@ const (
 var (
 	// States number their bonds in different, undocumented formats, so only the label identifies one.
 	bondNumberLabelPattern = regexp.MustCompile(`\b(?:bond(?: lodge?ment| registration| record| file| identification)?|lodge?ment|` +
-		`rtba|rta|rbo|cbs)(?:'s)?[ /]?(?:` + numberWords + `)` +
+		`rtba|rta|rbo|cbs)(?:'s| details)?[ /]?\(?(?:` + numberWords + `)` +
 		`|\b(?:lodged|registered|(?:held|recorded) by)\b[^$]{0,90}? (?:under|with|as) (?:the )?(?:` + numberWords + `)` +
 		`|\bbond\b[^$.]{0,40}? (?:allocated|assigned|given|issued|has|carries) (?:the |a )?(?:` + numberWords + `)` +
 		`|\b(?:` + numberWords + `) (?:of|for) (?:your|the|this) (?:rental |security )?bond\b`)
@@ -25,7 +25,7 @@ var (
 	// Dates, amounts, Australian phone numbers and blank form values.
 	nonIdentifierPattern = regexp.MustCompile(`^(?:\d{1,2}[-/]\w{1,3}[-/]\d{2,4}|\d{4}-\d\d-\d\d|(?:0[2-478]|1[38]00)(?: ?\d){6,8}|\D*[0 /-]+|.*xxx.*)$`)
 	decimalPartPattern   = regexp.MustCompile(`^[.,]\d`)
-	lineEndLabelPattern  = regexp.MustCompile(`\b(?:bond|reference|under|with)$`)
+	lineEndLabelPattern  = regexp.MustCompile(`\b(?:bond|bond details|reference|under|with)$`)
 	nonDigitPattern      = regexp.MustCompile(`\D`)
 )
 

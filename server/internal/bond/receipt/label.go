@@ -57,7 +57,7 @@ var labelRules = []struct {
 
 var (
 	paymentLabelPattern  = regexp.MustCompile(`\b(?:amount|sum|paid|payment|received|sent|transfer(?:red)?|credit|eftpos|cash|value)\b`)
-	parenthesisPattern   = regexp.MustCompile(`\([^()]*\)`)
+	parenthesisPattern   = regexp.MustCompile(` ?\([^()]*\) ?`)
 	rentInAdvancePattern = regexp.MustCompile(`\brent \(.*(?:weeks|wks|advance|\d/\d)`)
 	// Phrases that contain a keyword without labelling an amount.
 	nonLabelPattern = regexp.MustCompile(`\b(?:direct|bank|cash) deposit\b|\bdeposit (?:to|into|date)\b|\btax (?:invoice|receipt)\b|\b(?:no|incl?\.?|ex) gst\b|\bgst[ -]free\b|` +

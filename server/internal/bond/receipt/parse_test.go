@@ -17,6 +17,8 @@ func TestBondNumberIsFoundByItsLabel(t *testing.T) {
 		"Bond No: $228471-9":                                               "S228471-9",
 		"Bond reference number: 48213/27":                                  "48213/27",
 		"RTA bond ref. 712 448 905)":                                       "712 448 905",
+		"Your bond (number S123456-7) is lodged":                           "S123456-7",
+		"Bond details\nNumber    1234567":                                  "1234567",
 		"Bond #17350482":                                                   "17350482",
 		"Bond ID - RB-2027-00412":                                          "RB-2027-00412",
 		"Lodgement no. 6619024":                                            "6619024",

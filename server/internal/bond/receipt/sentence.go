@@ -18,11 +18,12 @@ var (
 	trailingLabelPattern = regexp.MustCompile(`^\)?,? (?:\(|- )?(?:(?:in|cash|only|was|has|been|is|paid|received|as|for|being|towards?|of|payment|the|a|an|your|his|her|their|my|full|refundable) ){0,7}` +
 		`(?:(?:pet |key |holding )?` + bondWords + `(?:` + conjunction + rentWords + `)?|` + rentWords + `(?: in advance)?(?:` + conjunction + bondWords + `)?|(?:\w+ )?fee\b|in advance|(?:in )?total\b)`)
 	// The end of a label that directly introduces its amount.
-	directLabelPattern = regexp.MustCompile(`\b(?:bond|deposit|rent|advance|total|fee|amount|held|lodged)(?: (?:amount|paid|received|money|of|is|was|aud))*(?: ?\([^()]*\))?[ :=-]*$`)
-	nextAmountPattern  = regexp.MustCompile(`^(?::| \$| (?:of|is) \$)`)
-	yearPattern        = regexp.MustCompile(`^20(?:2[1-9]|3[1-9])$`)
-	multiplierPattern  = regexp.MustCompile(`(?:\b(\d{1,2}|two|three|four|five|six|eight) ?(?:weeks?|wks?)?'?(?: rent)?,? ?(?:@|x|at) ?)$`)
-	multipliedPattern  = regexp.MustCompile(`^(?: ?(?:per week|/ ?w(?:ee)?k|p/?w))? ?x ?(\d{1,2})\b`)
+	directLabelPattern    = regexp.MustCompile(`\b(?:bond|deposit|rent|advance|total|fee|amount|held|lodged)(?: (?:amount|paid|received|money|of|is|was|aud))*(?: ?\([^()]*\))?[ :=-]*$`)
+	nextAmountPattern     = regexp.MustCompile(`^(?::| \$| (?:of|is) \$)`)
+	yearPattern           = regexp.MustCompile(`^20(?:2[1-9]|3[1-9])$`)
+	sectionHeadingPattern = regexp.MustCompile(`^(?:` + bondWords + `|rent(?: in advance)?)(?: details)?$`)
+	multiplierPattern     = regexp.MustCompile(`(?:\b(\d{1,2}|two|three|four|five|six|eight) ?(?:weeks?|wks?)?'?(?: rent)?,? ?(?:@|x|at) ?)$`)
+	multipliedPattern     = regexp.MustCompile(`^(?: ?(?:per week|/ ?w(?:ee)?k|p/?w))? ?x ?(\d{1,2})\b`)
 )
 
 // labelLineAmounts labels each amount of a line from its sentence, its row and its column.
@@ -67,6 +68,10 @@ func labelLineAmounts(lines document, line []cell) []labelledAmount {
 				continue
 			}
 			amounts = append(amounts, applyRate(labelledAmount{cents: amount.cents, kind: kind}, before, after))
+			// On a bank statement, the running balance follows the signed transaction.
+			if isSigned := amount.start == 1 && (text[0] == '-' || text[0] == '+'); isSigned && cellIndex > 0 {
+				rowKind = kindUnrelated
+			}
 			label, position = "", min(len(text), amount.end+trailingLength)
 		}
 		label += text[position:] + " "
@@ -82,7 +87,8 @@ func classifyInSentence(before, after string) (kind amountKind, trailingLength i
 	}
 	if trailingLabel := trailingLabelPattern.FindString(after); trailingLabel != "" && kind != kindUnrelated {
 		labelsNextAmount := nextAmountPattern.MatchString(after[len(trailingLabel):])
-		if !kind.isSpecific() || !(labelsNextAmount || directLabelPattern.MatchString(before)) {
+		hasLeadingLabel := (labelsNextAmount && kind >= kindTotal) || (kind.isSpecific() && directLabelPattern.MatchString(before))
+		if !hasLeadingLabel {
 			return classifyLabel(trailingLabel), len(trailingLabel)
 		}
 	}
@@ -115,6 +121,11 @@ func getWrappedText(lines document, line []cell) string {
 	lineIndex := line[0].lineIndex
 	if lineIndex == 0 || len(lines[lineIndex-1]) > 1 || strings.Contains(line[0].text, ":") {
 		return ""
+	}
+	// A heading such as "Rental bond" gives its purpose to a row labelled only "Amount" or "(4 weeks)".
+	heading := getLineText(lines, lineIndex-1)
+	if len(line) == 2 && sectionHeadingPattern.MatchString(heading) && (line[0].text == "amount" || line[0].text[0] == '(') {
+		return heading + " "
 	}
 	if hasOwnRowLabel := len(line) > 1 && (classifyLabel(line[0].text) != kindUnlabelled || hasMarkedMoney(line[0].text)); hasOwnRowLabel {
 		return ""
