@@ -1,9 +1,13 @@
+import CameraOff from 'lucide-react-native/icons/camera-off';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { PermissionActions } from '@/components/media/permission-actions';
-import { EmptyState } from '@/components/ui/empty-state';
-import { Footer } from '@/components/ui/footer';
+import { IconDisc } from '@/components/ui/icon-disc';
+import { ScrollBody } from '@/components/ui/scroll-body';
 import { StackScreen } from '@/components/ui/stack-screen';
+import { Text } from '@/components/ui/text';
+import { spacing } from '@/constants/theme';
 
 type CameraUnavailableScreenProps = { title: string; isDenied: boolean; onChooseFile: () => void };
 
@@ -16,14 +20,22 @@ export function CameraUnavailableScreen({
 
   return (
     <StackScreen title={title} navigation="close">
-      <EmptyState
-        illustration="identity-check"
-        title={isDenied ? t('media:permission.camera.title') : t('capture.failedTitle')}
-        message={isDenied ? t('media:permission.camera.message') : t('capture.failedMessage')}
-      />
-      <Footer>
-        <PermissionActions onChooseFile={onChooseFile} />
-      </Footer>
+      <ScrollBody
+        footer={<PermissionActions onChooseFile={onChooseFile} />}
+        contentStyle={styles.content}
+      >
+        <IconDisc icon={CameraOff} size={112} color="gray800" background="lime100" />
+        <Text role="heading" variant="title" align="center">
+          {isDenied ? t('media:permission.camera.title') : t('capture.failedTitle')}
+        </Text>
+        <Text variant="bodyLarge" color="gray600" align="center">
+          {isDenied ? t('media:permission.camera.message') : t('capture.failedMessage')}
+        </Text>
+      </ScrollBody>
     </StackScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  content: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.md },
+});

@@ -1,5 +1,6 @@
 import { router, useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { ErrorState } from '@/components/ui/error-state';
@@ -12,9 +13,12 @@ import { useCurrentUser } from '@/queries/use-current-user';
 import { useIdVerification } from '@/queries/use-id-verification';
 import { navigateBack } from '@/utils/navigate-back';
 
+const MIN_ILLUSTRATED_WINDOW_WIDTH = 360;
+
 export function VerificationScreen() {
   const { t } = useTranslation('verification');
   const canGoBack = useNavigation().canGoBack();
+  const hasIllustration = useWindowDimensions().width >= MIN_ILLUSTRATED_WINDOW_WIDTH;
   const user = useCurrentUser();
   const query = useIdVerification();
   const isVerified = user.idStatus === 'verified';
@@ -36,7 +40,9 @@ export function VerificationScreen() {
       navigation={canGoBack ? 'back' : 'none'}
       title={isVerified ? t('screen.verifiedTitle') : t('screen.title')}
       subtitle={isVerified ? t('screen.verifiedSubtitle') : t('screen.subtitle')}
-      actions={<Illustration name="identity-check" width={canGoBack ? 96 : 140} />}
+      actions={
+        hasIllustration && <Illustration name="identity-check" width={canGoBack ? 96 : 140} />
+      }
     >
       <ScrollBody footer={footer} onRefresh={query.refetch}>
         {query.isPending && <SkeletonList count={3} />}
