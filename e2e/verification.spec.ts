@@ -2,8 +2,8 @@ import { randomUUID } from 'node:crypto';
 
 import { expectNoSeriousAxeViolations } from './support/accessibility';
 import { expect, test } from './support/test';
-import { readCode, registerUser } from './support/users';
-import { submitIdPhotos } from './support/verification';
+import { registerUser } from './support/users';
+import { readMailCode, submitIdPhotos } from './support/verification';
 
 test('a student verifies their email and submits their ID', async ({ openApp }) => {
   const email = `${randomUUID()}@student.unsw.edu.au`;
@@ -15,7 +15,7 @@ test('a student verifies their email and submits their ID', async ({ openApp }) 
   await page.getByRole('textbox', { name: 'Student email' }).fill(` ${email.toUpperCase()} `);
   await page.getByRole('button', { name: 'Send code' }).click();
   await expect(page.getByLabel('Six-digit code')).toBeVisible();
-  await page.getByLabel('Six-digit code').fill(await readCode('mail', email));
+  await page.getByLabel('Six-digit code').fill(await readMailCode(email));
   await expect(page.getByTestId('email-step')).toContainText('Verified');
 
   await submitIdPhotos(page);

@@ -1,5 +1,16 @@
 import type { Page } from '@playwright/test';
 
+import { createApiClient } from './users';
+
+/** Returns the code in the last mail that the development server sent to `email`. */
+export async function readMailCode(email: string): Promise<string> {
+  const { data } =
+    await createApiClient().instance.get<{ to: string; body: string }[]>('/dev/mail');
+  const code = data.findLast((mail) => mail.to === email)?.body.match(/\b\d{6}\b/)?.[0];
+  if (!code) throw new Error(`/dev/mail has no code for email ${email}`);
+  return code;
+}
+
 /** Takes and accepts one photo from the ID form, with the preview's simulated camera. */
 export async function captureIdPhoto(
   page: Page,
