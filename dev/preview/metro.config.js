@@ -3,6 +3,9 @@ const path = require('node:path');
 
 const appConfig = require('../../metro.config');
 
+// The SVG transformer looks for .svgrrc.js from a path that is relative to the working directory.
+process.chdir(__dirname);
+
 const config = getDefaultConfig(__dirname);
 
 config.watchFolders = ['src', 'assets', 'node_modules'].map((name) =>

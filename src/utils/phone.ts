@@ -1,13 +1,12 @@
-import { getLocales } from 'expo-localization';
 import {
   getCountryCallingCode,
-  isSupportedCountry,
   parsePhoneNumberFromString,
   type CountryCode,
 } from 'libphonenumber-js';
 
 import { normalizeTypedNumber } from '@/utils/digits';
 
+// The device's region is no guide: students keep their home region with an Australian SIM.
 const DEFAULT_COUNTRY = 'AU';
 const INTERNATIONAL_PREFIX = /^\(?(\+|00)/;
 
@@ -15,11 +14,7 @@ const INTERNATIONAL_PREFIX = /^\(?(\+|00)/;
 export type PhoneInput = { country: CountryCode; text: string };
 
 export function createEmptyPhoneInput(): PhoneInput {
-  const { regionCode } = getLocales()[0];
-  return {
-    country: regionCode && isSupportedCountry(regionCode) ? regionCode : DEFAULT_COUNTRY,
-    text: '',
-  };
+  return { country: DEFAULT_COUNTRY, text: '' };
 }
 
 function parsePhone(text: string, country?: CountryCode) {

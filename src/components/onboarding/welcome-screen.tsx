@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -17,10 +17,12 @@ import { setDeviceLanguage } from '@/stores/device-store';
 
 /** Keeps the field's error and the button above the keyboard. */
 const KEYBOARD_CLEARANCE = 124;
+const NARROW_WINDOW_WIDTH = 360;
 
 export function WelcomeScreen() {
   const { t } = useTranslation('onboarding');
   const insets = useSafeAreaInsets();
+  const isNarrowWindow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   useStatusBarStyle('light');
 
   return (
@@ -33,10 +35,17 @@ export function WelcomeScreen() {
         contentContainerStyle={styles.content}
       >
         <LinearGradient {...gradients.slate} style={styles.header}>
-          <Row gap="sm" justify="space-between" isWrapping>
-            <Row gap="md">
+          <Row gap="sm" justify="space-between">
+            <Row gap="sm" isFlexible>
               <LogoMark aria-hidden width={36} height={36} />
-              <Text variant="title" color="white" maxFontSizeMultiplier={1.2}>
+              <Text
+                variant={isNarrowWindow ? 'heading' : 'title'}
+                style={styles.wordmark}
+                color="white"
+                numberOfLines={1}
+                adjustsFontSizeToFit
+                maxFontSizeMultiplier={1}
+              >
                 {t('welcome.appName')}
               </Text>
             </Row>
@@ -63,6 +72,7 @@ const styles = StyleSheet.create({
     paddingHorizontal: spacing.gutter,
     paddingBottom: sizes.panelOverlap + spacing.gutter,
   },
+  wordmark: { flexShrink: 1 },
   panel: {
     marginTop: -sizes.panelOverlap,
     paddingTop: spacing.xl,

@@ -15,11 +15,19 @@ import { gradients, radii, spacing } from '@/constants/theme';
 /** A shorter window has room for the top row of tiles only. */
 const MIN_FULL_WINDOW_HEIGHT = 740;
 
-type MessageTileProps = { icon: IconComponent; message: string; gradient: 'lime' | 'commute' };
+type MessageTileProps = {
+  icon: IconComponent;
+  message: string;
+  gradient: 'lime' | 'commute';
+  isFilling?: boolean;
+};
 
-function MessageTile({ icon, message, gradient }: MessageTileProps) {
+function MessageTile({ icon, message, gradient, isFilling }: MessageTileProps) {
   return (
-    <LinearGradient {...gradients[gradient]} style={[styles.tile, styles.messageTile]}>
+    <LinearGradient
+      {...gradients[gradient]}
+      style={[styles.tile, styles.messageTile, isFilling && styles.filling]}
+    >
       <Icon icon={icon} size={24} color="gray900" />
       <Text variant="bodyLarge" weight="bold" maxFontSizeMultiplier={1.2}>
         {message}
@@ -49,7 +57,12 @@ export function WelcomeTiles() {
         )}
       </View>
       <View style={styles.narrowColumn}>
-        <MessageTile icon={Languages} message={t('welcome.translation')} gradient="commute" />
+        <MessageTile
+          icon={Languages}
+          message={t('welcome.translation')}
+          gradient="commute"
+          isFilling={!isTallWindow}
+        />
         {isTallWindow && <PhotoTile source={kitchenPhoto} />}
         {isTallWindow && <PhotoTile source={livingRoomPhoto} />}
       </View>
@@ -62,6 +75,7 @@ const styles = StyleSheet.create({
   wideColumn: { flex: 8, gap: spacing.sm },
   narrowColumn: { flex: 5, minWidth: 128, gap: spacing.sm },
   tile: { borderRadius: radii.card, overflow: 'hidden' },
+  filling: { flexGrow: 1 },
   photoTile: { flexGrow: 1, minHeight: 64 },
   messageTile: { justifyContent: 'space-between', gap: spacing.md, padding: 14 },
 });
