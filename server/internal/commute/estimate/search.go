@@ -103,20 +103,18 @@ func (s *search) reachDestination(destination door) *step {
 
 // findDirectPath returns the cheapest path that uses no listed line, or nil.
 func (s *search) findDirectPath(destination door) *step {
-	var best *step
-	start := &step{}
 	metres := geo.GetDistanceMetres(s.origin.point, destination.point)
-	if metres <= journey.MaxDirectWalkMetres {
-		keepCheaper(&best, start.addWalk(journey.GetWalkingDuration(metres)))
+	if metres > maxDirectFeederMetres {
+		return nil
 	}
-	if metres <= maxDirectFeederMetres {
-		feederStop := start.addWalk(feederWalk)
-		ride := s.addFeederRide(&feederStop, metres, max(s.origin.lineMetres, destination.lineMetres))
-		if destination.isRegional() {
-			ride = feederStop.addRide(newLocalBusSegment(metres, townBusSpeedKPH), townBusWait)
-		}
-		keepCheaper(&best, ride.addWalk(feederWalk))
+	start := &step{}
+	best := new(start.addWalk(journey.GetWalkingDuration(metres)))
+	feederStop := start.addWalk(feederWalk)
+	ride := s.addFeederRide(&feederStop, metres, max(s.origin.lineMetres, destination.lineMetres))
+	if destination.isRegional() {
+		ride = feederStop.addRide(newLocalBusSegment(metres, townBusSpeedKPH), townBusWait)
 	}
+	keepCheaper(&best, ride.addWalk(feederWalk))
 	return best
 }
 

@@ -5,8 +5,6 @@ import "time"
 const (
 	// MaxStopWalkMetres is the longest straight-line walk to the first stop or from the last one.
 	MaxStopWalkMetres = 1200
-	// MaxDirectWalkMetres is the longest straight-line distance of a journey made only on foot.
-	MaxDirectWalkMetres = 3000
 
 	walkingMetresPerMinute = 80
 	// streetDetourFactor is the ratio of the distance along streets to the straight line.

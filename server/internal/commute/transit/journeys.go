@@ -8,7 +8,11 @@ import (
 	"verandah/server/internal/commute/journey"
 )
 
-const ridePenaltySeconds = int32(journey.RidePenalty / time.Second)
+const (
+	ridePenaltySeconds = int32(journey.RidePenalty / time.Second)
+	// maxDirectWalkMetres is the longest straight-line distance of a journey made only on foot.
+	maxDirectWalkMetres = 3000
+)
 
 // FindJourneys leaves origin at the timetable's start, and returns one journey per destination. An
 // entry is nil unless both ends are within walking distance of a served stop and connected.
@@ -45,7 +49,7 @@ func (t *Timetable) findStopWalks(point geo.Point) []footpath {
 func (s *search) chooseArrival(origin, destination geo.Point) label {
 	best := label{time: never}
 	destinationWalks := s.findStopWalks(destination)
-	if metres := geo.GetDistanceMetres(origin, destination); metres <= journey.MaxDirectWalkMetres && len(destinationWalks) > 0 {
+	if metres := geo.GetDistanceMetres(origin, destination); metres <= maxDirectWalkMetres && len(destinationWalks) > 0 {
 		best = label{getWalkingSeconds(metres), getWalkingSeconds(metres), noRide}
 	}
 	bestCost := best.time
