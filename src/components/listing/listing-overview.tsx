@@ -50,7 +50,7 @@ export function ListingOverview({ listing, title }: { listing: Listing; title: s
         <Badge label={t(listing.billsIncluded ? 'billsIncluded' : 'billsExtra')} />
         <Badge label={t(listing.furnished ? 'furnished' : 'unfurnished')} />
       </Row>
-      <Row gap="sm" align="flex-end" justify="space-between" style={styles.figures}>
+      <Row gap="sm" align="flex-start" justify="space-between" style={styles.figures}>
         <Figure label={t('rent')}>
           <WeeklyRent amount={listing.rentWeekly} variant={figureVariant} />
         </Figure>

@@ -131,6 +131,12 @@ test('the gallery opens full screen', async () => {
 });
 
 test('the video loads only when its button is pressed', async () => {
+  const player = {
+    status: 'readyToPlay',
+    play: jest.fn(),
+    addListener: () => ({ remove: jest.fn() }),
+  };
+  (useVideoPlayer as jest.Mock).mockReturnValue(player);
   await renderListing({ video: { key: 'video-1', durationSec: 72 } });
   expect(useVideoPlayer).not.toHaveBeenCalled();
 
