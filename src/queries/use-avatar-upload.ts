@@ -1,0 +1,51 @@
+import { useMutation, useQueryClient } from '@tanstack/react-query';
+
+import { deleteCurrentUserPhoto, setCurrentUserPhoto } from '@/api/generated';
+import { getErrorMessage } from '@/i18n/error-message';
+import { meKeys } from '@/queries/keys/me';
+import { useMediaUpload } from '@/queries/use-media-upload';
+import type { LocalFile } from '@/types/local-file';
+
+/** Replaces or removes the signed-in user's photo. A change is saved as soon as it is uploaded. */
+export function useAvatarUpload() {
+  const queryClient = useQueryClient();
+  const setPhoto = useMutation({
+    mutationFn: async (key: string | null) =>
+      (await (key ? setCurrentUserPhoto({ body: { key } }) : deleteCurrentUserPhoto())).data,
+    async onSuccess(user) {
+      // A refetch that started before the change would overwrite it.
+      await queryClient.cancelQueries({ queryKey: meKeys.current });
+      queryClient.setQueryData(meKeys.current, user);
+    },
+  });
+  const { uploads, start, cancel } = useMediaUpload({
+    purpose: 'avatar',
+    onUploaded: (media) => setPhoto.mutate(media.key),
+  });
+  const [upload] = uploads;
+
+  function cancelUpload() {
+    if (upload) cancel(upload.id);
+    setPhoto.reset();
+  }
+
+  function replacePhoto(files: LocalFile[]) {
+    cancelUpload();
+    start(files.slice(0, 1));
+  }
+
+  function removePhoto() {
+    cancelUpload();
+    setPhoto.mutate(null);
+  }
+
+  return {
+    replacePhoto,
+    removePhoto,
+    cancelUpload,
+    /** From 0 to 1 during an upload, and null otherwise. */
+    progress: upload?.status === 'uploading' ? upload.progress : null,
+    isSaving: setPhoto.isPending,
+    errorMessage: setPhoto.error ? getErrorMessage(setPhoto.error) : upload?.errorMessage,
+  };
+}
