@@ -47,10 +47,11 @@ export function createPhone(): string {
 
 /** Returns the last code that the development server sent to a phone number or email address. */
 export async function readCode(channel: 'sms' | 'mail', recipient: string): Promise<string> {
-  const { data } = await anonymousClient.instance.get<{ to: string; text: string }[]>(
-    `/dev/${channel}`,
-  );
-  const code = data.findLast((message) => message.to === recipient)?.text.match(/\b\d{6}\b/)?.[0];
+  const { data } = await anonymousClient.instance.get<
+    { to: string; text?: string; body?: string }[]
+  >(`/dev/${channel}`);
+  const message = data.findLast(({ to }) => to === recipient);
+  const code = (message?.text ?? message?.body)?.match(/\b\d{6}\b/)?.[0];
   if (!code) throw new Error(`/dev/${channel} has no code for recipient ${recipient}`);
   return code;
 }
