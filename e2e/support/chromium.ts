@@ -1,16 +1,17 @@
 import { existsSync } from 'node:fs';
 import path from 'node:path';
 
-const EXECUTABLE_NAMES = ['chromium', 'chromium-browser'];
+// In order of preference. The headless shell starts fewer processes for each browser context.
+const EXECUTABLE_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser'];
 
 export function findChromium(): string {
-  const executablePath =
-    process.env.CHROMIUM_PATH ??
-    (process.env.PATH ?? '')
-      .split(path.delimiter)
-      .flatMap((directory) => EXECUTABLE_NAMES.map((name) => path.join(directory, name)))
-      .find((candidatePath) => existsSync(candidatePath));
-  if (!executablePath)
+  const directories = (process.env.PATH ?? '').split(path.delimiter);
+  const candidatePaths = EXECUTABLE_NAMES.flatMap((name) =>
+    directories.map((directory) => path.join(directory, name)),
+  );
+  const executablePath = process.env.CHROMIUM_PATH ?? candidatePaths.find(existsSync);
+  if (!executablePath) {
     throw new Error('chromium is not on PATH; set CHROMIUM_PATH to its executable.');
+  }
   return executablePath;
 }
