@@ -1,0 +1,3 @@
+import { InspectionsScreen } from '@/components/inspections/inspections-screen';
+
+export default InspectionsScreen;

@@ -1,0 +1,3 @@
+import { SlotManagerScreen } from '@/components/inspections/slot-manager-screen';
+
+export default SlotManagerScreen;
