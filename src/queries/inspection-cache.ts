@@ -33,7 +33,9 @@ export function removeStoredAddress(queryClient: QueryClient, listingId: string)
 export function cacheInspection(queryClient: QueryClient, inspection: Inspection): void {
   queryClient.setQueryData<InspectionPages>(inspectionKeys.list('upcoming'), (data) =>
     mapPageItems(data, (items) =>
-      items.map((item) => (item.id === inspection.id ? inspection : item)).filter(isActiveInspection),
+      items
+        .map((item) => (item.id === inspection.id ? inspection : item))
+        .filter(isActiveInspection),
     ),
   );
 }

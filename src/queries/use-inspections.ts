@@ -15,7 +15,11 @@ import {
 import { ROLE_TABS } from '@/constants/role-tabs';
 import { getErrorMessage } from '@/i18n/error-message';
 import { i18n } from '@/i18n/i18n';
-import { cacheInspection, removeStoredAddress, type InspectionPages } from '@/queries/inspection-cache';
+import {
+  cacheInspection,
+  removeStoredAddress,
+  type InspectionPages,
+} from '@/queries/inspection-cache';
 import { inspectionKeys } from '@/queries/keys/inspections';
 import { listingKeys } from '@/queries/keys/listings';
 import { useCurrentUser } from '@/queries/use-current-user';
@@ -61,8 +65,9 @@ export function useHostRequests(): Inspection[] {
 export function useActionableInspectionCount(): number {
   const user = useCurrentUser();
   const { data = [] } = useInspections('upcoming');
-  return data.filter(({ host, status }) => status === (host.id === user.id ? 'requested' : 'accepted'))
-    .length;
+  return data.filter(
+    ({ host, status }) => status === (host.id === user.id ? 'requested' : 'accepted'),
+  ).length;
 }
 
 /** Asks whether the user may still read an address, and removes the stored copy if not. */
@@ -76,7 +81,8 @@ export function useAddressAccessCheck(listingId: string, isEnabled: boolean): vo
         await getListingAddress({ path: { id: listingId }, signal });
         return true;
       } catch (error) {
-        const isRefused = hasErrorCode(error, 'address_hidden') || hasErrorCode(error, 'listing_not_found');
+        const isRefused =
+          hasErrorCode(error, 'address_hidden') || hasErrorCode(error, 'listing_not_found');
         if (!isRefused) throw error;
         removeStoredAddress(queryClient, listingId);
         void queryClient.invalidateQueries({ queryKey: inspectionKeys.all });

@@ -23,7 +23,8 @@ export function useOpenSlots(listingId: string, isEnabled: boolean) {
 export function useSlotSchedule(listingId: string) {
   return useQuery({
     queryKey: inspectionKeys.schedule(listingId),
-    queryFn: async ({ signal }) => (await getSlotSchedule({ path: { id: listingId }, signal })).data,
+    queryFn: async ({ signal }) =>
+      (await getSlotSchedule({ path: { id: listingId }, signal })).data,
     // The listing's status decides whether slots can be added, and changes on other screens.
     staleTime: 0,
   });

@@ -24,6 +24,9 @@ export const useInspectionChecklistStore = createUserStore<ChecklistState>(
 
 export function setChecklistItem(inspectionId: string, item: ChecklistItem, isChecked: boolean) {
   useInspectionChecklistStore.setState(({ checklists }) => ({
-    checklists: { ...checklists, [inspectionId]: { ...checklists[inspectionId], [item]: isChecked } },
+    checklists: {
+      ...checklists,
+      [inspectionId]: { ...checklists[inspectionId], [item]: isChecked },
+    },
   }));
 }

@@ -45,7 +45,9 @@ export function listFreeStarts(grid: SlotGrid, period: DayPeriod): FreeStart[] {
   const firstStart = new TZDate(day.getFullYear(), day.getMonth(), day.getDate(), start, timeZone);
   const takenIntervals = takenSlots.map((slot) => toInterval(slot.startsAt, slot.durationMin));
   const isFree = (startsAt: Date) =>
-    !takenIntervals.some((taken) => areIntervalsOverlapping(taken, toInterval(startsAt, durationMin)));
+    !takenIntervals.some((taken) =>
+      areIntervalsOverlapping(taken, toInterval(startsAt, durationMin)),
+    );
 
   return Array.from({ length: ((end - start) * 60) / durationMin }, (_, index) =>
     addMinutes(firstStart, index * durationMin),

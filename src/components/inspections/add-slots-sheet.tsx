@@ -14,7 +14,14 @@ import { Column } from '@/components/ui/stack';
 import { getErrorMessage } from '@/i18n/error-message';
 import { useCreateSlots } from '@/queries/use-slots';
 import { showSnackbar } from '@/stores/snackbar-store';
-import { DAY_PERIODS, getLocalDate, listFreeStarts, listSelectableDates, SLOT_DURATIONS_MIN, type DayPeriod } from '@/utils/slot-times';
+import {
+  DAY_PERIODS,
+  getLocalDate,
+  listFreeStarts,
+  listSelectableDates,
+  SLOT_DURATIONS_MIN,
+  type DayPeriod,
+} from '@/utils/slot-times';
 import { createUuid } from '@/utils/uuid';
 
 import { DayPicker } from './day-picker';
@@ -29,10 +36,14 @@ export function AddSlotsSheet({ schedule, isOpen, onClose }: AddSlotsSheetProps)
   const { listing, timeZone, slots } = schedule;
   const mutation = useCreateSlots(listing.id);
   const dates = listSelectableDates(timeZone);
-  const [grid, setGrid] = useState(() => ({ date: getLocalDate(timeZone, 1), durationMin: DEFAULT_DURATION_MIN }));
+  const [grid, setGrid] = useState(() => ({
+    date: getLocalDate(timeZone, 1),
+    durationMin: DEFAULT_DURATION_MIN,
+  }));
   const [period, setPeriod] = useState<DayPeriod>('morning');
   const [selectedStarts, setSelectedStarts] = useState<SlotStart[]>([]);
-  const listStarts = (dayPeriod: DayPeriod) => listFreeStarts({ ...grid, timeZone, takenSlots: slots }, dayPeriod);
+  const listStarts = (dayPeriod: DayPeriod) =>
+    listFreeStarts({ ...grid, timeZone, takenSlots: slots }, dayPeriod);
   const freeStarts = listStarts(period);
   // A selected time can pass, or be taken from another device, and then has no pill to unselect it.
   const freeTimes = DAY_PERIODS.flatMap(listStarts).map(({ time }) => time);
@@ -68,10 +79,16 @@ export function AddSlotsSheet({ schedule, isOpen, onClose }: AddSlotsSheetProps)
         <>
           <FieldError message={mutation.error ? getErrorMessage(mutation.error) : undefined} />
           <Button
-            label={validStarts.length > 0 ? t('slots.submit', { count: validStarts.length }) : t('pickTime')}
+            label={
+              validStarts.length > 0
+                ? t('slots.submit', { count: validStarts.length })
+                : t('pickTime')
+            }
             disabled={validStarts.length === 0}
             isLoading={mutation.isPending}
-            onPress={() => mutation.mutate({ ...grid, slots: validStarts }, { onSuccess: handleSuccess })}
+            onPress={() =>
+              mutation.mutate({ ...grid, slots: validStarts }, { onSuccess: handleSuccess })
+            }
           />
         </>
       }
@@ -81,7 +98,10 @@ export function AddSlotsSheet({ schedule, isOpen, onClose }: AddSlotsSheetProps)
         <SectionHeading size="small" title={t('slots.length')} />
         <ChipGroup
           layout="fill"
-          options={SLOT_DURATIONS_MIN.map((minutes) => ({ value: minutes, label: t('duration', { minutes }) }))}
+          options={SLOT_DURATIONS_MIN.map((minutes) => ({
+            value: minutes,
+            label: t('duration', { minutes }),
+          }))}
           value={grid.durationMin}
           onChange={(durationMin) => changeGrid({ durationMin })}
         />

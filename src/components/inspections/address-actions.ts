@@ -19,7 +19,10 @@ export function openInMaps(address: ListingAddress): void {
 }
 
 /** The zone is always named, because the friend can be anywhere. */
-export function shareInspection({ startsAt, timeZone, host }: Inspection, address: ListingAddress): void {
+export function shareInspection(
+  { startsAt, timeZone, host }: Inspection,
+  address: ListingAddress,
+): void {
   const message = i18n.t('inspections:share.message', {
     time: `${formatInstant(startsAt, 'dateTime', timeZone)} (${formatTimeZone(timeZone)})`,
     address: `${address.addressLine}, ${formatLocality(address)}`,

@@ -15,7 +15,12 @@ export function AddressNotice({ address }: { address: ListingAddress }) {
   const { t } = useTranslation('inspections');
 
   return (
-    <Notice tone="success" icon={MapPin} title={address.addressLine} message={formatLocality(address)}>
+    <Notice
+      tone="success"
+      icon={MapPin}
+      title={address.addressLine}
+      message={formatLocality(address)}
+    >
       <TextLink
         role="link"
         label={t('address.openInMaps')}

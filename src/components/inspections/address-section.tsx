@@ -19,12 +19,18 @@ export function AddressSection({ inspection }: { inspection: Inspection }) {
   const { address, status } = inspection;
 
   if (status === 'requested' || status === 'accepted') {
-    return <Notice icon={LockKeyhole} title={t('address.locked')} message={t(`address.${status}`)} />;
+    return (
+      <Notice icon={LockKeyhole} title={t('address.locked')} message={t(`address.${status}`)} />
+    );
   }
   if (status !== 'confirmed' && status !== 'completed') return null;
   return (
     <Column>
-      {address ? <AddressNotice address={address} /> : <Notice icon={LockKeyhole} message={t('address.unavailable')} />}
+      {address ? (
+        <AddressNotice address={address} />
+      ) : (
+        <Notice icon={LockKeyhole} message={t('address.unavailable')} />
+      )}
       <View style={styles.detailsRow}>
         <MenuRow
           label={t(status === 'confirmed' ? 'actions.details' : 'checklist.title')}

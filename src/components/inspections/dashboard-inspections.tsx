@@ -70,14 +70,18 @@ function BookedInspections() {
     );
   }
 
-  const booked = query.data.filter(({ host, status }) => host.id === user.id && status !== 'requested');
+  const booked = query.data.filter(
+    ({ host, status }) => host.id === user.id && status !== 'requested',
+  );
   if (booked.length === 0) return <Notice icon={CalendarClock} message={t('dashboard.empty')} />;
   return (
     <>
       {booked.slice(0, MAX_ROW_COUNT).map((inspection) => (
         <InspectionRow key={inspection.id} inspection={inspection} />
       ))}
-      {booked.length > MAX_ROW_COUNT && <TextLink role="link" label={t('request.viewAll')} onPress={openInspections} />}
+      {booked.length > MAX_ROW_COUNT && (
+        <TextLink role="link" label={t('request.viewAll')} onPress={openInspections} />
+      )}
     </>
   );
 }
@@ -89,7 +93,11 @@ export function DashboardInspections({ onManageSlots }: { onManageSlots?: () => 
     <Column gap="md">
       <SectionHeading
         title={t('dashboard.title')}
-        action={onManageSlots && <TextLink label={t('slots.manage')} isInline onPress={() => onManageSlots()} />}
+        action={
+          onManageSlots && (
+            <TextLink label={t('slots.manage')} isInline onPress={() => onManageSlots()} />
+          )
+        }
       />
       <BookedInspections />
     </Column>
@@ -98,7 +106,13 @@ export function DashboardInspections({ onManageSlots }: { onManageSlots?: () => 
 
 const styles = StyleSheet.create({
   row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  date: { minWidth: 52, minHeight: 52, paddingHorizontal: spacing.xs, borderRadius: radii.field, backgroundColor: colors.blue100 },
+  date: {
+    minWidth: 52,
+    minHeight: 52,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.field,
+    backgroundColor: colors.blue100,
+  },
   month: { marginTop: -spacing.xs },
   labels: { flexShrink: 1 },
 });

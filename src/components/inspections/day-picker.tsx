@@ -21,9 +21,19 @@ export function DayPicker({ dates, value, onChange }: DayPickerProps) {
 
   return (
     <Column gap="sm">
-      <SectionHeading size="small" title={t('pickDay')} detail={formatCalendarDate(value, 'monthYear')} />
+      <SectionHeading
+        size="small"
+        title={t('pickDay')}
+        detail={formatCalendarDate(value, 'monthYear')}
+      />
       <ScrollView horizontal showsHorizontalScrollIndicator={false} style={styles.scroll}>
-        <Row role="radiogroup" aria-label={t('pickDay')} gap="sm" align="stretch" style={styles.row}>
+        <Row
+          role="radiogroup"
+          aria-label={t('pickDay')}
+          gap="sm"
+          align="stretch"
+          style={styles.row}
+        >
           {dates.map((date) => {
             const isSelected = date === value;
             return (

@@ -45,7 +45,13 @@ export function SeekerActions({ inspection }: InspectionProps) {
 
   if (status === 'declined' || status === 'cancelled') {
     if (listing.status !== 'live') return null;
-    return <Button label={t('actions.pickAgain')} variant="outline" onPress={() => openListing(listing.id)} />;
+    return (
+      <Button
+        label={t('actions.pickAgain')}
+        variant="outline"
+        onPress={() => openListing(listing.id)}
+      />
+    );
   }
 
   const isChangeable = status !== 'completed' && !hasStarted(inspection);
@@ -58,7 +64,11 @@ export function SeekerActions({ inspection }: InspectionProps) {
         listing.status !== 'removed' && <MessageHostButton listing={listing} />
       )}
       {status === 'completed' && (
-        <Button label={t('actions.bondGuide')} variant="outline" onPress={() => openBondGuide(inspection)} />
+        <Button
+          label={t('actions.bondGuide')}
+          variant="outline"
+          onPress={() => openBondGuide(inspection)}
+        />
       )}
     </ButtonRow>
   );

@@ -26,7 +26,10 @@ export function InspectionCard({ inspection }: { inspection: Inspection }) {
       {listing.status === 'removed' ? (
         summary
       ) : (
-        <Touchable role="link" onPress={() => (isHost ? openSlotManager(listing.id) : openListing(listing.id))}>
+        <Touchable
+          role="link"
+          onPress={() => (isHost ? openSlotManager(listing.id) : openListing(listing.id))}
+        >
           {summary}
         </Touchable>
       )}
@@ -46,4 +49,3 @@ export function InspectionCard({ inspection }: { inspection: Inspection }) {
     </Card>
   );
 }
-

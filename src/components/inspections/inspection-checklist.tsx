@@ -3,7 +3,11 @@ import { useTranslation } from 'react-i18next';
 import { Checkbox } from '@/components/ui/checkbox';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { Column } from '@/components/ui/stack';
-import { CHECKLIST_ITEMS, setChecklistItem, useInspectionChecklistStore } from '@/stores/inspection-checklist-store';
+import {
+  CHECKLIST_ITEMS,
+  setChecklistItem,
+  useInspectionChecklistStore,
+} from '@/stores/inspection-checklist-store';
 
 export function InspectionChecklist({ inspectionId }: { inspectionId: string }) {
   const { t } = useTranslation('inspections');

@@ -25,7 +25,11 @@ const MAP_SPAN_METERS = 400;
 type InspectionDetailsSheetProps = { inspection: Inspection; isOpen: boolean; onClose: () => void };
 
 /** What a seeker needs on the day: the pin, the checklist and a way to tell a friend. */
-export function InspectionDetailsSheet({ inspection, isOpen, onClose }: InspectionDetailsSheetProps) {
+export function InspectionDetailsSheet({
+  inspection,
+  isOpen,
+  onClose,
+}: InspectionDetailsSheetProps) {
   const { t } = useTranslation(['inspections', 'listing']);
   const { Map } = useAdapters();
   const { address, listing } = inspection;
@@ -40,7 +44,11 @@ export function InspectionDetailsSheet({ inspection, isOpen, onClose }: Inspecti
       footer={
         address &&
         inspection.status === 'confirmed' && (
-          <Button label={t('share.action')} icon={Share2} onPress={() => shareInspection(inspection, address)} />
+          <Button
+            label={t('share.action')}
+            icon={Share2}
+            onPress={() => shareInspection(inspection, address)}
+          />
         )
       }
     >

@@ -20,7 +20,10 @@ export function InspectionSummary({ inspection }: { inspection: Inspection }) {
 
   return (
     <Row gap="md" align="flex-start">
-      <Thumbnail size={76} source={listing.photoKey ? getMediaSource(listing.photoKey, 'card') : null} />
+      <Thumbnail
+        size={76}
+        source={listing.photoKey ? getMediaSource(listing.photoKey, 'card') : null}
+      />
       <Column gap="xxs" isFlexible>
         <InspectionStatusBadge inspection={inspection} />
         <InspectionTime inspection={inspection} />

@@ -12,7 +12,9 @@ export function InspectionTime({ inspection }: { inspection: Inspection }) {
 
   return (
     <Column>
-      <Text variant="heading">{formatInstant(inspection.startsAt, 'dateTime', inspection.timeZone)}</Text>
+      <Text variant="heading">
+        {formatInstant(inspection.startsAt, 'dateTime', inspection.timeZone)}
+      </Text>
       {zoneLabel && (
         <IconText icon={Globe} variant="caption" weight="medium" color="blue800">
           {zoneLabel}

@@ -28,7 +28,12 @@ function NoInspections({ period }: { period: InspectionPeriod }) {
 
   if (period === 'past') {
     return (
-      <EmptyState layout="inline" illustration="empty-inspections" title={t('empty.pastTitle')} message={t('empty.pastMessage')} />
+      <EmptyState
+        layout="inline"
+        illustration="empty-inspections"
+        title={t('empty.pastTitle')}
+        message={t('empty.pastMessage')}
+      />
     );
   }
   return (
@@ -50,7 +55,8 @@ function InspectionList({ period }: { period: InspectionPeriod }) {
   const query = useInspections(period);
 
   if (query.isPending) return <SkeletonList variant="card" />;
-  if (!query.data) return <ErrorState title={t('loadFailed')} error={query.error} onRetry={query.refetch} />;
+  if (!query.data)
+    return <ErrorState title={t('loadFailed')} error={query.error} onRetry={query.refetch} />;
   return (
     <PagedList
       query={query}
@@ -59,7 +65,9 @@ function InspectionList({ period }: { period: InspectionPeriod }) {
       // The key keeps a recycled row from inheriting another inspection's open sheet.
       renderItem={({ item }) => <InspectionCard key={item.id} inspection={item} />}
       ListHeaderComponent={
-        query.isRefetchError ? <Notice tone="info" icon={Info} message={t('storedCopy')} style={styles.notice} /> : null
+        query.isRefetchError ? (
+          <Notice tone="info" icon={Info} message={t('storedCopy')} style={styles.notice} />
+        ) : null
       }
       ListEmptyComponent={<NoInspections period={period} />}
       contentContainerStyle={styles.list}
@@ -75,7 +83,12 @@ export function InspectionsScreen() {
     <PanelScreen
       title={t('title')}
       actions={
-        <IconButton icon={ShieldCheck} label={t('actions.bondGuide')} variant="translucent" onPress={() => router.push('/bond')} />
+        <IconButton
+          icon={ShieldCheck}
+          label={t('actions.bondGuide')}
+          variant="translucent"
+          onPress={() => router.push('/bond')}
+        />
       }
     >
       <SegmentedControl
@@ -90,7 +103,11 @@ export function InspectionsScreen() {
 }
 
 const styles = StyleSheet.create({
-  periods: { marginHorizontal: spacing.gutter, marginTop: spacing.gutter, marginBottom: spacing.sm },
+  periods: {
+    marginHorizontal: spacing.gutter,
+    marginTop: spacing.gutter,
+    marginBottom: spacing.sm,
+  },
   list: { paddingTop: spacing.sm },
   notice: { marginBottom: spacing.lg },
 });

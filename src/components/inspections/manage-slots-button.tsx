@@ -7,5 +7,12 @@ import { openSlotManager } from './open-slot-manager';
 
 export function ManageSlotsButton({ listing }: { listing: { id: string } }) {
   const { t } = useTranslation('inspections');
-  return <Button label={t('slots.manage')} icon={CalendarClock} variant="outline" onPress={() => openSlotManager(listing.id)} />;
+  return (
+    <Button
+      label={t('slots.manage')}
+      icon={CalendarClock}
+      variant="outline"
+      onPress={() => openSlotManager(listing.id)}
+    />
+  );
 }

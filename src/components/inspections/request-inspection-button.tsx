@@ -20,7 +20,9 @@ export function RequestInspectionButton({ listing }: { listing: Listing }) {
   const { t } = useTranslation('inspections');
   const { role } = useCurrentUser();
   const requireVerification = useRequireVerification();
-  const inspection = useInspections('upcoming').data?.find((item) => item.listing.id === listing.id);
+  const inspection = useInspections('upcoming').data?.find(
+    (item) => item.listing.id === listing.id,
+  );
   const [openSheet, setOpenSheet] = useState<'request' | 'status'>();
   // Each opening starts a new request, without the last one's result.
   const [requestKey, setRequestKey] = useState(0);
@@ -38,12 +40,25 @@ export function RequestInspectionButton({ listing }: { listing: Listing }) {
   return (
     <>
       {inspection ? (
-        <Button label={t(`request.active.${inspection.status === 'requested' ? 'waiting' : 'booked'}`)} icon={CalendarClock} onPress={() => setOpenSheet('status')} />
+        <Button
+          label={t(`request.active.${inspection.status === 'requested' ? 'waiting' : 'booked'}`)}
+          icon={CalendarClock}
+          onPress={() => setOpenSheet('status')}
+        />
       ) : (
         <Button label={t('request.action')} onPress={() => requireVerification(openRequestSheet)} />
       )}
-      <RequestInspectionSheet key={requestKey} listing={listing} isOpen={openSheet === 'request'} onClose={closeSheet} />
-      <Sheet isOpen={openSheet === 'status' && Boolean(inspection)} onClose={closeSheet} title={t('request.active.booked')}>
+      <RequestInspectionSheet
+        key={requestKey}
+        listing={listing}
+        isOpen={openSheet === 'request'}
+        onClose={closeSheet}
+      />
+      <Sheet
+        isOpen={openSheet === 'status' && Boolean(inspection)}
+        onClose={closeSheet}
+        title={t('request.active.booked')}
+      >
         {inspection && (
           <>
             <InspectionSummary inspection={inspection} />

@@ -34,7 +34,15 @@ type RequestInspectionSheetProps = {
   onClose: () => void;
 };
 
-function OpenSlots({ listing, query, children }: { listing: Listing; query: ReturnType<typeof useOpenSlots>; children: ReactNode }) {
+function OpenSlots({
+  listing,
+  query,
+  children,
+}: {
+  listing: Listing;
+  query: ReturnType<typeof useOpenSlots>;
+  children: ReactNode;
+}) {
   const { t } = useTranslation('inspections');
 
   if (query.isPending) {
@@ -47,7 +55,8 @@ function OpenSlots({ listing, query, children }: { listing: Listing; query: Retu
       </SkeletonGroup>
     );
   }
-  if (!query.data) return <ErrorState layout="compact" error={query.error} onRetry={query.refetch} />;
+  if (!query.data)
+    return <ErrorState layout="compact" error={query.error} onRetry={query.refetch} />;
   if (query.data.length > 0) return children;
   return (
     <EmptyState
@@ -77,13 +86,19 @@ export function RequestInspectionSheet({ listing, isOpen, onClose }: RequestInsp
   function renderFooter() {
     if (!slotsQuery.data) return null;
     if (slotsQuery.data.length === 0) {
-      return <MessageHostButton listing={listing} label={t('request.askForTime')} variant="primary" />;
+      return (
+        <MessageHostButton listing={listing} label={t('request.askForTime')} variant="primary" />
+      );
     }
     return (
       <>
         <FieldError message={mutation.error ? getErrorMessage(mutation.error) : undefined} />
         <Button
-          label={slot ? t('request.submit', { time: formatInstant(slot.startsAt, 'dateTime', timeZone) }) : t('pickTime')}
+          label={
+            slot
+              ? t('request.submit', { time: formatInstant(slot.startsAt, 'dateTime', timeZone) })
+              : t('pickTime')
+          }
           disabled={!slot}
           isLoading={mutation.isPending}
           onPress={() => request && mutation.mutate(request)}
@@ -109,7 +124,12 @@ export function RequestInspectionSheet({ listing, isOpen, onClose }: RequestInsp
           </ButtonRow>
         }
       >
-        <EmptyState layout="compact" illustration="success" title={t('request.sentTitle')} message={t('request.sentMessage', { name })}>
+        <EmptyState
+          layout="compact"
+          illustration="success"
+          title={t('request.sentTitle')}
+          message={t('request.sentMessage', { name })}
+        >
           <Tag icon={CalendarClock} label={formatStart(mutation.data)} />
         </EmptyState>
       </Sheet>
@@ -123,7 +143,12 @@ export function RequestInspectionSheet({ listing, isOpen, onClose }: RequestInsp
       />
       <Divider />
       <OpenSlots listing={listing} query={slotsQuery}>
-        <SlotPicker slots={slotsQuery.data ?? []} timeZone={timeZone} value={slot} onChange={selectSlot} />
+        <SlotPicker
+          slots={slotsQuery.data ?? []}
+          timeZone={timeZone}
+          value={slot}
+          onChange={selectSlot}
+        />
         <Notice tone="info" icon={LockKeyhole} message={t('request.addressNote', { name })} />
       </OpenSlots>
     </Sheet>

@@ -41,10 +41,20 @@ export function SlotCard({ slot, timeZone, inspections }: SlotCardProps) {
             </Text>
             <Text color="gray600">{t('duration', { minutes: slot.durationMin })}</Text>
           </Row>
-          {firstInspection ? <InspectionStatusBadge inspection={firstInspection} /> : <Badge label={t('slots.open')} />}
+          {firstInspection ? (
+            <InspectionStatusBadge inspection={firstInspection} />
+          ) : (
+            <Badge label={t('slots.open')} />
+          )}
         </Row>
         {!hasStarted(slot) && (
-          <IconButton icon={Trash2} label={t('slots.removeLabel', { time: fullTime })} variant="plain" onPress={removalSheet.open} style={styles.remove} />
+          <IconButton
+            icon={Trash2}
+            label={t('slots.removeLabel', { time: fullTime })}
+            variant="plain"
+            onPress={removalSheet.open}
+            style={styles.remove}
+          />
         )}
       </Row>
       {inspections.map((inspection) => (
@@ -58,7 +68,9 @@ export function SlotCard({ slot, timeZone, inspections }: SlotCardProps) {
         isOpen={removalSheet.isOpen}
         onClose={removalSheet.close}
         title={t('slots.removeTitle')}
-        message={t(firstInspection ? 'slots.removeBookedMessage' : 'slots.removeMessage', { time: fullTime })}
+        message={t(firstInspection ? 'slots.removeBookedMessage' : 'slots.removeMessage', {
+          time: fullTime,
+        })}
         confirmLabel={t('slots.remove')}
         cancelLabel={t('keep')}
         isDestructive

@@ -23,14 +23,21 @@ type SlotListProps = { schedule: SlotSchedule; query: ReturnType<typeof useSlotS
 type SlotRow = { slot: Slot; heading?: string };
 
 /** Slots with an unanswered request come first; the others follow under their day. */
-function createRows({ slots, inspections, timeZone }: SlotSchedule, requestsHeading: string): SlotRow[] {
+function createRows(
+  { slots, inspections, timeZone }: SlotSchedule,
+  requestsHeading: string,
+): SlotRow[] {
   const hasRequest = (slot: Slot) =>
     inspections.some(({ slotId, status }) => slotId === slot.id && status === 'requested');
-  const rows = [...slots.filter(hasRequest), ...slots.filter((slot) => !hasRequest(slot))].map((slot) => {
-    const day = formatInstant(slot.startsAt, 'weekdayDayMonth', timeZone);
-    return { slot, heading: hasRequest(slot) ? `${requestsHeading} · ${day}` : day };
-  });
-  return rows.map((row, index) => (row.heading === rows[index - 1]?.heading ? { slot: row.slot } : row));
+  const rows = [...slots.filter(hasRequest), ...slots.filter((slot) => !hasRequest(slot))].map(
+    (slot) => {
+      const day = formatInstant(slot.startsAt, 'weekdayDayMonth', timeZone);
+      return { slot, heading: hasRequest(slot) ? `${requestsHeading} · ${day}` : day };
+    },
+  );
+  return rows.map((row, index) =>
+    row.heading === rows[index - 1]?.heading ? { slot: row.slot } : row,
+  );
 }
 
 export function SlotList({ schedule, query }: SlotListProps) {
@@ -47,13 +54,19 @@ export function SlotList({ schedule, query }: SlotListProps) {
       renderItem={({ item: { slot, heading } }) => (
         <Column key={slot.id} gap="sm" style={heading ? styles.firstRow : styles.row}>
           {heading && <SectionHeading size="small" title={heading} />}
-          <SlotCard slot={slot} timeZone={timeZone} inspections={inspections.filter(({ slotId }) => slotId === slot.id)} />
+          <SlotCard
+            slot={slot}
+            timeZone={timeZone}
+            inspections={inspections.filter(({ slotId }) => slotId === slot.id)}
+          />
         </Column>
       )}
       ListHeaderComponent={
         <Column gap="md">
           <ListingRow listing={listing} />
-          {listing.status !== 'live' && <Notice tone="info" icon={Info} message={t('slots.notLive')} />}
+          {listing.status !== 'live' && (
+            <Notice tone="info" icon={Info} message={t('slots.notLive')} />
+          )}
           {isOtherZone && (
             <IconText icon={Globe} weight="medium" color="blue800">
               {formatTimeZone(timeZone)}
@@ -62,7 +75,12 @@ export function SlotList({ schedule, query }: SlotListProps) {
         </Column>
       }
       ListEmptyComponent={
-        <EmptyState layout="inline" illustration="empty-inspections" title={t('slots.emptyTitle')} message={t('slots.emptyMessage')} />
+        <EmptyState
+          layout="inline"
+          illustration="empty-inspections"
+          title={t('slots.emptyTitle')}
+          message={t('slots.emptyMessage')}
+        />
       }
     />
   );

@@ -42,7 +42,11 @@ function SlotManager({ listingId }: { listingId: string }) {
       <SlotList schedule={schedule} query={query} />
       {canAddSlots && (
         <Footer isRaised>
-          <Button label={t('slots.add')} icon={Plus} onPress={() => requireVerification(addSheet.open)} />
+          <Button
+            label={t('slots.add')}
+            icon={Plus}
+            onPress={() => requireVerification(addSheet.open)}
+          />
         </Footer>
       )}
       <AddSlotsSheet schedule={schedule} isOpen={addSheet.isOpen} onClose={addSheet.close} />

@@ -39,7 +39,11 @@ export function SlotPicker({ slots, timeZone, value, onChange }: SlotPickerProps
         }}
       />
       <Column gap="xs">
-        <SectionHeading size="small" title={t('pickTime')} detail={t('duration', { minutes: durationMin })} />
+        <SectionHeading
+          size="small"
+          title={t('pickTime')}
+          detail={t('duration', { minutes: durationMin })}
+        />
         <TimePicker
           role="radio"
           options={daySlots.map(({ id, startsAt }) => ({ value: id, startsAt }))}

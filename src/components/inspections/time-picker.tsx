@@ -24,7 +24,12 @@ export function TimePicker({ role, options, timeZone, selectedValues, onPress }:
 
   return (
     <Column gap="xs">
-      <Row role={role === 'radio' ? 'radiogroup' : 'group'} aria-label={t('pickTime')} isWrapping style={styles.grid}>
+      <Row
+        role={role === 'radio' ? 'radiogroup' : 'group'}
+        aria-label={t('pickTime')}
+        isWrapping
+        style={styles.grid}
+      >
         {options.map(({ value, startsAt }) => (
           <View key={value} style={styles.cell}>
             <Chip
