@@ -22,6 +22,7 @@ type Limits struct {
 	ThreadsPerDay         int
 	UploadsPerHour        int
 	ReportsPerDay         int
+	InvitationsPerDay     int
 }
 
 // GetDefaultLimits returns the production limits.
@@ -36,6 +37,7 @@ func GetDefaultLimits() Limits {
 		ThreadsPerDay:         50,
 		UploadsPerHour:        200,
 		ReportsPerDay:         50,
+		InvitationsPerDay:     30,
 	}
 }
 
