@@ -17,12 +17,12 @@ function indexByState(rules: BondRule[]): BondRules {
 }
 
 /** The bond cap of a listing is `rentWeekly * data[state].maxWeeks`. */
-export function useBondRules() {
+export function useBondRules({ isBackground = false } = {}) {
   return useQuery({
     queryKey: bondRuleKeys.list,
     queryFn: async ({ signal }) => (await listBondRules({ signal })).data.items,
     select: indexByState,
-    meta: { isPersisted: true },
+    meta: { isPersisted: true, isBackground },
   });
 }
 

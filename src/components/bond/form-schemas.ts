@@ -4,22 +4,10 @@ import type { ReceiptCheckRequest } from '@/api/generated';
 import { zBondRuleContent, zReceiptCheckRequest, zState } from '@/api/generated/zod.gen';
 import { getErrorCodeMessage } from '@/i18n/error-message';
 import { i18n } from '@/i18n/i18n';
-import { parseAmount } from '@/utils/money';
+import { parseWholeNumber } from '@/utils/whole-number-schema';
 
 /** The `listingId` of the receipt form when the user types the terms instead. */
 export const TYPED_TERMS = 'typed';
-
-/** Parses typed text as a whole number, then applies the API's own rule for the field. */
-function parseWholeNumber(apiSchema: z.ZodType<number, number>) {
-  return z
-    .string()
-    .trim()
-    .min(1)
-    .transform(parseAmount)
-    .refine(Number.isInteger, { error: () => i18n.t('bond:form.wholeNumber') })
-    .transform(Number)
-    .pipe(apiSchema);
-}
 
 const typedTermsSchema = z.object({
   state: zState,

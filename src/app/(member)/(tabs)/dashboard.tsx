@@ -1,0 +1,3 @@
+import { DashboardScreen } from '@/components/dashboard/dashboard-screen';
+
+export default DashboardScreen;

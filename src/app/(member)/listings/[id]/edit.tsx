@@ -1,0 +1,3 @@
+import { ListingEditorScreen } from '@/components/editor/listing-editor-screen';
+
+export default ListingEditorScreen;

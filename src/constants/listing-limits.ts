@@ -1,0 +1,1 @@
+export const MAX_LISTING_PHOTO_COUNT = 12;

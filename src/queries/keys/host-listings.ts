@@ -1,0 +1,4 @@
+export const hostListingKeys = {
+  list: ['listings', 'host-list'] as const,
+  detail: (id: string) => ['listings', 'host-detail', id] as const,
+};
