@@ -7,6 +7,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAdapters } from '@/adapters/adapters-context';
 import offlineAnimation from '@/assets/animations/offline.json';
+import { StoredInspectionsButton } from '@/components/inspections/stored-inspections-button';
 import { Button } from '@/components/ui/button';
 import { Footer } from '@/components/ui/footer';
 import { IconButton } from '@/components/ui/icon-button';
@@ -67,6 +68,7 @@ export function OfflineScreen() {
             isLoading={isRetrying}
             onPress={retryFailedRequests}
           />
+          <StoredInspectionsButton />
         </Footer>
       </View>
     </Modal>

@@ -4,6 +4,8 @@ import { useTranslation } from 'react-i18next';
 
 import type { Listing } from '@/api/generated';
 import { MessageHostButton } from '@/components/chat/message-host-button';
+import { ManageSlotsButton } from '@/components/inspections/manage-slots-button';
+import { RequestInspectionButton } from '@/components/inspections/request-inspection-button';
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { Footer } from '@/components/ui/footer';
@@ -16,11 +18,14 @@ function ListingActions({ listing, isOwner }: ListingFooterProps) {
 
   if (isOwner && listing.status !== 'removed') {
     return (
-      <Button
-        label={t('owner.edit')}
-        icon={Pencil}
-        onPress={() => router.push(`/listings/${listing.id}/edit`)}
-      />
+      <ButtonRow>
+        <ManageSlotsButton listing={listing} />
+        <Button
+          label={t('owner.edit')}
+          icon={Pencil}
+          onPress={() => router.push(`/listings/${listing.id}/edit`)}
+        />
+      </ButtonRow>
     );
   }
   if (listing.status !== 'live')
@@ -29,6 +34,7 @@ function ListingActions({ listing, isOwner }: ListingFooterProps) {
   return (
     <ButtonRow>
       <MessageHostButton listing={listing} />
+      <RequestInspectionButton listing={listing} />
     </ButtonRow>
   );
 }

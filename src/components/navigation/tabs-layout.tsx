@@ -12,6 +12,7 @@ import type { IconComponent } from '@/components/ui/icon';
 import { TabBar } from '@/components/ui/tab-bar';
 import { ROLE_TABS, type TabName } from '@/constants/role-tabs';
 import { useCurrentUser } from '@/queries/use-current-user';
+import { useActionableInspectionCount } from '@/queries/use-inspections';
 import { useUnreadMessageCount } from '@/queries/use-threads';
 
 const TABS: { name: TabName; TabIcon: IconComponent }[] = [
@@ -25,12 +26,18 @@ const TABS: { name: TabName; TabIcon: IconComponent }[] = [
 ];
 
 export function TabsLayout() {
-  const { t } = useTranslation();
+  const { t } = useTranslation(['common', 'inspections']);
   const { role } = useCurrentUser();
   const unreadCount = useUnreadMessageCount();
   const unreadOptions = unreadCount > 0 && {
     tabBarBadge: unreadCount,
     tabBarAccessibilityLabel: t('tabUnreadLabel', { tab: t('tabs.chats'), count: unreadCount }),
+  };
+  // This also keeps the stored inspections current, so that a cancelled one loses its address on any tab.
+  const inspectionCount = useActionableInspectionCount();
+  const inspectionOptions = inspectionCount > 0 && {
+    tabBarBadge: inspectionCount,
+    tabBarAccessibilityLabel: t('inspections:tabLabel', { total: inspectionCount }),
   };
 
   return (
@@ -43,6 +50,7 @@ export function TabsLayout() {
               title: t(`tabs.${name}`),
               tabBarIcon: ({ color, size }) => <TabIcon aria-hidden color={color} size={size} />,
               ...(name === 'chats' && unreadOptions),
+              ...(name === 'inspections' && inspectionOptions),
             }}
           />
         </Tabs.Protected>
