@@ -49,19 +49,53 @@ type Report struct {
 	Note         string
 	Evidence     ReportEvidence `gorm:"serializer:json"`
 	Status       ReportStatus   `gorm:"default:open"`
+	DecidedAt    *time.Time
 	CreatedAt    time.Time
 }
 
 // ReportEvidence is a snapshot that outlives edits and account deletion.
 type ReportEvidence struct {
-	DisplayName string            `json:"displayName"`
-	Messages    []ReportedMessage `json:"messages,omitempty"`
+	DisplayName string           `json:"displayName"`
+	Bio         string           `json:"bio,omitempty"`
+	Listing     *ListingSnapshot `json:"listing,omitempty"`
+	// PhotoKeys name evidence copies of the listing's photos, or of the user's profile photo.
+	PhotoKeys []uuid.UUID       `json:"photoKeys,omitempty"`
+	Messages  []ReportedMessage `json:"messages,omitempty"`
+}
+
+// ListingSnapshot is a listing's public text and price. It has no address.
+type ListingSnapshot struct {
+	Title       string   `json:"title"`
+	Description string   `json:"description"`
+	BillsNote   string   `json:"billsNote"`
+	HouseRules  []string `json:"houseRules"`
+	Suburb      string   `json:"suburb"`
+	State       State    `json:"state"`
+	RoomType    RoomType `json:"roomType"`
+	RentWeekly  int      `json:"rentWeekly"`
+	BondAmount  *int     `json:"bondAmount"`
+}
+
+// NewListingSnapshot copies the fields of listing that a moderator reviews.
+func NewListingSnapshot(listing *Listing) *ListingSnapshot {
+	return &ListingSnapshot{
+		Title:       listing.Title,
+		Description: listing.Description,
+		BillsNote:   listing.BillsNote,
+		HouseRules:  listing.HouseRules,
+		Suburb:      listing.Suburb,
+		State:       listing.State,
+		RoomType:    listing.RoomType,
+		RentWeekly:  listing.RentWeekly,
+		BondAmount:  listing.BondAmount,
+	}
 }
 
 // ReportedMessage is one message in a ReportEvidence.
 type ReportedMessage struct {
 	ID                 uuid.UUID `json:"id"`
 	IsFromTargetUser   bool      `json:"isFromTargetUser"`
+	IsFromReporter     bool      `json:"isFromReporter,omitempty"`
 	Text               string    `json:"text"`
 	EnglishTranslation string    `json:"englishTranslation,omitempty"`
 	ScamFlags          []string  `json:"scamFlags,omitempty"`

@@ -19,4 +19,6 @@ type Service struct {
 }
 
 // RegisterJobs registers the package's background work.
-func (s *Service) RegisterJobs(_ *job.Registry) {}
+func (s *Service) RegisterJobs(registry *job.Registry) {
+	registry.Schedule(DeletionJobName, "41 * * * *", s.deleteExpiredReports)
+}
