@@ -913,6 +913,21 @@ paths:
         '204': { description: The token is stored. }
         default: { $ref: '#/components/responses/Problem' }
 
+  /reports:
+    post:
+      operationId: createReport
+      summary: Report a user, a listing or a message
+      description: Stores a snapshot of the target and of the caller's messages with it. A repeated `id` returns the stored report.
+      x-access: member
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/ReportRequest' } } }
+      responses:
+        '201':
+          description: The report.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Report' } } }
+        default: { $ref: '#/components/responses/Problem' }
+
   /verify/email:
     post:
       operationId: requestStudentEmailCode
@@ -1056,9 +1071,11 @@ components:
         - rate_limited
         - receipt_format_unsupported
         - receipt_listing_unavailable
+        - report_target_not_found
         - request_too_large
         - saved_limit_reached
         - self_block
+        - self_report
         - service_unavailable
         - slot_in_past
         - slot_limit_reached
@@ -1902,6 +1919,30 @@ components:
         targetType: { $ref: '#/components/schemas/NotificationTargetType' }
         targetId: { type: string, format: uuid }
         notificationId: { type: string, format: uuid, description: Absent for a push without a list row. }
+
+    ReportTargetType: { type: string, enum: [user, listing, message] }
+    ReportReason: { type: string, enum: [scam, fake, abuse, other] }
+    ReportStatus: { type: string, enum: [open, actioned, dismissed] }
+    ReportRequest:
+      type: object
+      required: [id, targetType, targetId, reason]
+      properties:
+        id: { type: string, format: uuid }
+        targetType: { $ref: '#/components/schemas/ReportTargetType' }
+        targetId: { type: string, format: uuid }
+        reason: { $ref: '#/components/schemas/ReportReason' }
+        note: { type: string, maxLength: 1000 }
+    Report:
+      type: object
+      required: [id, targetType, targetId, reason, note, status, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        targetType: { $ref: '#/components/schemas/ReportTargetType' }
+        targetId: { type: string, format: uuid }
+        reason: { $ref: '#/components/schemas/ReportReason' }
+        note: { type: string }
+        status: { $ref: '#/components/schemas/ReportStatus' }
+        createdAt: { type: string, format: date-time }
 
     TypedEmail:
       type: string

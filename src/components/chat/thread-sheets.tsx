@@ -10,6 +10,7 @@ import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PublicUser, Thread } from '@/api/generated';
+import { ReportSheet } from '@/components/report/report-sheet';
 import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
 import { removeOutboxEntry } from '@/stores/outbox-store';
 import { showSnackbar } from '@/stores/snackbar-store';
@@ -135,6 +136,13 @@ export function ThreadSheets({ thread, sheets }: ThreadSheetsProps) {
           {...getDisclosure('message')}
           title={t('message.options')}
           actions={getMessageActions(subjects.message)}
+        />
+      )}
+      {subjects.report && (
+        <ReportSheet
+          {...getDisclosure('report')}
+          targetType={subjects.report.targetType}
+          targetId={subjects.report.targetId}
         />
       )}
       {subjects.block && (

@@ -3,6 +3,7 @@ import { RefreshControl, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Listing } from '@/api/generated';
+import { ReportLink } from '@/components/report/report-link';
 import { Column } from '@/components/ui/stack';
 import { colors, radii, sizes, spacing } from '@/constants/theme';
 import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
@@ -77,6 +78,7 @@ export function ListingDetails({ listing, campusId, query }: ListingDetailsProps
           <Column gap="md">
             <HostCard listing={listing} />
             <PaymentWarning state={listing.state} />
+            {!isOwner && <ReportLink targetType="listing" targetId={listing.id} />}
           </Column>
         </View>
       </ScrollView>

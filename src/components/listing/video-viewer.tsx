@@ -41,12 +41,19 @@ function VideoPlayer({ videoKey, onRetry }: { videoKey: string; onRetry: () => v
   );
 }
 
-export function VideoViewer({ videoKey, onClose }: { videoKey: string; onClose: () => void }) {
+type VideoViewerProps = {
+  videoKey: string;
+  /** Replaces the default title, which calls the video verified. */
+  title?: string;
+  onClose: () => void;
+};
+
+export function VideoViewer({ videoKey, title, onClose }: VideoViewerProps) {
   const { t } = useTranslation('listing');
   const [attemptCount, setAttemptCount] = useState(0);
 
   return (
-    <MediaModal title={t('gallery.verifiedVideo')} onClose={onClose}>
+    <MediaModal title={title ?? t('gallery.verifiedVideo')} onClose={onClose}>
       <VideoPlayer
         key={attemptCount}
         videoKey={videoKey}
