@@ -1,18 +1,28 @@
-import { useQuery } from '@tanstack/react-query';
+import { queryOptions, useQueries, useQuery } from '@tanstack/react-query';
 
 import { getListing, getListingTranslation, type Listing } from '@/api/generated';
 
 import { listingKeys } from './keys/listings';
 import { useCurrentUser } from './use-current-user';
 
-/** `campusId` is the commute's destination. */
-export function useListing(id: string, campusId: string | null) {
-  return useQuery({
+function createListingOptions(id: string, campusId: string | null) {
+  return queryOptions({
     queryKey: listingKeys.detail(id, campusId),
     queryFn: async ({ signal }) =>
       (await getListing({ path: { id }, query: { campusId: campusId ?? undefined }, signal })).data,
     // Access to the address changes with an inspection's status, so each visit asks again.
     staleTime: 0,
+  });
+}
+
+export function useListings(ids: string[], campusId: string | null) {
+  return useQueries({ queries: ids.map((id) => createListingOptions(id, campusId)) });
+}
+
+/** `campusId` is the commute's destination. */
+export function useListing(id: string, campusId: string | null) {
+  return useQuery({
+    ...createListingOptions(id, campusId),
     placeholderData: (previousListing) =>
       previousListing?.id === id ? previousListing : undefined,
   });

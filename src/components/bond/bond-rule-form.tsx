@@ -1,5 +1,4 @@
 import { zodResolver } from '@hookform/resolvers/zod';
-import { Stack } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
@@ -7,17 +6,14 @@ import type { BondRule, State } from '@/api/generated';
 import { BondNotesFields } from '@/components/bond/bond-notes-fields';
 import { bondRuleFormSchema, type BondRuleFormValues } from '@/components/bond/form-schemas';
 import { Button } from '@/components/ui/button';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { FieldError } from '@/components/ui/field';
 import { FormBody } from '@/components/ui/form-body';
 import { FormChipGroup, FormTextField } from '@/components/ui/form-fields';
+import { FormScreen } from '@/components/ui/form-screen';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { Column } from '@/components/ui/stack';
-import { StackScreen } from '@/components/ui/stack-screen';
 import { Text } from '@/components/ui/text';
 import { LANGUAGES } from '@/constants/languages';
-import { useDisclosure } from '@/hooks/use-disclosure';
-import { useHardwareBack } from '@/hooks/use-hardware-back';
 import { useBondRuleChanges, useUpdateBondRule } from '@/queries/use-bond-rules';
 import { showSnackbar } from '@/stores/snackbar-store';
 import { formatInstant } from '@/utils/dates';
@@ -60,7 +56,6 @@ function RuleChanges({ state }: { state: State }) {
 export function BondRuleForm({ rule }: { rule: BondRule }) {
   const { t } = useTranslation('bond');
   const update = useUpdateBondRule(rule.state);
-  const discardSheet = useDisclosure();
   const form = useForm({
     values: getFormValues(rule),
     // The stored copy of the rules may be replaced by a newer one while the form is open.
@@ -69,8 +64,6 @@ export function BondRuleForm({ rule }: { rule: BondRule }) {
   });
   const { control } = form;
   const { errors, isDirty, isSubmitting } = form.formState;
-  const handleBack = isDirty ? discardSheet.open : navigateBack;
-  useHardwareBack(handleBack);
 
   const submit = form.handleSubmit(async (content) => {
     try {
@@ -82,14 +75,8 @@ export function BondRuleForm({ rule }: { rule: BondRule }) {
     }
   });
 
-  function discardChanges() {
-    discardSheet.close();
-    navigateBack();
-  }
-
   return (
-    <StackScreen title={t('editor.title', { state: rule.state })} onBack={handleBack}>
-      <Stack.Screen options={{ gestureEnabled: !isDirty }} />
+    <FormScreen title={t('editor.title', { state: rule.state })} hasChanges={isDirty}>
       <FormBody
         isFooterRaised
         footer={
@@ -138,14 +125,6 @@ export function BondRuleForm({ rule }: { rule: BondRule }) {
         <BondNotesFields control={control} storedNotes={rule.notes} />
         <RuleChanges state={rule.state} />
       </FormBody>
-      <ConfirmSheet
-        isOpen={discardSheet.isOpen}
-        onClose={discardSheet.close}
-        title={t('editor.discardTitle')}
-        confirmLabel={t('editor.discard')}
-        isDestructive
-        onConfirm={discardChanges}
-      />
-    </StackScreen>
+    </FormScreen>
   );
 }

@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Campus, ListingSummary } from '@/api/generated';
+import { SaveListingButton } from '@/components/saved/save-listing-button';
 import { Row } from '@/components/ui/stack';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
@@ -59,6 +60,7 @@ export const ListingCard = memo(function ListingCard({ listing, campus }: Listin
           </Row>
         </View>
       </Touchable>
+      <SaveListingButton listingId={listing.id} size={36} style={styles.saveButton} />
     </View>
   );
 });
@@ -67,6 +69,7 @@ const styles = StyleSheet.create({
   shadow: { borderRadius: radii.card, backgroundColor: colors.white, boxShadow: shadows.raised },
   card: { borderRadius: radii.card, overflow: 'hidden' },
   statusTag: { position: 'absolute', top: spacing.lg, left: spacing.md, pointerEvents: 'none' },
+  saveButton: { position: 'absolute', top: spacing.sm, right: spacing.sm },
   body: { paddingHorizontal: spacing.lg, paddingTop: 10, paddingBottom: spacing.lg },
   suburb: { flexShrink: 1 },
   tags: { gap: 6, marginTop: 10 },

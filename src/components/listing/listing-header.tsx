@@ -5,6 +5,7 @@ import Animated, { FadeIn } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Listing } from '@/api/generated';
+import { SaveListingButton } from '@/components/saved/save-listing-button';
 import { IconButton } from '@/components/ui/icon-button';
 import { Text } from '@/components/ui/text';
 import { colors, motion, spacing } from '@/constants/theme';
@@ -24,7 +25,8 @@ type ListingHeaderProps = {
 export function ListingHeader({ listing, title, isSolid }: ListingHeaderProps) {
   const { t } = useTranslation(['listing', 'ui']);
   const insets = useSafeAreaInsets();
-  const isShareable = useCurrentUser().role === 'student' && listing.status === 'live';
+  const user = useCurrentUser();
+  const isShareable = user.role === 'student' && listing.status === 'live';
   const buttonVariant = isSolid ? 'gray' : 'white';
   useStatusBarStyle(isSolid ? 'dark' : 'light');
 
@@ -55,6 +57,9 @@ export function ListingHeader({ listing, title, isSolid }: ListingHeaderProps) {
         )}
       </View>
       {isShareable && <ShareToTeamButton listingId={listing.id} variant={buttonVariant} />}
+      {listing.host.id !== user.id && (
+        <SaveListingButton listingId={listing.id} variant={buttonVariant} />
+      )}
     </View>
   );
 }

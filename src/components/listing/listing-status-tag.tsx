@@ -5,7 +5,10 @@ import type { ListingSummary } from '@/api/generated';
 import { Tag } from '@/components/ui/tag';
 import { VerifiedMark } from '@/components/ui/verified-mark';
 
-type ListingStatusTagProps = { listing: ListingSummary; style?: StyleProp<ViewStyle> };
+type ListingStatusTagProps = {
+  listing: Pick<ListingSummary, 'status' | 'verifiedBadge'>;
+  style?: StyleProp<ViewStyle>;
+};
 
 /** The label on a listing's photo: its verified badge, or the reason that it is unavailable. */
 export function ListingStatusTag({ listing, style }: ListingStatusTagProps) {

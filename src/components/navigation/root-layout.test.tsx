@@ -33,6 +33,7 @@ const EmptyScreen = () => null;
 const ROUTES = {
   _layout: RootLayout,
   onboarding: EmptyScreen,
+  suspended: EmptyScreen,
   '(guest)/_layout': GuestLayout,
   '(guest)/welcome': WelcomeScreen,
   '(guest)/sms-code': SmsCodeScreen,
@@ -84,6 +85,15 @@ test('an unfinished account resumes onboarding', async () => {
   const app = await launchApp(await createSignedInDevice(createUser({ isOnboarded: false })));
 
   expect(app.getPathname()).toBe('/onboarding');
+});
+
+test('a suspended member reaches only the suspension screen', async () => {
+  const app = await launchApp(
+    await createSignedInDevice(createUser({ isSuspended: true })),
+    LISTING_PATH,
+  );
+
+  expect(app.getPathname()).toBe('/suspended');
 });
 
 test.each([

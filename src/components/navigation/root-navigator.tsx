@@ -44,10 +44,13 @@ export function RootNavigator() {
       <Stack.Protected guard={!user}>
         <Stack.Screen name="(guest)" />
       </Stack.Protected>
-      <Stack.Protected guard={user?.isOnboarded === false}>
+      <Stack.Protected guard={user?.isSuspended === true}>
+        <Stack.Screen name="suspended" />
+      </Stack.Protected>
+      <Stack.Protected guard={user?.isSuspended === false && !user.isOnboarded}>
         <Stack.Screen name="onboarding" />
       </Stack.Protected>
-      <Stack.Protected guard={user?.isOnboarded === true}>
+      <Stack.Protected guard={user?.isSuspended === false && user.isOnboarded}>
         <Stack.Screen name="(member)" />
       </Stack.Protected>
     </Stack>

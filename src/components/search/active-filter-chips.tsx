@@ -1,33 +1,19 @@
-import { useTranslation } from 'react-i18next';
-
 import { RemovableChip } from '@/components/ui/chip';
 import { Row } from '@/components/ui/stack';
-import { formatCalendarDate } from '@/utils/dates';
-import { EMPTY_FILTERS, getActiveFilterNames, type FilterName } from '@/utils/search-filters';
+import { EMPTY_FILTERS } from '@/utils/search-filters';
 
 import type { SearchProps } from './search-props';
+import { useFilterLabels } from './use-filter-labels';
 
 export function ActiveFilterChips({ criteria, onCriteriaChange }: Omit<SearchProps, 'campus'>) {
-  const { t } = useTranslation(['search', 'listing', 'commute']);
-  const { suburb, maxRentWeekly, maxCommuteMinutes, roomType, moveIn, householdGender } = criteria;
-
-  const labels: Record<FilterName, string | null | undefined> = {
-    suburb: suburb?.name,
-    maxRentWeekly: t('chips.maxRent', { amount: maxRentWeekly }),
-    maxCommuteMinutes: t('commute:minutes', { minutes: maxCommuteMinutes }),
-    roomType: roomType && t(`filters.roomTypes.${roomType}`),
-    moveIn: moveIn && t('chips.moveIn', { date: formatCalendarDate(moveIn, 'dayMonth') }),
-    householdGender: householdGender && t(`listing:household.${householdGender}`),
-    billsIncluded: t('listing:billsIncluded'),
-    furnished: t('listing:furnished'),
-  };
+  const filterLabels = useFilterLabels(criteria);
 
   return (
     <Row gap="sm" isWrapping>
-      {getActiveFilterNames(criteria).map((name) => (
+      {filterLabels.map(({ name, label }) => (
         <RemovableChip
           key={name}
-          label={labels[name] ?? ''}
+          label={label}
           onRemove={() => onCriteriaChange({ ...criteria, [name]: EMPTY_FILTERS[name] })}
         />
       ))}

@@ -7,6 +7,7 @@ import { useCommuteLabel } from '@/components/listing/commute-strip';
 import { ListingStatusTag } from '@/components/listing/listing-status-tag';
 import { openListing } from '@/components/listing/open-listing';
 import { WeeklyRent } from '@/components/listing/weekly-rent';
+import { SaveListingButton } from '@/components/saved/save-listing-button';
 import { IconText } from '@/components/ui/icon-text';
 import { Text } from '@/components/ui/text';
 import { Thumbnail } from '@/components/ui/thumbnail';
@@ -55,6 +56,7 @@ export function MapListingCard({
           <WeeklyRent amount={listing.rentWeekly} />
         </View>
       </Touchable>
+      <SaveListingButton listingId={listing.id} variant="plain" style={styles.saveButton} />
     </View>
   );
 }
@@ -74,6 +76,7 @@ const styles = StyleSheet.create({
   },
   photo: { width: 112, height: 'auto', borderRadius: 0 },
   statusTag: { position: 'absolute', top: spacing.sm, left: spacing.sm },
+  saveButton: { position: 'absolute', top: 0, right: spacing.xs },
   body: { flex: 1, justifyContent: 'center', paddingHorizontal: 14, paddingVertical: spacing.sm },
   suburb: { marginRight: sizes.touchTarget - spacing.md },
 });

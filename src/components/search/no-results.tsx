@@ -1,5 +1,6 @@
 import { useTranslation } from 'react-i18next';
 
+import { SearchAlertButton } from '@/components/saved/search-alert-button';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { Column } from '@/components/ui/stack';
@@ -47,6 +48,9 @@ export function NoResults({ criteria, campus, onCriteriaChange, onRefresh }: NoR
             action={getAreaAction()}
           />
         )}
+        <Column align="center">
+          <SearchAlertButton criteria={criteria} />
+        </Column>
       </Column>
     </ScrollBody>
   );

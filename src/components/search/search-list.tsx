@@ -3,12 +3,13 @@ import { StyleSheet, View } from 'react-native';
 
 import { ListingCard } from '@/components/listing/listing-card';
 import { ListingCardSkeleton } from '@/components/listing/listing-card-skeleton';
+import { SearchAlertButton } from '@/components/saved/search-alert-button';
 import { OptionSheet } from '@/components/ui/option-sheet';
 import { PagedList } from '@/components/ui/paged-list';
-import { spacing } from '@/constants/theme';
+import { colors, radii, spacing } from '@/constants/theme';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { useListingSearch } from '@/queries/use-listing-search';
-import { toSearchParameters } from '@/utils/search-filters';
+import { getActiveFilterNames, toSearchParameters } from '@/utils/search-filters';
 
 import { NoResults } from './no-results';
 import { ResultsToolbar } from './results-toolbar';
@@ -61,7 +62,16 @@ export function SearchList({ onViewChange, ...searchProps }: SearchListProps) {
         data={searchQuery.data.listings}
         keyExtractor={(listing) => listing.id}
         renderItem={({ item }) => <ListingCard listing={item} campus={campus} />}
-        ListHeaderComponent={toolbar}
+        ListHeaderComponent={
+          <>
+            {toolbar}
+            {getActiveFilterNames(criteria).length > 0 && (
+              <View style={styles.alert}>
+                <SearchAlertButton criteria={criteria} />
+              </View>
+            )}
+          </>
+        }
         contentContainerStyle={styles.list}
       />
     );
@@ -83,6 +93,13 @@ export function SearchList({ onViewChange, ...searchProps }: SearchListProps) {
 }
 
 const styles = StyleSheet.create({
+  alert: {
+    marginTop: -spacing.sm,
+    marginBottom: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.lime50,
+    alignItems: 'center',
+  },
   loading: { flex: 1, paddingHorizontal: spacing.gutter },
   list: { paddingTop: 0, paddingBottom: spacing.xl },
 });

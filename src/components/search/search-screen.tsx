@@ -1,6 +1,7 @@
 import { useState } from 'react';
 
 import { NotificationBell } from '@/components/notifications/notification-bell';
+import { SavedLinkButton } from '@/components/saved/saved-link-button';
 import { PanelScreen } from '@/components/ui/panel-screen';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { useSearchCriteria } from '@/hooks/use-search-criteria';
@@ -27,7 +28,12 @@ export function SearchScreen() {
   return (
     <PanelScreen
       titleContent={<CampusButton {...searchProps} />}
-      actions={<NotificationBell />}
+      actions={
+        <>
+          <SavedLinkButton />
+          <NotificationBell />
+        </>
+      }
       headerContent={<SearchField {...searchProps} onOpenFilters={filterSheet.open} />}
     >
       {isHydrated && view === 'list' && <SearchList {...searchProps} onViewChange={setView} />}

@@ -1,0 +1,42 @@
+import { overrideApiFields } from '../support/api-simulation';
+import { saveScreenshot, SCREEN_VARIANTS } from '../support/screenshots';
+import { expect, test } from '../support/test';
+import { getTestLogin } from '../support/users';
+
+test('account: profile and settings', async ({ openApp }) => {
+  const page = await openApp(getTestLogin('student'), '/profile');
+  await expect(page.getByText('Student · UNSW Kensington')).toBeVisible();
+  await saveScreenshot(page, 'account/profile');
+
+  for (const [name, label] of Object.entries({
+    edit: 'Edit profile',
+    phone: 'Phone number',
+    safety: 'Safety tips',
+    privacy: 'Your data',
+  })) {
+    await page.getByRole('button', { name: label }).click();
+    await expect(page.getByRole('button', { name: 'Back' })).toBeVisible();
+    await saveScreenshot(page, `account/${name}`);
+    await page.getByRole('button', { name: 'Back' }).click();
+  }
+
+  await page.getByRole('button', { name: 'Delete account' }).click();
+  await page.getByRole('button', { name: 'Delete for good' }).click();
+  await saveScreenshot(page, 'account/delete');
+});
+
+test('account: suspended', async ({ openApp }) => {
+  const page = await openApp(getTestLogin('student'), '/', {
+    beforeLoad: (newPage) => overrideApiFields(newPage, '/me', { isSuspended: true }),
+  });
+  await expect(page.getByText('Your account is suspended')).toBeVisible();
+  await saveScreenshot(page, 'account/suspended');
+});
+
+for (const { name, options } of SCREEN_VARIANTS) {
+  test(`account: profile, ${name}`, async ({ openApp }) => {
+    const page = await openApp(getTestLogin('student'), '/profile', options);
+    await expect(page.getByRole('heading', { name: 'Linh Tran' })).toBeVisible();
+    await saveScreenshot(page, `account/profile-${name}`);
+  });
+}

@@ -1,0 +1,49 @@
+import { saveScreenshot, SCREEN_VARIANTS } from '../support/screenshots';
+import { expect, test } from '../support/test';
+import { getTestLogin, registerUser } from '../support/users';
+
+for (const { name, options } of [{ name: 'default', options: {} }, ...SCREEN_VARIANTS]) {
+  test(`saved: populated, ${name}`, async ({ openApp }) => {
+    const page = await openApp(getTestLogin('student'), '/saved', options);
+    const checkboxes = page.getByTestId('saved-listing').getByRole('checkbox');
+    await expect(checkboxes).toHaveCount(3);
+    for (const checkbox of await checkboxes.all()) await checkbox.click();
+    await saveScreenshot(page, `saved/rooms-${name}`);
+
+    await page.getByRole('button', { name: /3/ }).last().click();
+    await expect(page.getByLabel(/^Coogee, /).first()).toBeVisible();
+    await saveScreenshot(page, `saved/compare-${name}`);
+  });
+}
+
+test('saved: alerts', async ({ openApp }) => {
+  const page = await openApp(getTestLogin('student'), '/saved');
+  await page.getByText('Alerts', { exact: true }).click();
+  await expect(page.getByText('Up to $350')).toBeVisible();
+  await saveScreenshot(page, 'saved/alerts');
+
+  await page.getByRole('button', { name: 'Show rooms' }).click();
+  await expect(page.getByText('Alert is on · Turn off')).toBeVisible();
+  await saveScreenshot(page, 'saved/search-with-alert');
+});
+
+test('saved: empty', async ({ openApp }) => {
+  const page = await openApp(await registerUser(), '/saved');
+  await expect(page.getByText('No saved rooms yet')).toBeVisible();
+  await saveScreenshot(page, 'saved/rooms-empty');
+
+  await page.getByText('Alerts', { exact: true }).click();
+  await expect(page.getByText('No alerts yet')).toBeVisible();
+  await saveScreenshot(page, 'saved/alerts-empty');
+});
+
+test('saved: loading and error', async ({ openApp }) => {
+  const apiStates = { '/saved/listings': 'loading', '/saved/searches': 'error' } as const;
+  const page = await openApp(getTestLogin('student'), '/saved', { apiStates });
+  await expect(page.getByLabel('Loading')).toBeVisible();
+  await saveScreenshot(page, 'saved/loading');
+
+  await page.getByText('Alerts', { exact: true }).click();
+  await expect(page.getByRole('button', { name: 'Try again' })).toBeVisible();
+  await saveScreenshot(page, 'saved/error');
+});

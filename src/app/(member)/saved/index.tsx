@@ -1,0 +1,5 @@
+import { SavedScreen } from '@/components/saved/saved-screen';
+
+export default function SavedRoute() {
+  return <SavedScreen />;
+}

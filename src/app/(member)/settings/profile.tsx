@@ -1,0 +1,5 @@
+import { EditProfileScreen } from '@/components/account/edit-profile-screen';
+
+export default function EditProfileRoute() {
+  return <EditProfileScreen />;
+}

@@ -1,0 +1,66 @@
+import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+
+import {
+  listSavedListingIds,
+  listSavedListings,
+  saveListing,
+  unsaveListing,
+} from '@/api/generated';
+import { savedKeys } from '@/queries/keys/saved';
+
+/** `campusId` is the commutes' destination. */
+export function useSavedListings(campusId: string | null) {
+  return useInfiniteQuery({
+    queryKey: savedKeys.listingsNear(campusId),
+    queryFn: async ({ pageParam, signal }) => {
+      const query = { campusId: campusId ?? undefined, cursor: pageParam };
+      return (await listSavedListings({ query, signal })).data;
+    },
+    initialPageParam: undefined as string | undefined,
+    getNextPageParam: (page) => page.nextCursor ?? undefined,
+    select: (data) => data.pages.flatMap((page) => page.items),
+    // A saved room may have been taken since the last visit.
+    staleTime: 0,
+  });
+}
+
+export function useIsListingSaved(listingId: string): boolean {
+  const { data } = useQuery({
+    queryKey: savedKeys.listingIds,
+    queryFn: async ({ signal }) => (await listSavedListingIds({ signal })).data.items,
+    select: (listingIds) => listingIds.includes(listingId),
+    meta: { isBackground: true },
+  });
+  return data ?? false;
+}
+
+/** Shows the change at once and reverts it if the request fails. */
+export function useSetListingSaved(listingId: string) {
+  const queryClient = useQueryClient();
+
+  function showAsSaved(isSaved: boolean) {
+    queryClient.setQueryData<string[]>(savedKeys.listingIds, (listingIds = []) => {
+      const otherIds = listingIds.filter((id) => id !== listingId);
+      return isSaved ? [...otherIds, listingId] : otherIds;
+    });
+  }
+
+  return useMutation({
+    // Quick taps on one heart reach the server in order.
+    scope: { id: `saved-listing-${listingId}` },
+    mutationKey: savedKeys.listingIds,
+    mutationFn: (isSaved: boolean) =>
+      (isSaved ? saveListing : unsaveListing)({ path: { id: listingId } }),
+    async onMutate(isSaved) {
+      await queryClient.cancelQueries({ queryKey: savedKeys.listingIds });
+      showAsSaved(isSaved);
+    },
+    onError: (_error, isSaved) => showAsSaved(!isSaved),
+    onSettled() {
+      // An earlier refetch would undo the taps that are still in flight.
+      if (queryClient.isMutating({ mutationKey: savedKeys.listingIds }) > 1) return;
+      void queryClient.invalidateQueries({ queryKey: savedKeys.listingIds });
+      void queryClient.invalidateQueries({ queryKey: savedKeys.listings });
+    },
+  });
+}
