@@ -1,3 +1,5 @@
+import { Agent } from 'node:http';
+
 import axios from 'axios';
 
 import { TEST_LOGINS } from '../../dev/test-logins';
@@ -6,7 +8,13 @@ import { signIn } from './users';
 
 /** Metro builds on the first request, which would otherwise count towards a test's timeout. */
 async function buildPreviewBundle(): Promise<void> {
-  const preview = axios.create({ baseURL: PREVIEW_URL, proxy: false, validateStatus: null });
+  // The global agent's kept-alive connection may have been closed while the test files were loading.
+  const preview = axios.create({
+    baseURL: PREVIEW_URL,
+    httpAgent: new Agent(),
+    proxy: false,
+    validateStatus: null,
+  });
   const { data: html } = await preview.get<string>('/');
   const bundlePath = /<script src="([^"]+)"/.exec(html)?.[1];
   if (!bundlePath) throw new Error(`${PREVIEW_URL} has no script element`);
