@@ -27,6 +27,7 @@ func (s *Service) DeleteAccount(ctx context.Context, userID uuid.UUID) error {
 
 		for _, runStep := range []func(*gorm.DB, uuid.UUID) error{
 			s.Inspections.CancelForUser,
+			s.Roommates.LeaveAllGroups,
 			s.Chat.AnonymizeUserMessages,
 			s.Media.DeleteUserMedia,
 			s.Auth.RevokeSessions,

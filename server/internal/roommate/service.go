@@ -11,6 +11,12 @@ import (
 	"verandah/server/internal/ratelimit"
 )
 
+// The app's query key prefixes, for event.PublishChange.
+const (
+	roommatesResource = "roommates"
+	groupsResource    = "groups"
+)
+
 // Service manages roommate profiles and groups.
 type Service struct {
 	DB            *gorm.DB
