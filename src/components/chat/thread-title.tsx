@@ -34,12 +34,16 @@ export function ThreadTitle({ thread }: { thread: Thread }) {
     </Row>
   );
 
-  if (thread.type !== 'group') return content;
+  const [member] = thread.otherMembers;
+  const isGroup = thread.type === 'group';
+  const path = isGroup ? `/groups/${thread.id}` : member && `/members/${member.id}`;
+
+  if (!path) return content;
   return (
     <Touchable
       role="link"
-      accessibilityHint={t('thread.viewTeam')}
-      onPress={() => router.push(`/groups/${thread.id}`)}
+      accessibilityHint={t(isGroup ? 'thread.viewTeam' : 'thread.viewProfile')}
+      onPress={() => router.push(path)}
     >
       {content}
     </Touchable>

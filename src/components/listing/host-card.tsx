@@ -1,3 +1,4 @@
+import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import House from 'lucide-react-native/icons/house';
@@ -14,6 +15,7 @@ import { IconDisc } from '@/components/ui/icon-disc';
 import { Sheet } from '@/components/ui/sheet';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
+import { TextLink } from '@/components/ui/text-link';
 import { VerifiedMark } from '@/components/ui/verified-mark';
 import { spacing } from '@/constants/theme';
 import { useDisclosure } from '@/hooks/use-disclosure';
@@ -41,15 +43,15 @@ function getHostFacts({ host, isHostResident, verifiedBadge }: Listing): HostFac
 }
 
 export function HostCard({ listing }: { listing: Listing }) {
-  const { t } = useTranslation('listing');
+  const { t } = useTranslation(['listing', 'roommates']);
   const sheet = useDisclosure();
   const { host } = listing;
   const title = t('host.title', { name: host.displayName });
   const facts = getHostFacts(listing);
 
   return (
-    <>
-      <Card onPress={sheet.open} style={styles.card}>
+    <Column>
+      <Card onPress={() => router.push(`/members/${host.id}`)} style={styles.card}>
         <Avatar
           name={host.displayName}
           source={host.photoKey ? getMediaSource(host.photoKey, 'card') : null}
@@ -70,6 +72,7 @@ export function HostCard({ listing }: { listing: Listing }) {
         </Column>
         <Icon icon={ChevronRight} />
       </Card>
+      <TextLink label={t('roommates:badges.explanation')} onPress={sheet.open} style={styles.link} />
       <Sheet isOpen={sheet.isOpen} onClose={sheet.close} title={title}>
         {facts.map((fact) => (
           <Row key={fact} gap="md" align="flex-start">
@@ -83,11 +86,12 @@ export function HostCard({ listing }: { listing: Listing }) {
           </Row>
         ))}
       </Sheet>
-    </>
+    </Column>
   );
 }
 
 const styles = StyleSheet.create({
   card: { flexDirection: 'row', alignItems: 'center', padding: spacing.md },
+  link: { alignSelf: 'flex-start' },
   name: { flexShrink: 1 },
 });

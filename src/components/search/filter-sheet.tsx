@@ -1,12 +1,8 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
-import { Sheet } from '@/components/ui/sheet';
-import { Row } from '@/components/ui/stack';
-import { TextLink } from '@/components/ui/text-link';
-import { spacing } from '@/constants/theme';
+import { FilterPanel } from '@/components/ui/filter-panel';
 import { useListingCount } from '@/queries/use-listing-search';
 import { EMPTY_FILTERS, toSearchParameters, type SearchCriteria } from '@/utils/search-filters';
 
@@ -28,12 +24,12 @@ function ApplyButton({ criteria, onPress }: { criteria: SearchCriteria; onPress:
       ? t('filters.apply')
       : t('filters.applyCount', { rooms: formatRoomCount(t, count) });
 
-  return <Button label={label} onPress={onPress} style={styles.applyButton} />;
+  return <Button label={label} onPress={onPress} />;
 }
 
 /** Edits stay in a draft, which does not render the results, until the sheet closes by any control. */
 export function FilterSheet({ isOpen, onClose, criteria, onApply }: FilterSheetProps) {
-  const { t } = useTranslation(['search', 'ui']);
+  const { t } = useTranslation('search');
   const [draft, setDraft] = useState<SearchCriteria | null>(null);
   const displayedCriteria = draft ?? criteria;
 
@@ -44,34 +40,14 @@ export function FilterSheet({ isOpen, onClose, criteria, onApply }: FilterSheetP
   }
 
   return (
-    <Sheet
+    <FilterPanel
       isOpen={isOpen}
       onClose={applyDraft}
-      title={t('ui:filters')}
-      closeControl="collapse"
-      isFooterRaised
-      contentStyle={styles.content}
-      footer={
-        <Row gap="xl" justify="space-between">
-          <TextLink
-            label={t('filters.clearAll')}
-            variant="bodyLarge"
-            color="gray900"
-            isUnderlined
-            onPress={() => setDraft({ ...displayedCriteria, ...EMPTY_FILTERS })}
-            style={styles.clearLink}
-          />
-          <ApplyButton criteria={displayedCriteria} onPress={applyDraft} />
-        </Row>
-      }
+      clearLabel={t('filters.clearAll')}
+      onClear={() => setDraft({ ...displayedCriteria, ...EMPTY_FILTERS })}
+      applyButton={<ApplyButton criteria={displayedCriteria} onPress={applyDraft} />}
     >
       <FilterFields criteria={displayedCriteria} onChange={setDraft} />
-    </Sheet>
+    </FilterPanel>
   );
 }
-
-const styles = StyleSheet.create({
-  content: { gap: spacing.gutter },
-  clearLink: { flexShrink: 1 },
-  applyButton: { flexShrink: 1, minWidth: '58%' },
-});

@@ -1,0 +1,3 @@
+import { RoommatesScreen } from '@/components/roommates/roommates-screen';
+
+export default RoommatesScreen;

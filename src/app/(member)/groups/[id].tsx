@@ -1,0 +1,3 @@
+import { GroupScreen } from '@/components/roommates/group-screen';
+
+export default GroupScreen;

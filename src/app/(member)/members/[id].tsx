@@ -1,0 +1,3 @@
+import { MemberScreen } from '@/components/roommates/member-screen';
+
+export default MemberScreen;

@@ -1,0 +1,3 @@
+import { RoommateProfileScreen } from '@/components/roommates/roommate-profile-screen';
+
+export default RoommateProfileScreen;
