@@ -649,6 +649,89 @@ paths:
         '204': { description: The mark is stored. }
         default: { $ref: '#/components/responses/Problem' }
 
+  /groups:
+    get:
+      operationId: listGroups
+      summary: List the caller's groups, newest first
+      x-access: member
+      responses:
+        '200':
+          description: At most 10 groups, in one page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/GroupPage' } } }
+        default: { $ref: '#/components/responses/Problem' }
+  /groups/{id}:
+    parameters: [{ $ref: '#/components/parameters/ID' }]
+    get:
+      operationId: getGroup
+      summary: Get one of the caller's groups
+      x-access: member
+      responses:
+        '200':
+          description: The group.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Group' } } }
+        default: { $ref: '#/components/responses/Problem' }
+  /groups/{id}/membership:
+    parameters: [{ $ref: '#/components/parameters/ID' }]
+    delete:
+      operationId: leaveGroup
+      summary: Leave a group
+      description: Withdraws the caller's pending invitations to it. The group is deleted with its last member.
+      x-access: member
+      responses:
+        '204': { description: The caller is not a member. }
+        default: { $ref: '#/components/responses/Problem' }
+  /invitations:
+    get:
+      operationId: listInvitations
+      summary: List the pending invitations that the caller has received
+      x-access: member
+      responses:
+        '200':
+          description: The newest 20 invitations, in one page.
+          content: { application/json: { schema: { $ref: '#/components/schemas/ReceivedInvitationPage' } } }
+        default: { $ref: '#/components/responses/Problem' }
+    post:
+      operationId: createInvitation
+      summary: Invite a user to one of the caller's groups, or to a new group
+      x-access: verified
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/InvitationRequest' } } }
+      responses:
+        '200':
+          description: The group.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Group' } } }
+        default: { $ref: '#/components/responses/Problem' }
+  /invitations/{id}/accept:
+    parameters: [{ $ref: '#/components/parameters/ID' }]
+    post:
+      operationId: acceptInvitation
+      summary: Accept an invitation and join its group
+      x-access: verified
+      responses:
+        '200':
+          description: The group.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Group' } } }
+        default: { $ref: '#/components/responses/Problem' }
+  /invitations/{id}/decline:
+    parameters: [{ $ref: '#/components/parameters/ID' }]
+    post:
+      operationId: declineInvitation
+      summary: Decline an invitation
+      x-access: member
+      responses:
+        '204': { description: The invitation is declined. }
+        default: { $ref: '#/components/responses/Problem' }
+  /invitations/{id}/withdraw:
+    parameters: [{ $ref: '#/components/parameters/ID' }]
+    post:
+      operationId: withdrawInvitation
+      summary: Withdraw an invitation to one of the caller's groups
+      x-access: member
+      responses:
+        '204': { description: The invitation is withdrawn. }
+        default: { $ref: '#/components/responses/Problem' }
+
   /listings/{id}/slots:
     parameters: [{ $ref: '#/components/parameters/ID' }]
     get:
@@ -928,6 +1011,87 @@ paths:
           content: { application/json: { schema: { $ref: '#/components/schemas/Report' } } }
         default: { $ref: '#/components/responses/Problem' }
 
+  /me/roommate-profile:
+    get:
+      operationId: getOwnRoommateProfile
+      summary: Get the caller's roommate profile
+      x-access: member
+      responses:
+        '200':
+          description: The profile, if the caller has saved one.
+          content: { application/json: { schema: { $ref: '#/components/schemas/OwnRoommateProfile' } } }
+        default: { $ref: '#/components/responses/Problem' }
+    put:
+      operationId: saveRoommateProfile
+      summary: Create or replace the caller's roommate profile
+      description: A visible profile needs a verified ID.
+      x-access: member
+      requestBody:
+        required: true
+        content: { application/json: { schema: { $ref: '#/components/schemas/RoommateProfileContent' } } }
+      responses:
+        '200':
+          description: The saved profile.
+          content: { application/json: { schema: { $ref: '#/components/schemas/OwnRoommateProfile' } } }
+        default: { $ref: '#/components/responses/Problem' }
+  /roommates:
+    get:
+      operationId: listRoommates
+      summary: List published roommate profiles, most in common first
+      description: |
+        The newest profiles overall and in the caller's suburbs are ranked by what they have in common with the
+        caller. Every other match follows, newest first. A caller without a profile is compared by campus and language.
+      x-access: member
+      parameters:
+        - { name: minBudgetWeekly, in: query, schema: { $ref: '#/components/schemas/WeeklyBudget' } }
+        - { name: maxBudgetWeekly, in: query, schema: { $ref: '#/components/schemas/WeeklyBudget' } }
+        - name: suburbId
+          in: query
+          description: Any of these suburbs.
+          schema: { type: array, maxItems: 6, items: { $ref: '#/components/schemas/SuburbID' } }
+        - name: language
+          in: query
+          description: Any of these languages.
+          schema: { type: array, maxItems: 10, items: { $ref: '#/components/schemas/Language' } }
+        - name: lifestyle
+          in: query
+          description: All of these tags.
+          schema: { type: array, maxItems: 12, items: { $ref: '#/components/schemas/LifestyleTag' } }
+        - { name: moveIn, in: query, description: 'Can move in on or before this date.', schema: { type: string, format: date } }
+        - { name: gender, in: query, schema: { $ref: '#/components/schemas/Gender' } }
+        - $ref: '#/components/parameters/Cursor'
+        - $ref: '#/components/parameters/Limit'
+      responses:
+        '200':
+          description: One page of roommates.
+          content: { application/json: { schema: { $ref: '#/components/schemas/RoommatePage' } } }
+        default: { $ref: '#/components/responses/Problem' }
+  /members/{id}:
+    parameters: [{ $ref: '#/components/parameters/ID' }]
+    get:
+      operationId: getMember
+      summary: Get a user's public profile
+      description: |
+        The user has a published roommate profile or a listing that the caller can see, or shares a thread, an
+        inspection or a pending invitation with the caller. A blocked or suspended user is never found.
+      x-access: member
+      responses:
+        '200':
+          description: The public profile.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Member' } } }
+        default: { $ref: '#/components/responses/Problem' }
+  /members/{id}/thread:
+    parameters: [{ $ref: '#/components/parameters/ID' }]
+    post:
+      operationId: openRoommateThread
+      summary: Get or create the direct thread with a user whose `canMessage` is true
+      x-access: verified
+      responses:
+        '200':
+          description: The thread.
+          content: { application/json: { schema: { $ref: '#/components/schemas/Thread' } } }
+        default: { $ref: '#/components/responses/Problem' }
+
   /verify/email:
     post:
       operationId: requestStudentEmailCode
@@ -1022,6 +1186,7 @@ components:
         - address_hidden
         - address_locked
         - adult_confirmation_required
+        - already_invited
         - available_until_too_early
         - bond_exceeds_cap
         - bond_website_not_official
@@ -1043,6 +1208,10 @@ components:
         - field_too_small
         - file_too_large
         - forbidden
+        - group_full
+        - group_limit_reached
+        - group_not_found
+        - group_unavailable
         - id_submission_pending
         - image_corrupt
         - image_format_unsupported
@@ -1053,11 +1222,15 @@ components:
         - inspection_status_conflict
         - internal_error
         - invalid_cursor
+        - invitation_closed
+        - invitation_limit_reached
+        - invitation_not_found
         - listing_not_found
         - listing_status_conflict
         - mail_unavailable
         - malformed_request
         - media_unavailable
+        - member_not_found
         - message_empty
         - message_too_long
         - not_found
@@ -1783,6 +1956,61 @@ components:
       properties:
         resource: { type: string, example: inspections }
 
+    InvitationRequest:
+      type: object
+      required: [id, inviteeId]
+      properties:
+        id: { type: string, format: uuid, description: 'Generated by the client, so that a retry invites once.' }
+        inviteeId: { type: string, format: uuid }
+        groupId: { type: string, format: uuid, description: Omit it to start a group. }
+    GroupMember:
+      type: object
+      required: [user, budgetWeeklyMax]
+      properties:
+        user: { $ref: '#/components/schemas/PublicUser' }
+        budgetWeeklyMax: { type: integer, nullable: true, description: Null without a roommate profile. }
+    GroupInvitation:
+      type: object
+      required: [id, invitee, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        invitee: { $ref: '#/components/schemas/PublicUser' }
+        createdAt: { type: string, format: date-time }
+    Group:
+      type: object
+      description: Blocked and suspended users are left out of everything but `isFull`.
+      required: [id, members, invitations, isFull, combinedBudgetWeekly, commonSuburbs]
+      properties:
+        id: { type: string, format: uuid, description: Also the ID of the group's thread. }
+        members: { type: array, items: { $ref: '#/components/schemas/GroupMember' } }
+        invitations: { type: array, items: { $ref: '#/components/schemas/GroupInvitation' } }
+        isFull: { type: boolean }
+        combinedBudgetWeekly: { type: integer, description: The sum of the members' budgets. }
+        commonSuburbs:
+          type: array
+          description: The suburbs in the roommate profile of every member who has one.
+          items: { $ref: '#/components/schemas/Suburb' }
+    GroupPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Group' } }
+        nextCursor: { type: string, nullable: true }
+    ReceivedInvitation:
+      type: object
+      required: [id, inviter, members, createdAt]
+      properties:
+        id: { type: string, format: uuid }
+        inviter: { $ref: '#/components/schemas/PublicUser' }
+        members: { type: array, items: { $ref: '#/components/schemas/PublicUser' } }
+        createdAt: { type: string, format: date-time }
+    ReceivedInvitationPage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/ReceivedInvitation' } }
+        nextCursor: { type: string, nullable: true }
+
     Slot:
       type: object
       required: [id, startsAt, durationMin]
@@ -1943,6 +2171,71 @@ components:
         note: { type: string }
         status: { $ref: '#/components/schemas/ReportStatus' }
         createdAt: { type: string, format: date-time }
+
+    WeeklyBudget: { type: integer, minimum: 50, maximum: 2000 }
+    LifestyleTag:
+      type: string
+      enum: [early_riser, night_owl, non_smoker, no_alcohol, tidy, quiet, social, loves_cooking, vegetarian, halal, pet_friendly, sporty]
+    RoommateProfileContent:
+      type: object
+      required: [budgetWeeklyMax, suburbIds, languages, lifestyle, moveIn, visible]
+      properties:
+        budgetWeeklyMax: { $ref: '#/components/schemas/WeeklyBudget' }
+        suburbIds: { type: array, minItems: 1, maxItems: 6, items: { $ref: '#/components/schemas/SuburbID' } }
+        languages: { type: array, minItems: 1, maxItems: 10, items: { $ref: '#/components/schemas/Language' } }
+        lifestyle: { type: array, maxItems: 12, items: { $ref: '#/components/schemas/LifestyleTag' } }
+        moveIn: { type: string, format: date }
+        visible: { type: boolean }
+    RoommateProfile:
+      type: object
+      required: [budgetWeeklyMax, suburbs, languages, lifestyle, moveIn, visible]
+      properties:
+        budgetWeeklyMax: { type: integer }
+        suburbs: { type: array, items: { $ref: '#/components/schemas/Suburb' } }
+        languages: { type: array, items: { $ref: '#/components/schemas/Language' } }
+        lifestyle: { type: array, items: { $ref: '#/components/schemas/LifestyleTag' } }
+        moveIn: { type: string, format: date }
+        visible: { type: boolean }
+    OwnRoommateProfile:
+      type: object
+      properties:
+        profile: { $ref: '#/components/schemas/RoommateProfile' }
+    CommonTraits:
+      type: object
+      description: What a roommate has in common with the caller.
+      required: [isSameCampus, suburbs, languages, lifestyle, isSimilarBudget, isSimilarMoveIn]
+      properties:
+        isSameCampus: { type: boolean }
+        suburbs: { type: array, items: { $ref: '#/components/schemas/Suburb' } }
+        languages: { type: array, items: { $ref: '#/components/schemas/Language' } }
+        lifestyle: { type: array, items: { $ref: '#/components/schemas/LifestyleTag' } }
+        isSimilarBudget: { type: boolean, description: Within $40 a week. }
+        isSimilarMoveIn: { type: boolean, description: Within 14 days. }
+    Roommate:
+      type: object
+      required: [user, gender, campusId, profile, inCommon]
+      properties:
+        user: { $ref: '#/components/schemas/PublicUser' }
+        gender: { $ref: '#/components/schemas/Gender' }
+        campusId: { type: string, format: uuid, nullable: true }
+        profile: { $ref: '#/components/schemas/RoommateProfile' }
+        inCommon: { $ref: '#/components/schemas/CommonTraits' }
+    RoommatePage:
+      type: object
+      required: [items, nextCursor]
+      properties:
+        items: { type: array, items: { $ref: '#/components/schemas/Roommate' } }
+        nextCursor: { type: string, nullable: true }
+    Member:
+      type: object
+      required: [user, bio, joinedAt, canMessage, canInvite]
+      properties:
+        user: { $ref: '#/components/schemas/PublicUser' }
+        bio: { type: string }
+        joinedAt: { type: string, format: date-time }
+        canMessage: { type: boolean, description: 'False for a user known only through a listing, whose thread belongs to that listing.' }
+        canInvite: { type: boolean }
+        roommate: { $ref: '#/components/schemas/Roommate' }
 
     TypedEmail:
       type: string

@@ -1,6 +1,16 @@
 import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { acceptInvitation, createInvitation, declineInvitation, getGroup, leaveGroup, listGroups, listInvitations, withdrawInvitation, type InvitationRequest } from '@/api/generated';
+import {
+  acceptInvitation,
+  createInvitation,
+  declineInvitation,
+  getGroup,
+  leaveGroup,
+  listGroups,
+  listInvitations,
+  withdrawInvitation,
+  type InvitationRequest,
+} from '@/api/generated';
 import { groupKeys } from '@/queries/keys/roommates';
 import { threadKeys } from '@/queries/keys/threads';
 

@@ -1,6 +1,15 @@
 import { useInfiniteQuery, useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
 
-import { getMember, getOwnRoommateProfile, listRoommates, openRoommateThread, saveRoommateProfile, type ListRoommatesData, type Roommate, type RoommateProfileContent } from '@/api/generated';
+import {
+  getMember,
+  getOwnRoommateProfile,
+  listRoommates,
+  openRoommateThread,
+  saveRoommateProfile,
+  type ListRoommatesData,
+  type Roommate,
+  type RoommateProfileContent,
+} from '@/api/generated';
 import { groupKeys, roommateKeys } from '@/queries/keys/roommates';
 import { useThreadNavigation } from '@/queries/use-threads';
 

@@ -72,7 +72,11 @@ export function HostCard({ listing }: { listing: Listing }) {
         </Column>
         <Icon icon={ChevronRight} />
       </Card>
-      <TextLink label={t('roommates:badges.explanation')} onPress={sheet.open} style={styles.link} />
+      <TextLink
+        label={t('roommates:badges.explanation')}
+        onPress={sheet.open}
+        style={styles.link}
+      />
       <Sheet isOpen={sheet.isOpen} onClose={sheet.close} title={title}>
         {facts.map((fact) => (
           <Row key={fact} gap="md" align="flex-start">

@@ -21,7 +21,10 @@ function listTraits(traits: CommonTraits): Trait[] {
   const t = i18n.getFixedT(null, 'roommates');
 
   return [
-    ...traits.lifestyle.map((tag) => ({ label: t(`lifestyle.${tag}`), icon: LIFESTYLE_ICONS[tag] })),
+    ...traits.lifestyle.map((tag) => ({
+      label: t(`lifestyle.${tag}`),
+      icon: LIFESTYLE_ICONS[tag],
+    })),
     ...traits.suburbs.map(({ name }) => ({ label: name, icon: MapPin })),
     ...(traits.isSameCampus ? [{ label: t('common.campus'), icon: GraduationCap }] : []),
     ...traits.languages.map((language) => ({ label: t(`languages.${language}`), icon: Languages })),
@@ -42,7 +45,9 @@ export function CommonTraitTags({ traits, maxCount }: CommonTraitTagsProps) {
   return (
     <Row gap="sm" isWrapping>
       <Text color="gray600">{t('common.title')}</Text>
-      {shownTraits.map((trait, index) => <Tag key={index} {...trait} tone="info" size="small" />)}
+      {shownTraits.map((trait, index) => (
+        <Tag key={index} {...trait} tone="info" size="small" />
+      ))}
       {hiddenCount > 0 && <Tag label={`+${hiddenCount}`} tone="info" size="small" />}
     </Row>
   );

@@ -22,18 +22,39 @@ export function ContactButtons({ user, canInvite, size }: ContactButtonsProps) {
   const openThread = useOpenRoommateThread();
   const inviteSheet = useDisclosure();
   const { data: groups = [] } = useGroups();
-  const joinedGroup = groups.find(({ members }) => members.some((member) => member.user.id === user.id));
-  const sharedGroup = joinedGroup ?? groups.find(({ invitations }) => invitations.some(({ invitee }) => invitee.id === user.id));
+  const joinedGroup = groups.find(({ members }) =>
+    members.some((member) => member.user.id === user.id),
+  );
+  const sharedGroup =
+    joinedGroup ??
+    groups.find(({ invitations }) => invitations.some(({ invitee }) => invitee.id === user.id));
 
   return (
     <>
       <ButtonRow>
-        <Button label={t('card.message')} variant="outline" size={size} isLoading={openThread.isPending} onPress={() => requireVerification(() => openThread.mutate(user.id))} />
+        <Button
+          label={t('card.message')}
+          variant="outline"
+          size={size}
+          isLoading={openThread.isPending}
+          onPress={() => requireVerification(() => openThread.mutate(user.id))}
+        />
         {sharedGroup && (
-          <Button label={t(joinedGroup ? 'card.inTeam' : 'card.invited')} icon={joinedGroup ? Users : Clock} variant="outline" size={size} onPress={() => router.push(`/groups/${sharedGroup.id}`)} />
+          <Button
+            label={t(joinedGroup ? 'card.inTeam' : 'card.invited')}
+            icon={joinedGroup ? Users : Clock}
+            variant="outline"
+            size={size}
+            onPress={() => router.push(`/groups/${sharedGroup.id}`)}
+          />
         )}
         {!sharedGroup && canInvite && (
-          <Button label={t('card.invite')} icon={UserPlus} size={size} onPress={() => requireVerification(inviteSheet.open)} />
+          <Button
+            label={t('card.invite')}
+            icon={UserPlus}
+            size={size}
+            onPress={() => requireVerification(inviteSheet.open)}
+          />
         )}
       </ButtonRow>
       <InviteSheet isOpen={inviteSheet.isOpen} onClose={inviteSheet.close} invitee={user} />

@@ -20,16 +20,21 @@ export function GroupCard({ group }: { group: Group }) {
   const details = [
     t('group.memberCount', { number: group.members.length }),
     group.invitations.length > 0 && t('group.invitedCount', { number: group.invitations.length }),
-    group.combinedBudgetWeekly > 0 && t('listing:weeklyRent', { amount: group.combinedBudgetWeekly }),
+    group.combinedBudgetWeekly > 0 &&
+      t('listing:weeklyRent', { amount: group.combinedBudgetWeekly }),
   ];
 
   return (
     <Card onPress={() => router.push(`/groups/${group.id}`)} style={styles.card}>
       <Row style={styles.avatars}>
-        {group.members.slice(0, 3).map((member) => <MemberAvatar key={member.user.id} member={member.user} size={36} style={styles.avatar} />)}
+        {group.members.slice(0, 3).map((member) => (
+          <MemberAvatar key={member.user.id} member={member.user} size={36} style={styles.avatar} />
+        ))}
       </Row>
       <Column isFlexible>
-        <Text variant="bodyLarge" weight="bold" numberOfLines={2}>{getGroupTitle(group, user.id)}</Text>
+        <Text variant="bodyLarge" weight="bold" numberOfLines={2}>
+          {getGroupTitle(group, user.id)}
+        </Text>
         <Text color="gray600">{details.filter(Boolean).join(' · ')}</Text>
       </Column>
       <Icon icon={ChevronRight} />

@@ -23,21 +23,36 @@ export function GroupDetails({ group }: { group: Group }) {
     <>
       <GroupSummary group={group} />
       <Column gap="md">
-        <SectionHeading title={t('group.members')} detail={t('group.memberCount', { number: group.members.length })} />
+        <SectionHeading
+          title={t('group.members')}
+          detail={t('group.memberCount', { number: group.members.length })}
+        />
         {group.members.map(({ user, budgetWeeklyMax: amount }) => (
-          <MemberRow key={user.id} user={user} detail={amount === null ? t('group.noBudget') : t('listing:weeklyRent', { amount })} hasChevron />
+          <MemberRow
+            key={user.id}
+            user={user}
+            detail={amount === null ? t('group.noBudget') : t('listing:weeklyRent', { amount })}
+            hasChevron
+          />
         ))}
       </Column>
       {group.invitations.length > 0 && (
         <Column gap="md">
           <SectionHeading title={t('group.invitations')} />
-          {group.invitations.map((invitation) => <PendingInvitationRow key={invitation.id} invitation={invitation} />)}
+          {group.invitations.map((invitation) => (
+            <PendingInvitationRow key={invitation.id} invitation={invitation} />
+          ))}
         </Column>
       )}
       <Column gap="sm">
         {group.isFull && <Notice icon={Users} message={t('errors.group_full')} />}
         {!group.isFull && role === 'student' && (
-          <Button label={t('group.findMembers')} icon={UserPlus} variant="outline" onPress={() => openDestination({ path: '/roommates', isTab: true })} />
+          <Button
+            label={t('group.findMembers')}
+            icon={UserPlus}
+            variant="outline"
+            onPress={() => openDestination({ path: '/roommates', isTab: true })}
+          />
         )}
         <LeaveGroupButton groupId={group.id} />
       </Column>

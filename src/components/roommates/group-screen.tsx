@@ -19,15 +19,28 @@ function GroupBody({ groupId }: { groupId: string }) {
   const groupQuery = useGroup(groupId);
 
   if (hasErrorCode(groupQuery.error, 'group_not_found')) {
-    return <EmptyState illustration="empty-roommates" title={t('errors.group_not_found')} action={{ label: t('ui:back'), onPress: navigateBack }} />;
+    return (
+      <EmptyState
+        illustration="empty-roommates"
+        title={t('errors.group_not_found')}
+        action={{ label: t('ui:back'), onPress: navigateBack }}
+      />
+    );
   }
   if (groupQuery.isPending) return <SkeletonList variant="row" />;
-  if (groupQuery.isLoadingError) return <ErrorState error={groupQuery.error} onRetry={groupQuery.refetch} />;
+  if (groupQuery.isLoadingError)
+    return <ErrorState error={groupQuery.error} onRetry={groupQuery.refetch} />;
   return (
     <ScrollBody
       onRefresh={groupQuery.refetch}
       isFooterRaised
-      footer={<Button label={t('group.openChat')} icon={MessageCircle} onPress={() => router.push(`/threads/${groupId}`)} />}
+      footer={
+        <Button
+          label={t('group.openChat')}
+          icon={MessageCircle}
+          onPress={() => router.push(`/threads/${groupId}`)}
+        />
+      }
     >
       <GroupDetails group={groupQuery.data} />
     </ScrollBody>

@@ -16,15 +16,27 @@ export function GroupSummary({ group }: { group: Group }) {
   return (
     <Card tone="highlight">
       <Column>
-        <IconText icon={Wallet} color="gray700">{t('group.combinedBudget')}</IconText>
-        {group.combinedBudgetWeekly > 0 && <Text variant="title">{t('listing:weeklyRent', { amount: group.combinedBudgetWeekly })}</Text>}
+        <IconText icon={Wallet} color="gray700">
+          {t('group.combinedBudget')}
+        </IconText>
+        {group.combinedBudgetWeekly > 0 && (
+          <Text variant="title">
+            {t('listing:weeklyRent', { amount: group.combinedBudgetWeekly })}
+          </Text>
+        )}
         {hasMemberWithoutBudget && <Text color="gray600">{t('group.partialBudget')}</Text>}
       </Column>
       <Column gap="sm">
-        <IconText icon={MapPin} color="gray700">{t('group.commonSuburbs')}</IconText>
+        <IconText icon={MapPin} color="gray700">
+          {t('group.commonSuburbs')}
+        </IconText>
         <Row gap="sm" isWrapping>
-          {group.commonSuburbs.map((suburb) => <Tag key={suburb.id} label={suburb.name} tone="white" />)}
-          {group.commonSuburbs.length === 0 && <Text color="gray600">{t('group.noCommonSuburbs')}</Text>}
+          {group.commonSuburbs.map((suburb) => (
+            <Tag key={suburb.id} label={suburb.name} tone="white" />
+          ))}
+          {group.commonSuburbs.length === 0 && (
+            <Text color="gray600">{t('group.noCommonSuburbs')}</Text>
+          )}
         </Row>
       </Column>
     </Card>

@@ -36,10 +36,23 @@ export function InvitationCard({ invitation }: { invitation: ReceivedInvitation 
   return (
     <Card tone="highlight">
       <MemberRow user={inviter} detail={t('invitation.detail')} hasChevron />
-      {otherMembers.map((member) => <MemberRow key={member.id} user={member} detail={t('invitation.otherMember')} hasChevron />)}
+      {otherMembers.map((member) => (
+        <MemberRow key={member.id} user={member} detail={t('invitation.otherMember')} hasChevron />
+      ))}
       <ButtonRow>
-        <Button label={t('invitation.decline')} variant="outline" size="small" disabled={accept.isPending} onPress={declineSheet.open} />
-        <Button label={t('invitation.accept')} size="small" isLoading={accept.isPending} onPress={() => requireVerification(joinGroup)} />
+        <Button
+          label={t('invitation.decline')}
+          variant="outline"
+          size="small"
+          disabled={accept.isPending}
+          onPress={declineSheet.open}
+        />
+        <Button
+          label={t('invitation.accept')}
+          size="small"
+          isLoading={accept.isPending}
+          onPress={() => requireVerification(joinGroup)}
+        />
       </ButtonRow>
       <ConfirmSheet
         isOpen={declineSheet.isOpen}

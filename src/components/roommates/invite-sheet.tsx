@@ -17,7 +17,11 @@ import { createUuid } from '@/utils/uuid';
 import { getGroupTitle } from './roommate-labels';
 
 function canJoin({ isFull, members, invitations }: Group, userId: string): boolean {
-  return !isFull && members.every(({ user }) => user.id !== userId) && invitations.every(({ invitee }) => invitee.id !== userId);
+  return (
+    !isFull &&
+    members.every(({ user }) => user.id !== userId) &&
+    invitations.every(({ invitee }) => invitee.id !== userId)
+  );
 }
 
 type InviteSheetProps = { isOpen: boolean; onClose: () => void; invitee: PublicUser };
@@ -31,7 +35,10 @@ export function InviteSheet({ isOpen, onClose, invitee }: InviteSheetProps) {
   // Undefined until the user chooses, and null for a new group.
   const [chosenGroupId, setChosenGroupId] = useState<string | null>();
   const joinableGroups = groups.filter((group) => canJoin(group, invitee.id));
-  const groupId = chosenGroupId === null ? undefined : (joinableGroups.find(({ id }) => id === chosenGroupId) ?? joinableGroups[0])?.id;
+  const groupId =
+    chosenGroupId === null
+      ? undefined
+      : (joinableGroups.find(({ id }) => id === chosenGroupId) ?? joinableGroups[0])?.id;
 
   function closeSheet() {
     invite.reset();
@@ -41,7 +48,10 @@ export function InviteSheet({ isOpen, onClose, invitee }: InviteSheetProps) {
   function handleSuccess(group: Group) {
     closeSheet();
     setInvitationId(createUuid());
-    showSnackbar(t('invite.sent', { name: invitee.displayName }), { label: t('invite.viewTeam'), onPress: () => router.push(`/groups/${group.id}`) });
+    showSnackbar(t('invite.sent', { name: invitee.displayName }), {
+      label: t('invite.viewTeam'),
+      onPress: () => router.push(`/groups/${group.id}`),
+    });
   }
 
   return (
@@ -53,14 +63,31 @@ export function InviteSheet({ isOpen, onClose, invitee }: InviteSheetProps) {
       confirmLabel={t('invite.send')}
       isLoading={invite.isPending}
       error={invite.error ? getErrorMessage(invite.error) : undefined}
-      onConfirm={() => invite.mutate({ id: invitationId, inviteeId: invitee.id, groupId }, { onSuccess: handleSuccess })}
+      onConfirm={() =>
+        invite.mutate(
+          { id: invitationId, inviteeId: invitee.id, groupId },
+          { onSuccess: handleSuccess },
+        )
+      }
     >
       {joinableGroups.length > 0 && (
         <Column gap="sm" role="radiogroup" aria-label={t('teams.title')}>
           {joinableGroups.map((group) => (
-            <OptionCard key={group.id} title={getGroupTitle(group, user.id)} description={t('group.memberCount', { number: group.members.length })} icon={Users} isSelected={group.id === groupId} onPress={() => setChosenGroupId(group.id)} />
+            <OptionCard
+              key={group.id}
+              title={getGroupTitle(group, user.id)}
+              description={t('group.memberCount', { number: group.members.length })}
+              icon={Users}
+              isSelected={group.id === groupId}
+              onPress={() => setChosenGroupId(group.id)}
+            />
           ))}
-          <OptionCard title={t('invite.newTeam')} icon={Plus} isSelected={!groupId} onPress={() => setChosenGroupId(null)} />
+          <OptionCard
+            title={t('invite.newTeam')}
+            icon={Plus}
+            isSelected={!groupId}
+            onPress={() => setChosenGroupId(null)}
+          />
         </Column>
       )}
     </ConfirmSheet>

@@ -17,7 +17,7 @@ import { CommonTraitTags } from './common-trait-tags';
 import { RoommateFacts } from './roommate-facts';
 
 export function MemberDetails({ member, isSelf }: { member: Member; isSelf: boolean }) {
-  const { t } = useTranslation('roommates');
+  const { t } = useTranslation(['roommates', 'account']);
   const { user, roommate } = member;
   const campus = useCampus(roommate?.campusId);
 
@@ -26,18 +26,36 @@ export function MemberDetails({ member, isSelf }: { member: Member; isSelf: bool
       <Column gap="md" align="center">
         <MemberAvatar member={user} size={96} />
         <Column align="center">
-          <Text role="heading" variant="title" align="center">{user.displayName}</Text>
-          <Text color="gray600" align="center">{campus?.name ?? t(`member.roles.${user.role}`)}</Text>
-          <Text color="gray600" align="center">{t('member.joined', { date: formatInstant(member.joinedAt, 'monthYear') })}</Text>
+          <Text role="heading" variant="title" align="center">
+            {user.displayName}
+          </Text>
+          <Text color="gray600" align="center">
+            {campus?.name ?? t(`account:role.${user.role}`)}
+          </Text>
+          <Text color="gray600" align="center">
+            {t('member.joined', { date: formatInstant(member.joinedAt, 'monthYear') })}
+          </Text>
         </Column>
         <Row gap="sm" justify="center" isWrapping>
-          <Badge label={t(user.idVerified ? 'badges.id' : 'badges.noId')} icon={IdCard} tone={user.idVerified ? 'success' : 'neutral'} />
+          <Badge
+            label={t(user.idVerified ? 'badges.id' : 'badges.noId')}
+            icon={IdCard}
+            tone={user.idVerified ? 'success' : 'neutral'}
+          />
           <Badge label={t('badges.phone')} icon={Phone} tone="success" />
-          {user.studentEmailVerified && <Badge label={t('badges.studentEmail')} icon={GraduationCap} tone="success" />}
+          {user.studentEmailVerified && (
+            <Badge label={t('badges.studentEmail')} icon={GraduationCap} tone="success" />
+          )}
         </Row>
       </Column>
-      {isSelf && !roommate && user.role === 'student' && <Notice icon={EyeOff} title={t('prompt.hiddenTitle')} />}
-      {member.bio ? <Text variant="bodyLarge" color="gray700">{member.bio}</Text> : null}
+      {isSelf && !roommate && user.role === 'student' && (
+        <Notice icon={EyeOff} title={t('prompt.hiddenTitle')} />
+      )}
+      {member.bio ? (
+        <Text variant="bodyLarge" color="gray700">
+          {member.bio}
+        </Text>
+      ) : null}
       {roommate && !isSelf && <CommonTraitTags traits={roommate.inCommon} />}
       {roommate && <RoommateFacts roommate={roommate} />}
       {!isSelf && <Notice tone="warning" message={t('member.safety')} />}

@@ -24,7 +24,11 @@ export function MemberMenu({ user, canInvite }: { user: PublicUser; canInvite: b
   const blockSheet = useDisclosure();
   const name = user.displayName;
   // The footer's button opens a shared team instead, so only this action invites a teammate to another one.
-  const inviteAction = { label: t('card.invite'), icon: UserPlus, onPress: () => requireVerification(inviteSheet.open) };
+  const inviteAction = {
+    label: t('card.invite'),
+    icon: UserPlus,
+    onPress: () => requireVerification(inviteSheet.open),
+  };
 
   return (
     <>
@@ -36,12 +40,29 @@ export function MemberMenu({ user, canInvite }: { user: PublicUser; canInvite: b
         actions={[
           ...(canInvite ? [inviteAction] : []),
           { label: t('chat:thread.reportMember', { name }), icon: Flag, onPress: reportSheet.open },
-          { label: t('chat:thread.blockMember', { name }), icon: Ban, isDestructive: true, onPress: blockSheet.open },
+          {
+            label: t('chat:thread.blockMember', { name }),
+            icon: Ban,
+            isDestructive: true,
+            onPress: blockSheet.open,
+          },
         ]}
       />
-      {canInvite && <InviteSheet isOpen={inviteSheet.isOpen} onClose={inviteSheet.close} invitee={user} />}
-      <ReportSheet isOpen={reportSheet.isOpen} onClose={reportSheet.close} targetType="user" targetId={user.id} />
-      <BlockSheet isOpen={blockSheet.isOpen} onClose={blockSheet.close} user={user} onBlocked={navigateBack} />
+      {canInvite && (
+        <InviteSheet isOpen={inviteSheet.isOpen} onClose={inviteSheet.close} invitee={user} />
+      )}
+      <ReportSheet
+        isOpen={reportSheet.isOpen}
+        onClose={reportSheet.close}
+        targetType="user"
+        targetId={user.id}
+      />
+      <BlockSheet
+        isOpen={blockSheet.isOpen}
+        onClose={blockSheet.close}
+        user={user}
+        onBlocked={navigateBack}
+      />
     </>
   );
 }

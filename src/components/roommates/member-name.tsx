@@ -11,7 +11,9 @@ export function MemberName({ user }: { user: PublicUser }) {
 
   return (
     <Row gap="xs">
-      <Text variant="bodyLarge" weight="bold" numberOfLines={2} style={styles.name}>{user.displayName}</Text>
+      <Text variant="bodyLarge" weight="bold" numberOfLines={2} style={styles.name}>
+        {user.displayName}
+      </Text>
       {user.idVerified && <VerifiedMark label={t('badges.id')} />}
     </Row>
   );

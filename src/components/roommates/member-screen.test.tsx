@@ -34,7 +34,10 @@ test('Message opens the direct thread', async () => {
 });
 
 test('a host known only through a listing has no contact buttons', async () => {
-  mockApi('GET /members/{id}', createMember({ canMessage: false, canInvite: false, roommate: undefined }));
+  mockApi(
+    'GET /members/{id}',
+    createMember({ canMessage: false, canInvite: false, roommate: undefined }),
+  );
   renderMember();
 
   await screen.findByText('Anisha Gurung');

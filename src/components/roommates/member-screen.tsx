@@ -29,8 +29,16 @@ export function MemberScreen() {
   const canInvite = Boolean(member?.canInvite) && viewer.role === 'student';
 
   function renderBody() {
-    if (isUnavailable) return <EmptyState illustration="empty-roommates" title={t('errors.member_not_found')} action={{ label: t('ui:back'), onPress: navigateBack }} />;
-    if (memberQuery.isLoadingError) return <ErrorState error={memberQuery.error} onRetry={memberQuery.refetch} />;
+    if (isUnavailable)
+      return (
+        <EmptyState
+          illustration="empty-roommates"
+          title={t('errors.member_not_found')}
+          action={{ label: t('ui:back'), onPress: navigateBack }}
+        />
+      );
+    if (memberQuery.isLoadingError)
+      return <ErrorState error={memberQuery.error} onRetry={memberQuery.refetch} />;
     if (!member) {
       return (
         <ScrollBody>
@@ -44,14 +52,25 @@ export function MemberScreen() {
       );
     }
     return (
-      <ScrollBody onRefresh={memberQuery.refetch} isFooterRaised footer={member.canMessage ? <ContactButtons user={member.user} canInvite={canInvite} /> : undefined}>
+      <ScrollBody
+        onRefresh={memberQuery.refetch}
+        isFooterRaised
+        footer={
+          member.canMessage ? (
+            <ContactButtons user={member.user} canInvite={canInvite} />
+          ) : undefined
+        }
+      >
         <MemberDetails member={member} isSelf={isSelf} />
       </ScrollBody>
     );
   }
 
   return (
-    <StackScreen title={t('member.title')} actions={member && !isSelf && <MemberMenu user={member.user} canInvite={canInvite} />}>
+    <StackScreen
+      title={t('member.title')}
+      actions={member && !isSelf && <MemberMenu user={member.user} canInvite={canInvite} />}
+    >
       {renderBody()}
     </StackScreen>
   );

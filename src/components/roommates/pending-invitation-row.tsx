@@ -22,7 +22,12 @@ export function PendingInvitationRow({ invitation }: { invitation: GroupInvitati
       <Column isFlexible>
         <MemberRow user={invitation.invitee} detail={formatRelativeTime(invitation.createdAt)} />
       </Column>
-      <TextLink label={t('group.withdraw')} aria-label={`${t('group.withdraw')}: ${name}`} color="red700" onPress={sheet.open} />
+      <TextLink
+        label={t('group.withdraw')}
+        aria-label={`${t('group.withdraw')}: ${name}`}
+        color="red700"
+        onPress={sheet.open}
+      />
       <ConfirmSheet
         isOpen={sheet.isOpen}
         onClose={sheet.close}

@@ -1,7 +1,12 @@
 import { z } from 'zod';
 
 import type { RoommateProfile, Suburb, User } from '@/api/generated';
-import { zGender, zRoommateProfileContent, zUserUpdate, zWeeklyBudget } from '@/api/generated/zod.gen';
+import {
+  zGender,
+  zRoommateProfileContent,
+  zUserUpdate,
+  zWeeklyBudget,
+} from '@/api/generated/zod.gen';
 import { getErrorCodeMessage } from '@/i18n/error-message';
 import { i18n } from '@/i18n/i18n';
 import { parseWholeNumber } from '@/utils/whole-number-schema';
@@ -11,8 +16,12 @@ const requiredError = { error: () => getErrorCodeMessage('field_required') };
 
 export const profileFormSchema = z.object({
   budgetWeeklyMax: parseWholeNumber(zWeeklyBudget),
-  suburbs: z.array(z.custom<Suburb>()).min(1, { error: () => i18n.t('roommates:editor.suburbRequired') }),
-  languages: z.array(shape.languages.element).min(1, { error: () => i18n.t('roommates:editor.languageRequired') }),
+  suburbs: z
+    .array(z.custom<Suburb>())
+    .min(1, { error: () => i18n.t('roommates:editor.suburbRequired') }),
+  languages: z
+    .array(shape.languages.element)
+    .min(1, { error: () => i18n.t('roommates:editor.languageRequired') }),
   lifestyle: shape.lifestyle,
   moveIn: z.string().min(1, requiredError),
   visible: shape.visible,
@@ -24,7 +33,10 @@ export type ProfileFormValues = z.input<typeof profileFormSchema>;
 export type ProfileFormOutput = z.output<typeof profileFormSchema>;
 
 /** A new profile starts visible, unless the user cannot publish it yet. */
-export function getProfileFormValues(user: User, profile: RoommateProfile | null): ProfileFormValues {
+export function getProfileFormValues(
+  user: User,
+  profile: RoommateProfile | null,
+): ProfileFormValues {
   return {
     budgetWeeklyMax: profile ? String(profile.budgetWeeklyMax) : '',
     suburbs: profile?.suburbs ?? [],

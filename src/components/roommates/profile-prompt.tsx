@@ -21,7 +21,9 @@ export function ProfilePrompt() {
     <Card tone="highlight" onPress={() => router.push('/roommate-profile')} style={styles.card}>
       <Illustration name="empty-roommates" width={80} />
       <Column isFlexible>
-        <Text variant="bodyLarge" weight="bold">{t(profile ? 'prompt.hiddenTitle' : 'prompt.title')}</Text>
+        <Text variant="bodyLarge" weight="bold">
+          {t(profile ? 'prompt.hiddenTitle' : 'prompt.title')}
+        </Text>
         <Text color="gray700">{t('prompt.message')}</Text>
       </Column>
       <Icon icon={ChevronRight} />

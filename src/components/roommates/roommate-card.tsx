@@ -30,7 +30,11 @@ export function RoommateCard({ roommate }: { roommate: Roommate }) {
 
   return (
     <Card role="article" aria-label={user.displayName}>
-      <Touchable role="link" onPress={() => router.push(`/members/${user.id}`)} style={styles.summary}>
+      <Touchable
+        role="link"
+        onPress={() => router.push(`/members/${user.id}`)}
+        style={styles.summary}
+      >
         <Row gap="md">
           <MemberAvatar member={user} size={52} />
           <Column isFlexible>
@@ -39,14 +43,22 @@ export function RoommateCard({ roommate }: { roommate: Roommate }) {
           </Column>
           <Column align="flex-end" style={styles.budget}>
             <Text variant="heading">{formatMoney(profile.budgetWeeklyMax)}</Text>
-            <Text variant="caption" color="gray600" align="right">{t('card.budgetUnit')}</Text>
+            <Text variant="caption" color="gray600" align="right">
+              {t('card.budgetUnit')}
+            </Text>
           </Column>
         </Row>
         <Column gap="xs">
-          <IconText icon={MapPin} color="gray700">{formatSuburbs(profile.suburbs)}</IconText>
+          <IconText icon={MapPin} color="gray700">
+            {formatSuburbs(profile.suburbs)}
+          </IconText>
           <Row isWrapping style={styles.facts}>
-            <IconText icon={Calendar} color="gray700">{formatMoveIn(profile.moveIn)}</IconText>
-            <IconText icon={Languages} color="gray700">{formatLanguages(profile.languages)}</IconText>
+            <IconText icon={Calendar} color="gray700">
+              {formatMoveIn(profile.moveIn)}
+            </IconText>
+            <IconText icon={Languages} color="gray700">
+              {formatLanguages(profile.languages)}
+            </IconText>
           </Row>
         </Column>
         <CommonTraitTags traits={inCommon} maxCount={MAX_TRAIT_COUNT} />

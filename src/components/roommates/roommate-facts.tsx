@@ -19,11 +19,23 @@ import { LIFESTYLE_ICONS } from './roommate-options';
 export function RoommateFacts({ roommate: { profile, gender } }: { roommate: Roommate }) {
   const { t } = useTranslation(['roommates', 'listing', 'account']);
   const facts = [
-    { icon: Wallet, label: t('fields.budget'), value: t('listing:weeklyRent', { amount: profile.budgetWeeklyMax }) },
+    {
+      icon: Wallet,
+      label: t('fields.budget'),
+      value: t('listing:weeklyRent', { amount: profile.budgetWeeklyMax }),
+    },
     { icon: MapPin, label: t('fields.suburbs'), value: formatSuburbs(profile.suburbs) },
     { icon: Calendar, label: t('fields.moveIn'), value: formatMoveIn(profile.moveIn) },
     { icon: Languages, label: t('fields.languages'), value: formatLanguages(profile.languages) },
-    ...(gender === 'unspecified' ? [] : [{ icon: UserRound, label: t('account:edit.gender'), value: t(`account:gender.${gender}`) }]),
+    ...(gender === 'unspecified'
+      ? []
+      : [
+          {
+            icon: UserRound,
+            label: t('account:edit.gender'),
+            value: t(`account:gender.${gender}`),
+          },
+        ]),
   ];
 
   return (
@@ -33,8 +45,12 @@ export function RoommateFacts({ roommate: { profile, gender } }: { roommate: Roo
           <Row key={label} gap="md">
             <Icon icon={icon} />
             <Column isFlexible>
-              <Text variant="caption" color="gray600">{label}</Text>
-              <Text variant="bodyLarge" weight="medium">{value}</Text>
+              <Text variant="caption" color="gray600">
+                {label}
+              </Text>
+              <Text variant="bodyLarge" weight="medium">
+                {value}
+              </Text>
             </Column>
           </Row>
         ))}
@@ -43,7 +59,9 @@ export function RoommateFacts({ roommate: { profile, gender } }: { roommate: Roo
         <Column gap="sm">
           <SectionHeading title={t('fields.lifestyle')} />
           <Row gap="sm" isWrapping>
-            {profile.lifestyle.map((tag) => <Tag key={tag} label={t(`lifestyle.${tag}`)} icon={LIFESTYLE_ICONS[tag]} />)}
+            {profile.lifestyle.map((tag) => (
+              <Tag key={tag} label={t(`lifestyle.${tag}`)} icon={LIFESTYLE_ICONS[tag]} />
+            ))}
           </Row>
         </Column>
       )}

@@ -18,7 +18,10 @@ import { MAX_SUBURB_COUNT, getLanguageOptions, getLifestyleOptions } from './roo
 const BUDGET_RANGE = { minimumValue: 100, maximumValue: 800, step: 10 };
 const GENDERS = zGender.exclude(['unspecified']).options;
 
-type FilterFieldsProps = { filters: RoommateFilters; onChange: (changes: Partial<RoommateFilters>) => void };
+type FilterFieldsProps = {
+  filters: RoommateFilters;
+  onChange: (changes: Partial<RoommateFilters>) => void;
+};
 
 function BudgetFields({ filters, onChange }: FilterFieldsProps) {
   const { t } = useTranslation(['roommates', 'search', 'listing']);
@@ -27,11 +30,17 @@ function BudgetFields({ filters, onChange }: FilterFieldsProps) {
   // Each limit moves the other along, so that the range is never empty.
   function changeMinimum(amount: number) {
     const minBudgetWeekly = amount > BUDGET_RANGE.minimumValue ? Math.round(amount) : null;
-    onChange({ minBudgetWeekly, maxBudgetWeekly: maximum && Math.max(maximum, minBudgetWeekly ?? 0) });
+    onChange({
+      minBudgetWeekly,
+      maxBudgetWeekly: maximum && Math.max(maximum, minBudgetWeekly ?? 0),
+    });
   }
 
   function changeMaximum(maxBudgetWeekly: number | null) {
-    onChange({ maxBudgetWeekly, minBudgetWeekly: minimum && Math.min(minimum, maxBudgetWeekly ?? minimum) });
+    onChange({
+      maxBudgetWeekly,
+      minBudgetWeekly: minimum && Math.min(minimum, maxBudgetWeekly ?? minimum),
+    });
   }
 
   return (
@@ -40,10 +49,20 @@ function BudgetFields({ filters, onChange }: FilterFieldsProps) {
         {...BUDGET_RANGE}
         label={t('filters.minBudget')}
         value={minimum ?? BUDGET_RANGE.minimumValue}
-        formatValue={(amount) => amount > BUDGET_RANGE.minimumValue ? t('listing:weeklyRent', { amount }) : t('search:filters.noLimit')}
+        formatValue={(amount) =>
+          amount > BUDGET_RANGE.minimumValue
+            ? t('listing:weeklyRent', { amount })
+            : t('search:filters.noLimit')
+        }
         onChange={changeMinimum}
       />
-      <LimitSlider {...BUDGET_RANGE} label={t('filters.maxBudget')} limit={maximum} formatLimit={(amount) => t('listing:weeklyRent', { amount })} onChange={changeMaximum} />
+      <LimitSlider
+        {...BUDGET_RANGE}
+        label={t('filters.maxBudget')}
+        limit={maximum}
+        formatLimit={(amount) => t('listing:weeklyRent', { amount })}
+        onChange={changeMaximum}
+      />
     </Column>
   );
 }
@@ -56,7 +75,12 @@ type RoommateFilterSheetProps = {
 };
 
 /** Edits stay in a draft, which does not render the results, until the sheet closes by any control. */
-export function RoommateFilterSheet({ isOpen, onClose, filters: appliedFilters, onApply }: RoommateFilterSheetProps) {
+export function RoommateFilterSheet({
+  isOpen,
+  onClose,
+  filters: appliedFilters,
+  onApply,
+}: RoommateFilterSheetProps) {
   const { t } = useTranslation(['roommates', 'search', 'account']);
   const { campusId } = useCurrentUser();
   const [draft, setDraft] = useState<RoommateFilters | null>(null);
@@ -81,16 +105,42 @@ export function RoommateFilterSheet({ isOpen, onClose, filters: appliedFilters, 
       applyButton={<Button label={t('filters.apply')} onPress={applyDraft} />}
     >
       <BudgetFields filters={filters} onChange={updateDraft} />
-      <MultiSuburbPicker label={t('fields.suburbs')} value={filters.suburbs} maxCount={MAX_SUBURB_COUNT} campusId={campusId} onChange={(suburbs) => updateDraft({ suburbs })} />
-      <DateField label={t('filters.moveIn')} placeholder={t('search:filters.anyDate')} value={filters.moveIn} minimumDate={new Date()} onChange={(moveIn) => updateDraft({ moveIn })} onClear={() => updateDraft({ moveIn: null })} />
+      <MultiSuburbPicker
+        label={t('fields.suburbs')}
+        value={filters.suburbs}
+        maxCount={MAX_SUBURB_COUNT}
+        campusId={campusId}
+        onChange={(suburbs) => updateDraft({ suburbs })}
+      />
+      <DateField
+        label={t('filters.moveIn')}
+        placeholder={t('search:filters.anyDate')}
+        value={filters.moveIn}
+        minimumDate={new Date()}
+        onChange={(moveIn) => updateDraft({ moveIn })}
+        onClear={() => updateDraft({ moveIn: null })}
+      />
       <ChipGroup
         label={t('account:edit.gender')}
-        options={[{ value: null, label: t('search:filters.any') }, ...GENDERS.map((value) => ({ value, label: t(`account:gender.${value}`) }))]}
+        options={[
+          { value: null, label: t('search:filters.any') },
+          ...GENDERS.map((value) => ({ value, label: t(`account:gender.${value}`) })),
+        ]}
         value={filters.gender}
         onChange={(gender) => updateDraft({ gender })}
       />
-      <MultiChipGroup label={t('fields.languages')} options={getLanguageOptions()} value={filters.languages} onChange={(languages) => updateDraft({ languages })} />
-      <MultiChipGroup label={t('fields.lifestyle')} options={getLifestyleOptions()} value={filters.lifestyle} onChange={(lifestyle) => updateDraft({ lifestyle })} />
+      <MultiChipGroup
+        label={t('fields.languages')}
+        options={getLanguageOptions()}
+        value={filters.languages}
+        onChange={(languages) => updateDraft({ languages })}
+      />
+      <MultiChipGroup
+        label={t('fields.lifestyle')}
+        options={getLifestyleOptions()}
+        value={filters.lifestyle}
+        onChange={(lifestyle) => updateDraft({ lifestyle })}
+      />
     </FilterPanel>
   );
 }

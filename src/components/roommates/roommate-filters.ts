@@ -21,7 +21,9 @@ export const EMPTY_FILTERS: RoommateFilters = {
 };
 
 export function countActiveFilters(filters: RoommateFilters): number {
-  return Object.values(filters).filter((value) => (Array.isArray(value) ? value.length > 0 : value !== null)).length;
+  return Object.values(filters).filter((value) =>
+    Array.isArray(value) ? value.length > 0 : value !== null,
+  ).length;
 }
 
 export function toRoommateQuery(filters: RoommateFilters): ListRoommatesData['query'] {

@@ -44,5 +44,8 @@ export function getLifestyleOptions(): Option<LifestyleTag>[] {
 }
 
 export function getLanguageOptions(): Option<Language>[] {
-  return LANGUAGES.map((language) => ({ value: language, label: i18n.t(`roommates:languages.${language}`) }));
+  return LANGUAGES.map((language) => ({
+    value: language,
+    label: i18n.t(`roommates:languages.${language}`),
+  }));
 }

@@ -4,7 +4,12 @@ import { useTranslation } from 'react-i18next';
 import { zGender } from '@/api/generated/zod.gen';
 import { MultiSuburbPicker } from '@/components/places/suburb-picker';
 import { Card } from '@/components/ui/card';
-import { FormChipGroup, FormDateField, FormMultiChipGroup, FormTextField } from '@/components/ui/form-fields';
+import {
+  FormChipGroup,
+  FormDateField,
+  FormMultiChipGroup,
+  FormTextField,
+} from '@/components/ui/form-fields';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { useRequireVerification } from '@/hooks/use-require-verification';
@@ -14,7 +19,9 @@ import { AvatarEditor } from './avatar-editor';
 import type { ProfileFormOutput, ProfileFormValues } from './profile-form-schema';
 import { MAX_SUBURB_COUNT, getLanguageOptions, getLifestyleOptions } from './roommate-options';
 
-type RoommateProfileFieldsProps = { control: Control<ProfileFormValues, unknown, ProfileFormOutput> };
+type RoommateProfileFieldsProps = {
+  control: Control<ProfileFormValues, unknown, ProfileFormOutput>;
+};
 
 export function RoommateProfileFields({ control }: RoommateProfileFieldsProps) {
   const { t } = useTranslation(['roommates', 'account']);
@@ -30,7 +37,9 @@ export function RoommateProfileFields({ control }: RoommateProfileFieldsProps) {
           render={({ field }) => (
             <SwitchRow
               label={t('editor.visible')}
-              description={t(idStatus === 'verified' ? 'editor.visibleHint' : 'editor.visibleNeedsId')}
+              description={t(
+                idStatus === 'verified' ? 'editor.visibleHint' : 'editor.visibleNeedsId',
+              )}
               value={field.value}
               onChange={(isVisible) => requireVerification(() => field.onChange(isVisible))}
             />
@@ -38,21 +47,61 @@ export function RoommateProfileFields({ control }: RoommateProfileFieldsProps) {
         />
       </Card>
       <SectionHeading title={t('editor.homeSection')} />
-      <FormTextField control={control} name="budgetWeeklyMax" label={t('fields.budget')} hint={t('editor.budgetHint')} prefix="$" inputMode="numeric" />
+      <FormTextField
+        control={control}
+        name="budgetWeeklyMax"
+        label={t('fields.budget')}
+        hint={t('editor.budgetHint')}
+        prefix="$"
+        inputMode="numeric"
+      />
       <Controller
         control={control}
         name="suburbs"
         render={({ field, fieldState }) => (
-          <MultiSuburbPicker label={t('fields.suburbs')} value={field.value} onChange={field.onChange} error={fieldState.error?.message} maxCount={MAX_SUBURB_COUNT} campusId={campusId} />
+          <MultiSuburbPicker
+            label={t('fields.suburbs')}
+            value={field.value}
+            onChange={field.onChange}
+            error={fieldState.error?.message}
+            maxCount={MAX_SUBURB_COUNT}
+            campusId={campusId}
+          />
         )}
       />
-      <FormDateField control={control} name="moveIn" label={t('fields.moveIn')} minimumDate={new Date()} />
+      <FormDateField
+        control={control}
+        name="moveIn"
+        label={t('fields.moveIn')}
+        minimumDate={new Date()}
+      />
       <SectionHeading title={t('editor.personSection')} />
       <AvatarEditor />
-      <FormTextField control={control} name="bio" label={t('account:edit.bio')} hint={t('account:edit.bioHint')} multiline />
-      <FormChipGroup control={control} name="gender" label={t('account:edit.gender')} options={zGender.options.map((value) => ({ value, label: t(`account:gender.${value}`) }))} />
-      <FormMultiChipGroup control={control} name="languages" label={t('fields.languages')} options={getLanguageOptions()} />
-      <FormMultiChipGroup control={control} name="lifestyle" label={t('fields.lifestyle')} options={getLifestyleOptions()} />
+      <FormTextField
+        control={control}
+        name="bio"
+        label={t('account:edit.bio')}
+        hint={t('account:edit.bioHint')}
+        multiline
+      />
+      <FormChipGroup
+        control={control}
+        name="gender"
+        label={t('account:edit.gender')}
+        options={zGender.options.map((value) => ({ value, label: t(`account:gender.${value}`) }))}
+      />
+      <FormMultiChipGroup
+        control={control}
+        name="languages"
+        label={t('fields.languages')}
+        options={getLanguageOptions()}
+      />
+      <FormMultiChipGroup
+        control={control}
+        name="lifestyle"
+        label={t('fields.lifestyle')}
+        options={getLifestyleOptions()}
+      />
     </>
   );
 }

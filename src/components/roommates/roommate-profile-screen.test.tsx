@@ -54,7 +54,10 @@ test('a new profile names its missing suburb', async () => {
 
 test('a rejected bio stays in the form and publishes nothing', async () => {
   const saveRequest = mockApi('PUT /me/roommate-profile', { profile: PROFILE });
-  mockApiProblem('PATCH /me', 'validation_failed', { status: 422, errors: [{ field: 'bio', code: 'field_invalid', parameters: {} }] });
+  mockApiProblem('PATCH /me', 'validation_failed', {
+    status: 422,
+    errors: [{ field: 'bio', code: 'field_invalid', parameters: {} }],
+  });
   renderScreen(<RoommateProfileScreen />, { user: createUser({ bio: 'Call 0491 570 110' }) });
 
   fireEvent.press(await screen.findByText('Save profile'));

@@ -14,7 +14,11 @@ export function RoommateProfileScreen() {
   if (profileQuery.data !== undefined) return <RoommateProfileForm profile={profileQuery.data} />;
   return (
     <StackScreen title={t('editor.title')}>
-      {profileQuery.isError ? <ErrorState error={profileQuery.error} onRetry={profileQuery.refetch} /> : <SkeletonList variant="row" />}
+      {profileQuery.isError ? (
+        <ErrorState error={profileQuery.error} onRetry={profileQuery.refetch} />
+      ) : (
+        <SkeletonList variant="row" />
+      )}
     </StackScreen>
   );
 }

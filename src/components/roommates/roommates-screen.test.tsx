@@ -1,6 +1,11 @@
 import { fireEvent, screen, waitFor } from '@testing-library/react-native';
 
-import { ANISHA, createGroup, createReceivedInvitation, createRoommate } from '@/test/fixtures/roommate';
+import {
+  ANISHA,
+  createGroup,
+  createReceivedInvitation,
+  createRoommate,
+} from '@/test/fixtures/roommate';
 import { createUser } from '@/test/fixtures/user';
 import { createPage, mockApi, mockApiProblem } from '@/test/mock-api';
 import { flushUpdates, renderScreen } from '@/test/render-screen';
@@ -71,7 +76,10 @@ test('an invitation goes to the existing team by default', async () => {
   await pressText('Send invitation');
 
   await screen.findByText('Invitation sent to Anisha Gurung');
-  expect(inviteRequest.mock.lastCall?.[0].body).toMatchObject({ inviteeId: ANISHA.id, groupId: group.id });
+  expect(inviteRequest.mock.lastCall?.[0].body).toMatchObject({
+    inviteeId: ANISHA.id,
+    groupId: group.id,
+  });
 });
 
 test('a retried invitation keeps its ID', async () => {

@@ -39,10 +39,25 @@ function ListPlaceholder({ query, onResetFilters }: ListPlaceholderProps) {
       </SkeletonGroup>
     );
   }
-  if (query.isLoadingError) return <ErrorState layout="inline" error={query.error} onRetry={query.refetch} />;
-  if (!onResetFilters) return <EmptyState layout="inline" illustration="empty-roommates" title={t('browse.emptyTitle')} message={t('browse.emptyMessage')} />;
+  if (query.isLoadingError)
+    return <ErrorState layout="inline" error={query.error} onRetry={query.refetch} />;
+  if (!onResetFilters)
+    return (
+      <EmptyState
+        layout="inline"
+        illustration="empty-roommates"
+        title={t('browse.emptyTitle')}
+        message={t('browse.emptyMessage')}
+      />
+    );
   return (
-    <EmptyState layout="inline" illustration="empty-roommates" title={t('browse.noMatchTitle')} message={t('browse.noMatchMessage')} action={{ label: t('search:empty.reset'), onPress: onResetFilters }} />
+    <EmptyState
+      layout="inline"
+      illustration="empty-roommates"
+      title={t('browse.noMatchTitle')}
+      message={t('browse.noMatchMessage')}
+      action={{ label: t('search:empty.reset'), onPress: onResetFilters }}
+    />
   );
 }
 
@@ -80,12 +95,32 @@ export function RoommatesScreen() {
           <Column gap="gutter" style={styles.header}>
             <ProfilePrompt />
             <TeamsSection />
-            <SectionHeading title={t('browse.title')} action={<TextLink label={t('browse.ownProfile')} icon={Pencil} isInline onPress={() => router.push('/roommate-profile')} />} />
+            <SectionHeading
+              title={t('browse.title')}
+              action={
+                <TextLink
+                  label={t('browse.ownProfile')}
+                  icon={Pencil}
+                  isInline
+                  onPress={() => router.push('/roommate-profile')}
+                />
+              }
+            />
           </Column>
         }
-        ListEmptyComponent={<ListPlaceholder query={roommatesQuery} onResetFilters={activeCount > 0 ? () => setFilters(EMPTY_FILTERS) : undefined} />}
+        ListEmptyComponent={
+          <ListPlaceholder
+            query={roommatesQuery}
+            onResetFilters={activeCount > 0 ? () => setFilters(EMPTY_FILTERS) : undefined}
+          />
+        }
       />
-      <RoommateFilterSheet isOpen={filterSheet.isOpen} onClose={filterSheet.close} filters={filters} onApply={setFilters} />
+      <RoommateFilterSheet
+        isOpen={filterSheet.isOpen}
+        onClose={filterSheet.close}
+        filters={filters}
+        onApply={setFilters}
+      />
     </PanelScreen>
   );
 }

@@ -23,11 +23,18 @@ export function TeamsSection() {
       <SectionHeading title={t('teams.title')} />
       {failedQueries.length > 0 && (
         <Notice tone="warning" message={t('teams.loadFailed')}>
-          <TextLink label={t('ui:retry')} onPress={() => failedQueries.forEach((query) => void query.refetch())} />
+          <TextLink
+            label={t('ui:retry')}
+            onPress={() => failedQueries.forEach((query) => void query.refetch())}
+          />
         </Notice>
       )}
-      {invitations.map((invitation) => <InvitationCard key={invitation.id} invitation={invitation} />)}
-      {groups.map((group) => <GroupCard key={group.id} group={group} />)}
+      {invitations.map((invitation) => (
+        <InvitationCard key={invitation.id} invitation={invitation} />
+      ))}
+      {groups.map((group) => (
+        <GroupCard key={group.id} group={group} />
+      ))}
     </Column>
   );
 }

@@ -30,7 +30,14 @@ export function FilterPanel({ clearLabel, onClear, applyButton, ...sheetProps }:
       contentStyle={styles.content}
       footer={
         <Row gap="xl" justify="space-between">
-          <TextLink label={clearLabel} variant="bodyLarge" color="gray900" isUnderlined onPress={onClear} style={styles.clearLink} />
+          <TextLink
+            label={clearLabel}
+            variant="bodyLarge"
+            color="gray900"
+            isUnderlined
+            onPress={onClear}
+            style={styles.clearLink}
+          />
           <View style={styles.applyButton}>{applyButton}</View>
         </Row>
       }
