@@ -99,6 +99,10 @@ test('inspections: first request', async ({ openApp }) => {
   await pressButton(page, 'Done');
   await pressButton(page, 'View request');
   await saveWhenVisible(page, 'Waiting for host', 'request-existing');
+  await page.getByRole('button', { name: 'Cancel' }).click();
+  await pressButton(page, 'Cancel inspection');
+  await expect(page.getByRole('dialog')).toHaveCount(0);
+  await saveWhenVisible(page, 'Inspection cancelled.', 'request-cancelled');
 });
 
 test('inspections: empty', async ({ openApp }) => {

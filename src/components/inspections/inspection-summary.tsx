@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { useWindowDimensions } from 'react-native';
 
 import type { Inspection } from '@/api/generated';
 import { Column, Row } from '@/components/ui/stack';
@@ -10,26 +11,34 @@ import { getMediaSource } from '@/utils/media-source';
 import { InspectionStatusBadge } from './inspection-status-badge';
 import { InspectionTime } from './inspection-time';
 
+const NARROW_WINDOW_WIDTH = 360;
+
 export function InspectionSummary({ inspection }: { inspection: Inspection }) {
   const { t } = useTranslation('listing');
   const { listing, host } = inspection;
   const isHost = useCurrentUser().id === host.id;
+  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
   const details = isHost
-    ? [listing.title]
-    : [listing.suburb, t('weeklyRent', { amount: listing.rentWeekly }), host.displayName];
+    ? listing.title
+    : `${listing.suburb} · ${t('weeklyRent', { amount: listing.rentWeekly })}`;
 
   return (
     <Row gap="md" align="flex-start">
       <Thumbnail
-        size={76}
+        size={isNarrow ? 48 : 76}
         source={listing.photoKey ? getMediaSource(listing.photoKey, 'card') : null}
       />
       <Column gap="xxs" isFlexible>
         <InspectionStatusBadge inspection={inspection} />
         <InspectionTime inspection={inspection} />
         <Text color="gray600" numberOfLines={2}>
-          {details.join(' · ')}
+          {details}
         </Text>
+        {!isHost && (
+          <Text color="gray600" numberOfLines={1}>
+            {t('host.title', { name: host.displayName })}
+          </Text>
+        )}
       </Column>
     </Row>
   );
