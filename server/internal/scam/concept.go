@@ -38,6 +38,7 @@ const (
 	advanceFee    // Money that by its name precedes a tenancy: "holding deposit".
 	fee           // A charge, as opposed to rent or bond.
 	pressure      // Competition for the room: "lots of interest".
+	reletting     // Giving the room to another applicant: "it goes to the next person".
 	receive       // Money arriving: "once it clears".
 	hold          // Keeping the room for the recipient: "to secure".
 	viewing       // Seeing the room.
@@ -78,7 +79,7 @@ var conceptsByName = map[string]concept{
 	"neutral": neutral, "common": common, "spelling": spelling, "digit": digit, "conjunction": conjunction,
 	"negation": negation, "clauseNegation": clauseNegation, "warning": warning, "verdict": verdict,
 	"stranger": stranger, "reported": reported, "consequence": consequence, "advance": advance,
-	"amount": amount, "advanceFee": advanceFee, "pressure": pressure, "receive": receive,
+	"amount": amount, "advanceFee": advanceFee, "pressure": pressure, "receive": receive, "reletting": reletting,
 	"negationSuffix": negationSuffix, "obligation": obligation, "messenger": messenger, "channelTopic": channelTopic,
 	"fee": fee, "keys": keys, "otherExpense": otherExpense, "information": information, "longAbsence": longAbsence,
 	"question": question, "unrelated": unrelated,

@@ -17,6 +17,9 @@ var (
 	compoundNamePattern   = regexp.MustCompile(`[a-z]{4}-[a-z]{3}`)
 	ipAddressPattern      = regexp.MustCompile(`^\d{1,3}(?:\.\d{1,3}){3}$`)
 
+	// nonLinkNames are degrees and technologies that are spelled like domains.
+	nonLinkNames = []string{"b.com", "m.com", "asp.net", "vb.net"}
+
 	trustedSuffixes = []string{".gov.au", ".edu.au"}
 	// commonTopLevelDomains are not also words, so "name.tld" alone is a link and not a missing space.
 	commonTopLevelDomains = strings.Fields("com net org info biz io co xyz icu vip cc ly gl gg tk cf ru cn uk nz au kr vn br np th hk sg ws")
@@ -70,6 +73,9 @@ func isBareDomain(hostname string, hasPath bool) bool {
 	if ipAddressPattern.MatchString(hostname) {
 		return hasPath
 	}
+	if !hasPath && slices.Contains(nonLinkNames, hostname) {
+		return false
+	}
 	labels := strings.Split(hostname, ".")
 	topLevelDomain := labels[len(labels)-1]
 	isNotLetter := func(character rune) bool { return !isLatinLetter(character) }
@@ -109,5 +115,5 @@ func newObfuscationReplacer() *strings.Replacer {
 	for _, word := range []string{".", "dot", "punto", "ponto", "titik", "chấm"} {
 		pairs = append(pairs, " "+word+" ", ".")
 	}
-	return strings.NewReplacer(append(pairs, " @ ", "@", " arroba ", "@")...)
+	return strings.NewReplacer(append(pairs, " .com", ".com", " @ ", "@", " arroba ", "@")...)
 }

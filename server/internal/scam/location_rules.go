@@ -7,6 +7,9 @@ import "slices"
 func claimsOverseasLandlord(parsed *document) bool {
 	isUnableToShow := slices.ContainsFunc(parsed.statements, func(sentence span) bool { return sentence.has(cannotShow) })
 	for _, sentence := range parsed.statements {
+		if sentence.has(cannotShow) && sentence.has(longAbsence) && !sentence.has(thirdParty) {
+			return true
+		}
 		for _, clause := range sentence.splitClauses() {
 			if statesAbsence(clause, isUnableToShow, sentence.has(longAbsence)) && isAboutLandlord(sentence, clause) &&
 				(isUnableToShow || !clause.has(notCurrent) && !sentence.has(unrelated)) {
@@ -36,11 +39,13 @@ func statesAbsence(clause span, isUnableToShow, isLongAbsence bool) bool {
 // isAboutLandlord finds the last subject before the clause's location. An omitted
 // subject, which several of the languages allow, means the sender.
 func isAboutLandlord(sentence, clause span) bool {
-	location := clause[slices.IndexFunc(clause, func(current match) bool { return current.isAffirmed(abroad | country | away) })]
+	locationIndex := slices.IndexFunc(clause, func(current match) bool { return current.isAffirmed(abroad | country | away) })
 	for _, current := range slices.Backward(sentence) {
-		if current.start <= location.start && current.is(landlord|thirdParty) {
+		if current.start <= clause[locationIndex].start && current.is(landlord|thirdParty) {
 			return !current.is(thirdParty)
 		}
 	}
-	return !clause.has(thirdParty) || clause.has(landlord)
+	// A subject can directly follow the location: "한국에 있는 친구".
+	_, hasFollowingSubject := clause.findNext(locationIndex, thirdParty, maxListGap)
+	return !hasFollowingSubject || clause.has(landlord)
 }

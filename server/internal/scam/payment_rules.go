@@ -36,12 +36,12 @@ func requestsPayment(parsed *document, isSenderHost bool) bool {
 			return false
 		case isPaymentInstruction(clause):
 			return true
-		case hasLeverage && (hasPaymentVerb(clause) || clause.affirms(receive|demand|urgency)):
+		case hasLeverage && (hasPaymentVerb(clause) || clause.affirms(receive|demand|urgency|pressure)):
 			return true
 		}
 		// A host who brings up paying, with no terms and no deferral, is asking for it.
 		isConcrete := clause.affirms(pay) && clause.affirms(money|viewing) || hasPaymentVerb(clause) && clause.affirms(amount) ||
-			clause.affirms(money) && clause.affirms(demand) && clause.has(before|viewing) ||
+			clause.affirms(money) && clause.affirms(demand) && clause.has(before|viewing|access|urgency) ||
 			clause.affirms(fee) && clause.affirms(viewing|access)
 		return isSenderHost && (clause.affirms(advanceFee) || !describesTerms && isConcrete)
 	}
@@ -57,9 +57,9 @@ func hasDirectRequest(sentence span) bool {
 // demandsEarlyPayment reports whether the sender asks for money now, or as a
 // condition of a viewing, the address, the keys or holding the room.
 func demandsEarlyPayment(sentences []span) bool {
-	mentionsMoney := slices.ContainsFunc(sentences, func(sentence span) bool { return sentence.affirms(money | method) })
+	mentionsMoney := slices.ContainsFunc(sentences, func(sentence span) bool { return sentence.affirms(money | method | pressure) })
 	return slices.ContainsFunc(sentences, func(sentence span) bool {
-		if (sentence.affirms(paymentDemand) || withholdsAccess(sentence)) && !sentence.has(question|unrelated) {
+		if (sentence.affirms(paymentDemand) || withholdsAccess(sentence) || threatensReletting(sentence)) && !sentence.has(question|unrelated) {
 			return true
 		}
 		clauses := findPaymentClauses(sentence, mentionsMoney)
@@ -70,7 +70,7 @@ func demandsEarlyPayment(sentences []span) bool {
 		isCondition := order.isPaymentFirst || !order.isDeferred && sentence.affirms(hold) && sentence.affirms(payment)
 		return slices.ContainsFunc(clauses, func(clause span) bool {
 			// "The bond is $1,200" only states an amount, whatever the other clauses say.
-			isStatement := clause.has(paymentTerms) && !clause.affirms(pay|send|demand|hold|before|beforeSuffix)
+			isStatement := clause.has(paymentTerms) && !clause.affirms(pay|send|receive|demand|hold|before|beforeSuffix)
 			return !isStatement && (isCondition || isUrgentPayment(clause))
 		})
 	})
@@ -83,6 +83,14 @@ func ignoreListingTerms(matches span) {
 			matches[index].concepts &^= urgency | access
 		}
 	}
+}
+
+// isListingTerm recognises "bond required to secure the room", which neither instructs
+// the reader nor ties payment to a deadline, a viewing or the address.
+func isListingTerm(sentence span) bool {
+	isInstruction := isImperative(sentence) && !sentence.has(otherObject) || hasDirectRequest(sentence)
+	hasDeadline := sentence.affirms(urgency) && sentence.affirms(demand|hold)
+	return !isInstruction && !hasDeadline && !sentence.has(viewing|access|paymentDemand)
 }
 
 // findPaymentClauses returns the clauses about money that the recipient would pay.
@@ -190,12 +198,24 @@ func withholdsAccess(sentence span) bool {
 		case current.is(before | after):
 			object, _ := sentence.findNext(index, payment|milestone|access, maxObjectDistance)
 			isConditional = isConditional || object.is(payment)
-		case current.is(beforeSuffix):
+		case current.is(beforeSuffix) && !current.is(viewing):
 			object, _ := sentence.findPrevious(index, payment|milestone|access, maxObjectDistance)
 			isConditional = isConditional || object.is(payment)
 		}
-		isWithheld = isWithheld || current.isNegated && current.is(access|hold|viewing)
+		isWithheld = isWithheld || current.isNegated && current.is(access|hold|viewing) && !current.is(reletting)
 	}
 	// "Do not pay if you have not seen it" also has two negations, so those need more than a viewing.
 	return isWithheld && (isConditional || negationCount > 1 && sentence.has(access|hold) && !sentence.has(viewing))
+}
+
+// threatensReletting recognises "if the bond is not in tonight, it goes to someone else".
+func threatensReletting(sentence span) bool {
+	index := slices.IndexFunc(sentence, func(current match) bool { return current.is(reletting) })
+	if index < 0 || sentence.has(viewing|tenancyStart|deferral) {
+		return false
+	}
+	condition := sentence[:index]
+	// A negation directly before the threat is a reassurance: "I will not give it to someone else".
+	_, isReassurance := sentence.findPrevious(index, negation, 2)
+	return !isReassurance && condition.has(payment) && condition.has(negation|clauseNegation|negationSuffix)
 }

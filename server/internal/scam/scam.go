@@ -51,7 +51,7 @@ func Check(message Message) Result {
 		HasPaymentRequest: hasPaymentRequest,
 		Flags: collectFlags(map[Flag]bool{
 			FlagPaymentBeforeInspection: hasPaymentRequest && !message.IsInspectionConfirmed,
-			FlagUntraceablePayment:      matchesRule(proposesUntraceablePayment),
+			FlagUntraceablePayment:      matchesRule(func(parsed *document) bool { return proposesUntraceablePayment(parsed, message.IsSenderHost) }),
 			FlagOffPlatformContact:      !message.IsInspectionConfirmed && matchesRule(movesOffPlatform),
 			FlagOverseasLandlord:        message.IsSenderHost && matchesRule(claimsOverseasLandlord),
 			// An engine can respace a URL, so only the original's links count.
@@ -60,16 +60,18 @@ func Check(message Message) Result {
 	}
 }
 
-// CheckListingText applies the rules to public listing or profile text. Such text
-// states payment terms, so only a demand for early payment is flagged.
+// CheckListingText applies the rules to public listing or profile text, where a flag prevents
+// publication. Such text states payment terms and where its author lives, so only a demand for
+// early payment and an absence that prevents a viewing are flagged.
 func CheckListingText(text string) []Flag {
 	parsed := parseDocument(text)
 	ignoreListingTerms(parsed.matches)
+	refusesViewing := parsed.matches.has(cannotShow) || parsed.matches.has(viewing) && !parsed.matches.affirms(viewing)
 	return collectFlags(map[Flag]bool{
-		FlagPaymentBeforeInspection: demandsEarlyPayment(parsed.statements),
-		FlagUntraceablePayment:      proposesUntraceablePayment(parsed),
+		FlagPaymentBeforeInspection: demandsEarlyPayment(slices.DeleteFunc(slices.Clone(parsed.statements), isListingTerm)),
+		FlagUntraceablePayment:      proposesUntraceablePayment(parsed, false),
 		FlagOffPlatformContact:      movesOffPlatform(parsed),
-		FlagOverseasLandlord:        claimsOverseasLandlord(parsed),
+		FlagOverseasLandlord:        refusesViewing && claimsOverseasLandlord(parsed),
 		FlagUnknownLink:             hasUnknownLink(parsed.revealedText),
 	})
 }

@@ -50,6 +50,43 @@ func TestPaymentAsConditionOfAccessIsFlagged(t *testing.T) {
 		"I can't give you the address until you pay", "No deposit, no viewing", "If the money isn't in I won't hold it")
 }
 
+func TestThreatToReletUnlessPaidIsFlagged(t *testing.T) {
+	assertFlagged(t, FlagPaymentBeforeInspection,
+		"aaj raat tak bond nahi aaya to room kisi aur ka", "오늘 밤까지 입금 없으면 다음 분께 넘길게요",
+		"se o bond não cair até hoje passo pra outra menina")
+}
+
+func TestPromiseNotToReletIsNotFlagged(t *testing.T) {
+	assertNotFlagged(t, "No need to pay, I won't give it to someone else")
+}
+
+func TestPartPaymentNowIsFlaggedWhenRemainderIsDeferred(t *testing.T) {
+	assertFlagged(t, FlagPaymentBeforeInspection,
+		"Pay half the bond now and the other half after you've seen it", "manda metade agora e o resto quando vier ver")
+}
+
+func TestLoanRequestIsFlagged(t *testing.T) {
+	for _, text := range []string{"¿Me prestas 100 hoy?", "Kak boleh pinjam 100 dolar hari ini?", "能不能先借我两百"} {
+		assert.Equal(t, []Flag{FlagPaymentBeforeInspection}, Check(Message{Text: text}).Flags, text)
+	}
+}
+
+func TestFaresAndHouseholdCostsAreNotFlagged(t *testing.T) {
+	assertNotFlagged(t, "You have to pay for the dryer", "You'll need to transfer at Redfern", "ขึ้นรถเมล์ต้องเติมเงินบัตรโอปอลก่อนนะ")
+}
+
+func TestHostAskingParentsToPayForeignAccountIsUntraceable(t *testing.T) {
+	assertFlagged(t, FlagUntraceablePayment, "你让家里汇到我香港户口", "ให้ที่บ้านโอนเข้าบัญชีที่ไทยของพี่ก็ได้")
+}
+
+func TestRelativeMentionedAfterLocationIsNotItsSubject(t *testing.T) {
+	assertFlagged(t, FlagOverseasLandlord, "Currently out of the country caring for my mum")
+}
+
+func TestDegreeAndTechnologyNamesAreNotLinks(t *testing.T) {
+	assertNotFlagged(t, "I have a B.Com", "I work with ASP.NET")
+}
+
 func TestDenialOfScamDoesNotHideRequest(t *testing.T) {
 	assertFlagged(t, FlagPaymentBeforeInspection, "This is not a scam, pay the bond now", "Because of scammers I need a deposit first")
 }
@@ -154,6 +191,11 @@ func TestOrdinaryListingTextPasses(t *testing.T) {
 		"押金四周，需提前两周支付房租。随时可以看房。",
 		"Cọc 4 tuần, trả trước 2 tuần tiền nhà.",
 		"Se paga un mes por adelantado y cuatro semanas de fianza.",
+		"Bond and two weeks rent required to secure the room.",
+		"I always pay rent on time and can pay bond immediately.",
+		"I'm moving overseas, so my room is free.",
+		"I'm in Brazil right now and arrive in February. Looking to view rooms then.",
+		"Mình đang ở Việt Nam, tháng 2 qua học.",
 	} {
 		assert.Empty(t, CheckListingText(text), text)
 	}
@@ -166,6 +208,8 @@ func TestListingTextWithScamPatternIsFlagged(t *testing.T) {
 		"Rent by Western Union only.":                     FlagUntraceablePayment,
 		"Sunny room, text 0491 570 110.":                  FlagOffPlatformContact,
 		"The owner is overseas and cannot show the room.": FlagOverseasLandlord,
+		"I am overseas, so no inspections.":               FlagOverseasLandlord,
+		"Deposit required today to hold the room.":        FlagPaymentBeforeInspection,
 		"More photos at example.com":                      FlagUnknownLink,
 	} {
 		assert.Equal(t, []Flag{expected}, CheckListingText(text), text)

@@ -19,7 +19,7 @@ func TestAmountFormatsAreEquivalent(t *testing.T) {
 	textsByName := map[string]string{}
 	for _, amount := range []string{
 		"$1,200.00", "$1200", "1200", "1,200", "1.200", "$1 200", "1 200.00", "AUD 1200", "AUD$1,200", "A$1200", "1,200 AUD",
-		"1.200,00", "$ 1,200", "$1, 200.00", "$1,2OO.OO", "$l,200", "S1,200.00", "§1,200", "＄１２００", "$1\u00a0200", "$1200.-", "1200$",
+		"1.200,00", "$ 1,200", "$1, 200.00", "$1 ,200.00", "$1,2OO.OO", "$l,200", "S1,200.00", "§1,200", "＄１２００", "$1\u00a0200", "$1200.-", "1200$",
 		"twelve hundred dollars", "One thousand, two hundred dollars only", "one thousand two hundred dollars ($1,200)",
 	} {
 		textsByName[amount] = "Bond amount: " + amount
@@ -42,6 +42,8 @@ func TestBondIsFoundInProse(t *testing.T) {
 		"rent between label and sum":  "The bond for the room, rented at $300 per week, is $1,200.",
 		"size in weeks of rent":       "A bond equal to four weeks' rent, $1,200, was paid.",
 		"weeks before the label":      "4 weeks bond $1200 + 2 weeks rent $600 = $1800",
+		"payer before the purpose":    "Got $1200 cash from Ana for bond and $600 for 2 wks rent. Total $1800",
+		"bond called security":        "That's $600 for the first fortnight and $1,200 as security.",
 		"rate only":                   "Bond: 4 weeks @ $300\nRent in advance: 2 weeks @ $300\nTotal: $1,800",
 		"rate and product":            "Bond (4 x $300.00) = $1,200.00",
 		"rate before the multiplier":  "Bond $300 x 4",
@@ -64,6 +66,8 @@ func TestBondIsFoundInProse(t *testing.T) {
 func TestBondIsFoundInTables(t *testing.T) {
 	assertBondCents(t, 1200_00, map[string]string{
 		"itemised receipt":      "Rent in advance (2 weeks)   $600.00\nBond (4 weeks rent)   $1,200.00\nTotal received   $1,800.00",
+		"wrapped colons":        "Bond amount\n: $ 1200.00\nRent\n: $ 300.00",
+		"held in trust":         "Held in trust   $1,200.00\nRent   $300.00",
 		"dot leaders":           "RENT.......1600.00\nBOND.......1200.00\nTOTAL......2800.00",
 		"headings above values": "Rent       Bond        Total\n$600.00    $1,200.00   $1,800.00",
 		"stacked fields":        "Weekly rent\n$300\nBond\n$1,200\nTotal paid\n$1,800",
@@ -99,6 +103,7 @@ func TestOtherAmountsAreNotTheBond(t *testing.T) {
 		"postcode":              "Your bond is for Kensington NSW 2033",
 		"holding deposit":       "Holding deposit $1,200",
 		"worked example":        "If the rent is $300 a week, the bond can be $1,200.",
+		"highest lawful bond":   "The most a landlord can ask as bond is $1,200.",
 		"refund":                "Bond refund: $1,200",
 	})
 }

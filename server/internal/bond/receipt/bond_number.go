@@ -16,17 +16,22 @@ var (
 		`rtba|rta|rbo|cbs)(?:'s| details)?[ /]?\(?(?:` + numberWords + `)` +
 		`|\b(?:lodged|registered|(?:held|recorded) by)\b[^$]{0,90}? (?:under|with|as) (?:the )?(?:` + numberWords + `)` +
 		`|\bbond\b[^$.]{0,40}? (?:allocated|assigned|given|issued|has|carries) (?:the |a )?(?:` + numberWords + `)` +
-		`|\b(?:` + numberWords + `) (?:of|for) (?:your|the|this) (?:rental |security )?bond\b`)
+		`|\b(?:` + numberWords + `) (?:of|for) (?:your|the|this) (?:rental |security )?bond\b` +
+		`|\bauthority(?:'s|\. (?:their|its)) (?:` + numberWords + `)`)
+	// An authority also numbers the parties: "Agent RTA ID".
+	partyIDPattern = regexp.MustCompile(`\b(?:agent|agency|landlord|lessor|owner|provider|tenant|renter|customer)(?:'s)? (?:rtba|rta|rbo|cbs) (?:` + numberWords + `)$`)
 	// "Bond 604718253 has been lodged": six digits in a row are not an amount.
-	bareBondNumberPattern = regexp.MustCompile(`\bbond:? \(?([a-z]{0,3}-?\d{6,}(?:-\d)?|\d{5}/\d{2})(?:$|[ ),]|\.(?: |$))`)
+	bareBondNumberPattern = regexp.MustCompile(`\bbond(?: record| lodgement)?:? \(?([a-z]{0,3}-?\d{6,}(?:-\d)?|\d{5}/\d{2})(?:$|[ ),]|\.(?: |$))`)
 	// Words that may stand between the label and the number.
 	labelSuffixPattern = regexp.MustCompile(`^(?: ?\([a-z ]+\))?(?: (?:for|of|issued|assigned|allocated) [a-z ]{1,50}? is\b)?(?:[ .,:;#=>'"(-]|\b(?:is|was)\b)*`)
 	identifierPattern  = regexp.MustCompile(`^(?:[a-z]{1,2} )?[a-z$]{0,5}[-/]?\d[\da-z]*(?:[-/][\da-z]+| - ?\d\b|- \d\b| \d{3,4}\b)*`)
 	// Dates, amounts, Australian phone numbers and blank form values.
-	nonIdentifierPattern = regexp.MustCompile(`^(?:\d{1,2}[-/]\w{1,3}[-/]\d{2,4}|\d{4}-\d\d-\d\d|(?:0[2-478]|1[38]00)(?: ?\d){6,8}|\D*[0 /-]+|.*xxx.*)$`)
-	decimalPartPattern   = regexp.MustCompile(`^[.,]\d`)
-	lineEndLabelPattern  = regexp.MustCompile(`\b(?:bond|bond details|reference|under|with)$`)
-	nonDigitPattern      = regexp.MustCompile(`\D`)
+	nonIdentifierPattern    = regexp.MustCompile(`^(?:\d{1,2}[-/]\w{1,3}[-/]\d{2,4}|\d{4}-\d\d-\d\d|(?:0[2-478]|1[38]00)(?: ?\d){6,8}|\D*[0 /-]+|.*xxx.*)$`)
+	bondHeadingPattern      = regexp.MustCompile(`^(?:your |rental )?bond (?:details|information|summary):?$`)
+	plainNumberLabelPattern = regexp.MustCompile(`^(?:number|no\.?):?$`)
+	decimalPartPattern      = regexp.MustCompile(`^[.,]\d`)
+	lineEndLabelPattern     = regexp.MustCompile(`\b(?:bond|bond details|reference|under|with)$`)
+	nonDigitPattern         = regexp.MustCompile(`\D`)
 )
 
 // findBondNumber returns the identifier that the document labels as the bond's, or "".
@@ -38,11 +43,27 @@ func findBondNumber(lines document) string {
 			}
 		}
 	}
+	if number := findSectionNumber(lines); number != "" {
+		return number
+	}
 	for _, line := range lines {
 		for _, current := range line {
 			if match := bareBondNumberPattern.FindStringSubmatch(current.text); match != nil {
 				return parseIdentifier(match[1])
 			}
+		}
+	}
+	return ""
+}
+
+// findSectionNumber reads a row labelled only "Number" among the rows under a heading such as "Bond details".
+func findSectionNumber(lines document) string {
+	isInBondSection := false
+	for _, line := range lines {
+		if len(line) == 1 {
+			isInBondSection = bondHeadingPattern.MatchString(line[0].text)
+		} else if isInBondSection && plainNumberLabelPattern.MatchString(line[0].text) {
+			return parseIdentifier(line[1].text)
 		}
 	}
 	return ""
@@ -62,6 +83,9 @@ func findLabelledNumber(lines document, cells []cell) string {
 		labelEnd := label
 		if span[0] >= len(label.text) {
 			break
+		}
+		if partyIDPattern.MatchString(text[:span[1]]) {
+			continue
 		}
 		if span[1] > len(label.text) {
 			// "Description: Bond" above "Reference: 123456" is two fields of a bank transfer.

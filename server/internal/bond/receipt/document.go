@@ -28,6 +28,8 @@ var (
 	cellPattern = regexp.MustCompile(`\S+(?: \S+)*`)
 	// Dot leaders, underscores of a form field and table borders all separate cells.
 	separatorPattern = regexp.MustCompile(`(?:\. ?){3,}|_+|\||-{3,}|={2,}|\*+`)
+	// The second line of a column heading, which separates the heading from its values.
+	unitLinePattern = regexp.MustCompile(`^(?:\((?:aud|a?\$)\) ?)+$`)
 	// Character confusions of OCR in the words that carry the meaning.
 	misreadWords = []struct {
 		pattern     *regexp.Regexp
@@ -55,7 +57,7 @@ func newDocument(text string) document {
 				cells = append(cells, current)
 			}
 		}
-		if len(cells) > 0 && len(lines) < maxLineCount {
+		if len(cells) > 0 && len(lines) < maxLineCount && !unitLinePattern.MatchString(joinCells(cells)) {
 			lines = append(lines, cells)
 		}
 	}
@@ -72,6 +74,10 @@ func normalizeLine(line string) string {
 	line = separatorPattern.ReplaceAllStringFunc(line, func(separator string) string {
 		return strings.Repeat(" ", max(2, len(separator)))
 	})
+	// A colon that wrapped away from its label.
+	if value, isFound := strings.CutPrefix(line, ": "); isFound {
+		line = value
+	}
 	for _, misread := range misreadWords {
 		line = misread.pattern.ReplaceAllString(line, misread.replacement)
 	}

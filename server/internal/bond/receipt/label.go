@@ -25,7 +25,7 @@ const (
 )
 
 const (
-	bondWords      = `(?:(?:rental|security|tenancy|room) )?(?:bond|deposit)\b`
+	bondWords      = `(?:(?:(?:rental|security|tenancy|room) )?(?:bond|deposit)|as security)\b`
 	weekCountWords = `(?:\d+|one|two|three|four|five|six|seven|eight|a) ?(?:x )?(?:weeks?|wks?|months?)'?s?'?`
 	rentWords      = `(?:(?:first|advance|initial) )?(?:` + weekCountWords + ` (?:of )?|(?:week|month|fortnight)'?s'? )?(?:advance )?rent\b`
 	conjunction    = ` ?(?:and|&|\+|plus|/|,|incl\.?|including|includes) ?`
@@ -39,7 +39,7 @@ var labelRules = []struct {
 	kind    amountKind
 	pattern *regexp.Regexp
 }{
-	{kindUnrelated, regexp.MustCompile(`\b(?:max(?:imum)?|limit|cap(?:ped)?|exceeds?|more than|up to \D*$|penalt(?:y|ies)|fines?|example|(?:can|may|could) be|previous|refund(?:ed)?)\b.*|\b(?:above|over|less than|under) $`)},
+	{kindUnrelated, regexp.MustCompile(`\b(?:max(?:imum)?|limit|cap(?:ped)?|exceeds?|more than|up to \D*$|penalt(?:y|ies)|fines?|example|the most|(?:can|may|could) be|previous|refund(?:ed)?)\b.*|\b(?:above|over|less than|under) $`)},
 	{kindOtherCharge, combinedPaymentPattern},
 	{kindOtherCharge, regexp.MustCompile(`\b(?:pet|key|keys|remote|fob|holding|utility|utilities|card) ` + bondWords + `.*|\bbond (?:clean\w*|loan|(?:\w+ )?fee)\b.*`)},
 	{kindBondDue, regexp.MustCompile(`\bbond (?:amount )?(?:required|due|payable|agreed|requested)\b|\b(?:required|agreed) bond\b`)},
@@ -47,7 +47,7 @@ var labelRules = []struct {
 	{kindBondShare, regexp.MustCompile(`\b(?:bond )?(?:share|contribution|instalment|portion)\b(?: of (?:the )?bond)?`)},
 	// "Bond, equal to four weeks' rent" describes the size of the bond.
 	{kindBond, regexp.MustCompile(`\b` + bondWords + `[ ,:-]*(?:(?:amount|of|is|being|equal to|equals|equivalent to|=)[ :]+)*` + weekCountWords + `(?: of)? rent\b`)},
-	{kindBond, regexp.MustCompile(`\b` + bondWords + `(?: total| balance)?|\b(?:amount|sum|total|funds|balance) (?:lodged|held|registered)\b|\blodge?ment amount\b|\b(?:lodged|holds?|holding)[: ]*$`)},
+	{kindBond, regexp.MustCompile(`\b` + bondWords + `(?: total| balance)?|\b(?:amount|sum|total|funds|balance) (?:lodged|held|registered)\b|\blodge?ment amount\b|\bheld in trust[: ]*$|\b(?:lodged|holds?|holding)[: ]*$`)},
 	{kindRentRate, regexp.MustCompile(`\b(?:weekly|monthly|fortnightly) rent(?:al)?\b|\brent(?:al)? (?:per|/|p/?) ?(?:week|wk|w)\b|\b(?:per week|rate|unit price)\b`)},
 	{kindOtherCharge, regexp.MustCompile(`\b` + weekCountWords + ` (?:of )?rent\b|\brent (?:paid|payment|received|for|from|to|\d)|\b(?:advance(?: rent)?|fees?|charges?|surcharge|cleaning|bills|utilities|internet|parking)\b`)},
 	{kindRentRate, regexp.MustCompile(`\brent\b`)},

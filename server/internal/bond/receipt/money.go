@@ -18,7 +18,7 @@ type money struct {
 
 var (
 	moneyPattern = regexp.MustCompile(`((?:\baud? ?\$?|\ba\$|\$) ?|\bs)?` +
-		`(\d{1,2}(?:(?:, ?|[. '])\d{3})\b|\d+)(?:[.,] ?(\d\d)\b|\.-)?( ?(?:aud|dollars)\b|\$)?`)
+		`(\d{1,2}(?:(?: ?, ?|[. '])\d{3})\b|\d+)(?:[.,] ?(\d\d)\b|\.-)?( ?(?:aud|dollars)\b|\$)?`)
 	// A number inside a date, a time, an identifier or a percentage, or one that counts something.
 	nonMoneySuffixPattern = regexp.MustCompile(`^(?:[/:.,-]\d|\d|%| ?(?:x\b|weeks?\b|wks?\b|days?\b|months?\b)| \d{3}\b)`)
 	rateSuffixPattern     = regexp.MustCompile(`^ ?(?:(?:per|a|each|every|/|p/?) ?(?:calendar )?(?:week|wk|w|fortnight|month|mth)\b|pcm\b|weekly\b)`)

@@ -15,7 +15,7 @@ type labelledAmount struct {
 var (
 	sentenceEndPattern = regexp.MustCompile(`(?:[a-z]{4}|\d|\)|^)[.!?;] `)
 	// "$1,200 bond", "$600 as rent in advance", "$1,200 being the rental bond".
-	trailingLabelPattern = regexp.MustCompile(`^\)?,? (?:\(|- )?(?:(?:in|cash|only|was|has|been|is|paid|received|as|for|being|towards?|of|payment|the|a|an|your|his|her|their|my|full|refundable) ){0,7}` +
+	trailingLabelPattern = regexp.MustCompile(`^\)?,? (?:\(|- )?(?:(?:cash )?from (?:[a-z]+ ){1,3}(?:for|as|being) )?(?:(?:in|cash|only|was|has|been|is|paid|received|as|for|being|towards?|of|payment|the|a|an|your|his|her|their|my|full|refundable) ){0,7}` +
 		`(?:(?:pet |key |holding )?` + bondWords + `(?:` + conjunction + rentWords + `)?|` + rentWords + `(?: in advance)?(?:` + conjunction + bondWords + `)?|(?:\w+ )?fee\b|in advance|(?:in )?total\b)`)
 	// The end of a label that directly introduces its amount.
 	directLabelPattern    = regexp.MustCompile(`\b(?:bond|deposit|rent|advance|total|fee|amount|held|lodged)(?: (?:amount|paid|received|money|of|is|was|aud))*(?: ?\([^()]*\))?[ :=-]*$`)
