@@ -7,6 +7,7 @@ import LockKeyhole from 'lucide-react-native/icons/lock-keyhole';
 import ShieldCheck from 'lucide-react-native/icons/shield-check';
 import Smartphone from 'lucide-react-native/icons/smartphone';
 import UserPen from 'lucide-react-native/icons/user-pen';
+import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
 import { Badge } from '@/components/ui/badge';
@@ -28,7 +29,7 @@ const ID_STATUS_TONES = {
 } as const;
 
 export function ProfileScreen() {
-  const { t } = useTranslation(['account', 'bond', 'chat', 'saved']);
+  const { t } = useTranslation(['account', 'bond', 'chat', 'roommates', 'saved']);
   const user = useCurrentUser();
 
   return (
@@ -54,6 +55,13 @@ export function ProfileScreen() {
             description={formatPhone(user.phone)}
             onPress={() => router.push('/settings/phone')}
           />
+          {user.role === 'student' && (
+            <MenuRow
+              icon={Users}
+              label={t('roommates:editor.title')}
+              onPress={() => router.push('/roommate-profile')}
+            />
+          )}
           {user.role === 'student' && (
             <MenuRow icon={Heart} label={t('saved:title')} onPress={() => router.push('/saved')} />
           )}

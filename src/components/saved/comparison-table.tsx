@@ -40,6 +40,7 @@ function Cell({ value, isBest, suburb }: ComparisonCell & { suburb: string | und
   return (
     <View
       accessible
+      tabIndex={0}
       role="img"
       aria-label={[suburb, text, isBest && t('compare.lowest')].filter(Boolean).join(', ')}
       style={[styles.cell, isBest && styles.bestCell]}
