@@ -172,7 +172,7 @@ func TestOneOfTwoConcurrentDecisionsIsAConflict(t *testing.T) {
 		var group sync.WaitGroup
 		for index, moderator := range moderators {
 			group.Go(func() {
-				actual[index] = moderator.PostDecision(evidence, model.ModerationAction(option.Action), model.ModerationReason(option.Reasons[0])).StatusCode
+				actual[index] = moderator.PostDecision(evidence, model.ModerationAction(option.Action), model.ModerationReason(option.Reasons[0])).Status
 			})
 		}
 		group.Wait()

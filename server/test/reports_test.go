@@ -168,7 +168,7 @@ func TestEvidenceSurvivesAccountDeletion(t *testing.T) {
 	actual := moderator.GetOldestEvidence()
 	assert.Equal(t, host.DisplayName, actual.Item.SubjectName)
 	assert.Equal(t, content["title"], actual.Reports[0].Listing.Title)
-	assert.Equal(t, http.StatusOK, moderator.GetMedia(actual.Reports[0].Listing.PhotoKeys[0]).StatusCode)
+	assert.Equal(t, http.StatusOK, moderator.GetMedia(actual.Reports[0].Listing.PhotoKeys[0]).Status)
 }
 
 func TestDecidedReportAndItsPhotosAreDeletedAfter90Days(t *testing.T) {

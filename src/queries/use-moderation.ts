@@ -34,7 +34,8 @@ type FetchPage<Item> = (
 function useModerationList<Item>(queryKey: QueryKey, fetchPage: FetchPage<Item>) {
   return useInfiniteQuery({
     queryKey,
-    queryFn: async ({ pageParam, signal }) => (await fetchPage(pageParam || undefined, signal)).data,
+    queryFn: async ({ pageParam, signal }) =>
+      (await fetchPage(pageParam || undefined, signal)).data,
     initialPageParam: '',
     getNextPageParam: (page) => page.nextCursor,
     select: (data) => data.pages.flatMap((page) => page.items),

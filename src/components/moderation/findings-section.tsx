@@ -10,7 +10,15 @@ import { formatMoney } from '@/utils/money';
 
 import { EvidencePhoto } from './evidence-photo';
 
-function RentFigure({ amount, label, color }: { amount: number; label: string; color?: ColorName }) {
+function RentFigure({
+  amount,
+  label,
+  color,
+}: {
+  amount: number;
+  label: string;
+  color?: ColorName;
+}) {
   return (
     <Column isFlexible>
       <Text variant="title" color={color}>
@@ -33,7 +41,11 @@ export function FindingsSection({ findings }: { findings: ListingFindings }) {
           {copiedPhotos.map(({ photoKey, originalPhotoKey }) => (
             <Row key={photoKey} gap="md" align="flex-start">
               <EvidencePhoto mediaKey={photoKey} label={t('findings.thisListing')} isCompared />
-              <EvidencePhoto mediaKey={originalPhotoKey} label={t('findings.original')} isCompared />
+              <EvidencePhoto
+                mediaKey={originalPhotoKey}
+                label={t('findings.original')}
+                isCompared
+              />
             </Row>
           ))}
         </Column>

@@ -21,7 +21,9 @@ export function IdentitySection({ identity, name }: { identity: IdentityEvidence
             isCompared
           />
         )}
-        {selfieKey && <EvidencePhoto mediaKey={selfieKey} label={t('evidence.selfie')} isCompared />}
+        {selfieKey && (
+          <EvidencePhoto mediaKey={selfieKey} label={t('evidence.selfie')} isCompared />
+        )}
       </Row>
       <Notice tone="info" icon={ListChecks} message={t('evidence.identityChecks', { name })} />
     </Column>

@@ -46,7 +46,12 @@ export function MessagesSection({
               <Badge label={t('evidence.reportedMessage')} tone="danger" icon={Flag} />
             )}
             {scamFlags.map((flag) => (
-              <Badge key={flag} label={t(`scamFlags.${flag}`)} tone="warning" icon={TriangleAlert} />
+              <Badge
+                key={flag}
+                label={t(`scamFlags.${flag}`)}
+                tone="warning"
+                icon={TriangleAlert}
+              />
             ))}
           </Column>
         </Column>
