@@ -13,7 +13,9 @@ import { getTestLogin, registerUser } from '../support/users';
 
 async function findVerifiedListing() {
   const { data } = await listHostListings({ client: getTestLogin('host').client });
-  const liveListing = data.items.find(({ status, verifiedBadge }) => status === 'live' && verifiedBadge);
+  const liveListing = data.items.find(
+    ({ status, verifiedBadge }) => status === 'live' && verifiedBadge,
+  );
   if (!liveListing) throw new Error('the host test login has no live listing with verifiedBadge');
   return liveListing;
 }
@@ -108,7 +110,10 @@ test('dashboard actions', async ({ openApp }) => {
   await expect(page.getByText('Still available?')).toBeVisible();
   await saveScreenshot(page, 'dashboard/still-available');
 
-  await page.getByRole('button', { name: `Manage ${liveListing.content.title}` }).first().click();
+  await page
+    .getByRole('button', { name: `Manage ${liveListing.content.title}` })
+    .first()
+    .click();
   await saveScreenshot(page, 'dashboard/menu');
   await page.getByRole('button', { name: 'Remove listing' }).click();
   await expect(page.getByText('Remove this listing?')).toBeVisible();

@@ -15,12 +15,11 @@ export function useDashboardSync({ dataUpdatedAt, refetch }: ListingsQuery) {
   const { mutate: syncDraft } = useSyncListingDraft();
   const isHydrated = useStoreHydration(useListingDraftStore);
   const isFocused = useIsFocused();
-  const hasLoaded = dataUpdatedAt > 0;
 
   useFocusEffect(
     useCallback(() => {
-      if (hasLoaded) refetch({ cancelRefetch: false });
-    }, [hasLoaded, refetch]),
+      refetch({ cancelRefetch: false });
+    }, [refetch]),
   );
 
   useEffect(() => {

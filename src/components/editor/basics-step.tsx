@@ -71,6 +71,7 @@ export function BasicsStep({ form, isAddressLocked }: BasicsStepProps) {
         control={control}
         name="roomType"
         label={t('basics.roomType')}
+        layout="fill"
         options={ROOM_TYPES.map((value) => ({ value, label: t(`listing:roomType.${value}`) }))}
       />
       <FormTextField

@@ -18,16 +18,19 @@ import { flushUpdates } from '@/test/render-screen';
 const BOND_CAP_MESSAGE = 'The bond can’t be more than $1,200 (4 weeks’ rent).';
 const PUBLISH_ENDPOINT = 'POST /host/listings/{id}/publish';
 
-test.each(['1200', '1,200', '1.200', '$1 200'])('a bond typed as %s is saved as 1200', async (text) => {
-  const saveSpy = mockHostListing();
-  await renderEditor();
-  await openStep('Basics');
+test.each(['1200', '1,200', '1.200', '$1 200'])(
+  'a bond typed as %s is saved as 1200',
+  async (text) => {
+    const saveSpy = mockHostListing();
+    await renderEditor();
+    await openStep('Basics');
 
-  await enterText('Bond', text);
-  await flushUpdates(AUTOSAVE_DELAY_MS);
+    await enterText('Bond', text);
+    await flushUpdates(AUTOSAVE_DELAY_MS);
 
-  expect(saveSpy.mock.lastCall?.[0].body).toMatchObject({ bondAmount: 1200 });
-});
+    expect(saveSpy.mock.lastCall?.[0].body).toMatchObject({ bondAmount: 1200 });
+  },
+);
 
 test('switching furnished off is saved as false', async () => {
   const saveSpy = mockHostListing();

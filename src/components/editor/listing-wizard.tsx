@@ -1,6 +1,6 @@
-import { Stack } from 'expo-router';
+import { useNavigation } from 'expo-router';
 import ShieldAlert from 'lucide-react-native/icons/shield-alert';
-import { useState } from 'react';
+import { useEffect, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { HostListing } from '@/api/generated';
@@ -64,6 +64,7 @@ export function ListingWizard({ id, openedDraft, listing, onSubmitted }: Listing
   const submission = useSubmitListing(id);
   const requireVerification = useRequireVerification();
   const leaveSheet = useDisclosure();
+  const navigation = useNavigation();
 
   const { stepIndex } = steps;
   const step = getStep(stepIndex);
@@ -113,6 +114,9 @@ export function ListingWizard({ id, openedDraft, listing, onSubmitted }: Listing
     }
   }
 
+  useEffect(() => {
+    navigation.setOptions({ gestureEnabled: !shouldConfirmLeaving });
+  }, [navigation, shouldConfirmLeaving]);
   useHardwareBack(() => (stepIndex > 0 ? steps.openStep(stepIndex - 1) : requestLeave()));
 
   return (
@@ -127,7 +131,6 @@ export function ListingWizard({ id, openedDraft, listing, onSubmitted }: Listing
       actions={<SaveStatus draft={draft} hasSyncFailed={autosave.error !== null} />}
       headerContent={<StepTabs stepIndex={stepIndex} onSelect={steps.openStep} />}
     >
-      <Stack.Screen options={{ gestureEnabled: !shouldConfirmLeaving }} />
       <FormBody
         key={step.name}
         isFooterRaised
