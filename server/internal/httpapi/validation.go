@@ -2,6 +2,7 @@ package httpapi
 
 import (
 	"errors"
+	"fmt"
 	"slices"
 	"time"
 
@@ -14,15 +15,30 @@ import (
 	"verandah/server/internal/input"
 )
 
+// minYear excludes the year 0, which PostgreSQL rejects, and Go's zero time, which GORM takes for an unset value.
+const minYear = 1900
+
 func init() {
-	// These are the parsers that the generated types use, so a value that passes validation also binds.
-	openapi3.DefineStringFormatValidator("uuid", openapi3.NewCallbackValidator(uuid.Validate))
+	// These use the parsers of the generated types, so a value that passes validation also binds.
+	openapi3.DefineStringFormatValidator("uuid", openapi3.NewCallbackValidator(validateUUID))
 	for format, layout := range map[string]string{"date": time.DateOnly, "date-time": time.RFC3339} {
 		openapi3.DefineStringFormatValidator(format, openapi3.NewCallbackValidator(func(value string) error {
-			_, err := time.Parse(layout, value)
+			parsed, err := time.Parse(layout, value)
+			if err == nil && parsed.Year() < minYear {
+				return fmt.Errorf("year is %d, expected at least %d", parsed.Year(), minYear)
+			}
 			return err
 		}))
 	}
+}
+
+// validateUUID rejects the nil UUID, because GORM omits the condition on a zero primary key and would change every row.
+func validateUUID(value string) error {
+	id, err := uuid.Parse(value)
+	if err == nil && id == uuid.Nil {
+		return errors.New("value is the nil UUID")
+	}
+	return err
 }
 
 // validateRequest checks the parameters and the JSON body against the operation's schemas.
