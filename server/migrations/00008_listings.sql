@@ -117,7 +117,7 @@ CREATE TABLE listing_commutes (
     minutes    smallint,
     source     text,
     journey    jsonb,
-    PRIMARY KEY (listing_id, campus_id)
+    PRIMARY KEY (listing_id, campus_id) INCLUDE (minutes, source)
 );
 
 -- The Mercator projection preserves local distance ratios, so <-> orders nearby points correctly.
@@ -131,7 +131,8 @@ CREATE VIEW search_entry_source AS
 SELECT commute.campus_id,
        listings.id AS listing_id,
        coalesce(listings.published_at, listings.created_at) AS published_at,
-       project_location(listings.approximate_lat, listings.approximate_lng) AS location,
+       listings.approximate_lat AS lat,
+       listings.approximate_lng AS lng,
        listings.suburb_id,
        listings.available_from,
        listings.available_until,
@@ -157,11 +158,17 @@ CREATE TABLE search_entries (
     PRIMARY KEY (listing_id, campus_id),
     FOREIGN KEY (listing_id) REFERENCES listings ON DELETE CASCADE
 );
-CREATE INDEX search_entries_newest_index ON search_entries (campus_id, published_at, listing_id)
-    INCLUDE (available_from, available_until, commute_minutes, rent_weekly, furnished, bills_included, state, room_type, household_gender);
-CREATE INDEX search_entries_commute_index ON search_entries (campus_id, commute_minutes, listing_id)
-    INCLUDE (published_at, available_from, available_until, rent_weekly, furnished, bills_included, state, room_type, household_gender);
-CREATE INDEX search_entries_rent_index ON search_entries (campus_id, rent_weekly, listing_id)
-    INCLUDE (published_at, available_from, available_until, commute_minutes, furnished, bills_included, state, room_type, household_gender);
+
+-- One index for each sort order, and one for map viewports. Each has every filter column but suburb_id, so a search reads no table rows.
+-- In the B-trees they are key columns, because the index tests those much faster than the executor tests included ones.
+CREATE INDEX search_entries_newest_index ON search_entries (campus_id, published_at, listing_id,
+    lat, lng, available_from, available_until, commute_minutes, rent_weekly, furnished, bills_included, state, room_type, household_gender);
+CREATE INDEX search_entries_commute_index ON search_entries (campus_id, commute_minutes, listing_id,
+    rent_weekly, available_from, published_at, lat, lng, available_until, furnished, bills_included, state, room_type, household_gender);
+CREATE INDEX search_entries_rent_index ON search_entries (campus_id, rent_weekly, listing_id,
+    commute_minutes, available_from, published_at, lat, lng, available_until, furnished, bills_included, state, room_type, household_gender);
+CREATE INDEX search_entries_viewport_index ON search_entries (campus_id, lat, listing_id,
+    lng, published_at, available_from, available_until, commute_minutes, rent_weekly, furnished, bills_included, state, room_type, household_gender);
+CREATE INDEX search_entries_distance_index ON search_entries USING gist (campus_id, project_location(lat, lng))
+    INCLUDE (listing_id, lat, lng, available_from, available_until, commute_minutes, rent_weekly, furnished, bills_included, state, room_type, household_gender);
 CREATE INDEX search_entries_suburb_index ON search_entries (campus_id, suburb_id);
-CREATE INDEX search_entries_location_index ON search_entries USING gist (campus_id, location);

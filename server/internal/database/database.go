@@ -31,13 +31,20 @@ func init() {
 }
 
 // Open returns a pool of at most connectionCount connections to databaseURL.
-// GORM's logger is off because it prints bound values; callers log the returned errors.
 func Open(databaseURL string, connectionCount int, timeSource clock.Clock) (*gorm.DB, error) {
 	connectionConfig, err := pgx.ParseConfig(databaseURL)
 	if err != nil {
 		return nil, fmt.Errorf("parse databaseURL: %w", err)
 	}
+	return OpenConfig(connectionConfig, connectionCount, timeSource)
+}
+
+// OpenConfig is Open for a parsed address. It adds the session's settings to connectionConfig.RuntimeParams.
+// GORM's logger is off because it prints bound values; callers log the returned errors.
+func OpenConfig(connectionConfig *pgx.ConnConfig, connectionCount int, timeSource clock.Clock) (*gorm.DB, error) {
 	connectionConfig.RuntimeParams["timezone"] = "UTC"
+	// Compiling a plan takes longer than any of the server's statements takes to run.
+	connectionConfig.RuntimeParams["jit"] = "off"
 
 	pool := stdlib.OpenDB(*connectionConfig)
 	pool.SetMaxOpenConns(connectionCount)

@@ -6,6 +6,7 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"verandah/server/internal/access"
 	"verandah/server/internal/apperror"
@@ -36,6 +37,8 @@ type SearchRequest struct {
 type SearchResult struct {
 	Summary
 	SortValue float64
+	// MatchCount is the number of results from the start of the page, up to maxTotalCount.
+	MatchCount int
 }
 
 // SearchPage is a page of results. Only the first page has TotalCount, which stops at 1,000.
@@ -57,36 +60,53 @@ func (s *Service) SearchListings(ctx context.Context, viewerID uuid.UUID, reques
 	if err != nil {
 		return SearchPage{}, err
 	}
-	entries, err := order.selectPage(selectMatchingEntries(db, viewerID, request), request.Page)
+	matches, err := order.selectKeysAfter(selectMatchingEntries(db, viewerID, request), request.Page.Cursor)
 	if err != nil {
 		return SearchPage{}, err
 	}
 
 	var results []SearchResult
-	err = JoinCommute(db.Table("(?) page", entries).Joins("JOIN listings ON listings.id = page.listing_id"), request.Filter.CampusID).
-		Select(SummaryColumns + ", page.sort_value").Order("page.sort_value " + order.direction + ", page.listing_id " + order.direction).
+	pageRows := db.Table("(?) page", selectPage(matches, order, request.Page.GetSize()+1)).Joins("JOIN listings ON listings.id = page.listing_id")
+	err = JoinCommute(pageRows, request.Filter.CampusID).
+		Select(SummaryColumns + ", page.match_count, " + order.value + " AS sort_value").Order(order.getOrdering("page")).
 		Find(&results).Error
 	if err != nil {
 		return SearchPage{}, fmt.Errorf("search listings: %w", err)
 	}
-	page := SearchPage{Page: database.NewPage(results, request.Page, newSearchCursor)}
 
+	page := SearchPage{Page: database.NewPage(results, request.Page, newSearchCursor)}
 	if request.Page.Cursor == "" {
-		page.TotalCount = new(len(page.Items))
-		if page.NextCursor != nil {
-			capped := selectMatchingEntries(db, viewerID, request).Select("1").Limit(maxTotalCount)
-			err = db.Table("(?) capped", capped).Select("count(*)").Find(page.TotalCount).Error
+		page.TotalCount = new(0)
+		if len(results) > 0 {
+			page.TotalCount = &results[0].MatchCount
 		}
 	}
-	return page, err
+	return page, nil
+}
+
+// selectPage returns a subquery of listing_id, sort_key and match_count that has the first rowCount matches.
+//
+// The planner cannot tell a rare combination of filters from a common one, and would read a whole sort index for it.
+// So the count decides: below maxTotalCount it has already found every match, and otherwise the sort index soon finds a page.
+// Only one of the two branches runs. The limits are literals because PostgreSQL does not reuse a plan whose limit is a parameter.
+func selectPage(matches *gorm.DB, order sortOrder, rowCount int) clause.Expr {
+	return gorm.Expr(fmt.Sprintf(`
+		WITH matches AS NOT MATERIALIZED (?),
+			counted AS MATERIALIZED (SELECT * FROM matches LIMIT %[1]d),
+			total AS (SELECT count(*) FROM counted)
+		SELECT *, (TABLE total) AS match_count FROM (
+			(SELECT * FROM counted WHERE (TABLE total) < %[1]d ORDER BY %[2]s LIMIT %[3]d)
+			UNION ALL
+			(SELECT * FROM matches WHERE (TABLE total) = %[1]d %[4]s)
+		) branches`, maxTotalCount, order.getOrdering("counted"), rowCount, order.getIndexScanClauses("matches", rowCount)), matches)
 }
 
 func selectMatchingEntries(db *gorm.DB, viewerID uuid.UUID, request SearchRequest) *gorm.DB {
 	query := applyFilter(db.Table("search_entries entry"), request.Filter).
 		Where("entry.listing_id <> ALL (ARRAY(SELECT id FROM listings WHERE host_id = ANY (ARRAY(?))))", access.SelectHiddenUserIDs(viewerID))
 	if bounds := request.Bounds; bounds != nil {
-		query = query.Where("entry.location <@ box(project_location(?, ?), project_location(?, ?))",
-			bounds.SouthWest.Lat, bounds.SouthWest.Lng, bounds.NorthEast.Lat, bounds.NorthEast.Lng)
+		query = query.Where("entry.lat BETWEEN ? AND ? AND entry.lng BETWEEN ? AND ?",
+			bounds.SouthWest.Lat, bounds.NorthEast.Lat, bounds.SouthWest.Lng, bounds.NorthEast.Lng)
 	}
 	return query
 }

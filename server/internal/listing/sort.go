@@ -1,6 +1,7 @@
 package listing
 
 import (
+	"fmt"
 	"math"
 	"time"
 
@@ -27,8 +28,8 @@ const (
 type sortOrder struct {
 	key       clause.Expr
 	direction string
-	// value is key as a non-negative double precision number, which a cursor stores; toKey converts it back.
-	value clause.Expr
+	// value converts page.sort_key to a non-negative double precision number, which a cursor stores; toKey converts it back.
+	value string
 	toKey func(value float64) any
 	// isNearestFirst marks a GiST scan, which cannot also order by ID.
 	isNearestFirst bool
@@ -56,7 +57,7 @@ func newSortOrder(request SearchRequest) (sortOrder, error) {
 		return sortOrder{
 			key:       gorm.Expr("entry.published_at"),
 			direction: "DESC",
-			value:     gorm.Expr("(extract(epoch FROM entry.published_at) * 1000000)::float8"),
+			value:     "(extract(epoch FROM page.sort_key) * 1000000)::float8",
 			toKey:     func(value float64) any { return time.UnixMicro(int64(min(value, 1<<53))) },
 		}, nil
 	}
@@ -66,36 +67,50 @@ func newSmallIntegerOrder(column string) sortOrder {
 	return sortOrder{
 		key:       gorm.Expr(column),
 		direction: "ASC",
-		value:     gorm.Expr(column + "::float8"),
+		value:     "page.sort_key::float8",
 		toKey:     func(value float64) any { return int(min(value, math.MaxInt16)) },
 	}
 }
 
 func newDistanceOrder(origin geography.Point) sortOrder {
-	distance := gorm.Expr("(entry.location <-> project_location(?, ?))", origin.Lat, origin.Lng)
-	return sortOrder{key: distance, direction: "ASC", value: distance, toKey: func(value float64) any { return value }, isNearestFirst: true}
+	return sortOrder{
+		key:            gorm.Expr("(project_location(entry.lat, entry.lng) <-> project_location(?, ?))", origin.Lat, origin.Lng),
+		direction:      "ASC",
+		value:          "page.sort_key",
+		toKey:          func(value float64) any { return value },
+		isNearestFirst: true,
+	}
 }
 
-// selectPage returns a subquery of listing_id and sort_value with at least one row more than the page, if there is one.
-func (o sortOrder) selectPage(entries *gorm.DB, page database.PageRequest) (clause.Expr, error) {
-	if page.Cursor != "" {
-		cursor, err := database.DecodeCursor(page.Cursor)
-		if err != nil {
-			return clause.Expr{}, err
-		}
-		comparison := ">"
-		if o.direction == "DESC" {
-			comparison = "<"
-		}
-		value := math.Float64frombits(min(uint64(cursor.Value), math.Float64bits(math.MaxFloat64)))
-		entries = entries.Where("(?, entry.listing_id) "+comparison+" (?, ?)", o.key, o.toKey(value), cursor.ID)
+// selectKeysAfter selects listing_id and sort_key from the entries that follow encodedCursor, which may be empty.
+func (o sortOrder) selectKeysAfter(entries *gorm.DB, encodedCursor string) (*gorm.DB, error) {
+	entries = entries.Select("entry.listing_id, ? AS sort_key", o.key)
+	if encodedCursor == "" {
+		return entries, nil
 	}
-	entries = entries.Select("entry.listing_id, ? AS sort_value", o.value)
+	cursor, err := database.DecodeCursor(encodedCursor)
+	if err != nil {
+		return nil, err
+	}
+	comparison := ">"
+	if o.direction == "DESC" {
+		comparison = "<"
+	}
+	value := math.Float64frombits(min(uint64(cursor.Value), math.Float64bits(math.MaxFloat64)))
+	return entries.Where("(?, entry.listing_id) "+comparison+" (?, ?)", o.key, o.toKey(value), cursor.ID), nil
+}
 
+// getOrdering returns the ORDER BY list for a table of listing_id and sort_key.
+func (o sortOrder) getOrdering(tableName string) string {
+	return fmt.Sprintf("%[1]s.sort_key %[2]s, %[1]s.listing_id %[2]s", tableName, o.direction)
+}
+
+// getIndexScanClauses returns the clauses that read at least the first rowCount rows from the order's index.
+func (o sortOrder) getIndexScanClauses(tableName string, rowCount int) string {
 	if o.isNearestFirst {
-		return gorm.Expr("? ORDER BY sort_value FETCH FIRST (?::integer) ROWS WITH TIES", entries, page.GetSize()+1), nil
+		return fmt.Sprintf("ORDER BY %s.sort_key FETCH FIRST %d ROWS WITH TIES", tableName, rowCount)
 	}
-	return gorm.Expr("? ORDER BY ? "+o.direction+", entry.listing_id "+o.direction+" LIMIT ?", entries, o.key, page.GetSize()+1), nil
+	return fmt.Sprintf("ORDER BY %s LIMIT %d", o.getOrdering(tableName), rowCount)
 }
 
 func newSearchCursor(result SearchResult) database.Cursor {
