@@ -8,6 +8,7 @@ import (
 	"log/slog"
 	"net"
 	"net/http"
+	"net/http/pprof"
 	"time"
 
 	"github.com/gin-gonic/gin"
@@ -66,7 +67,11 @@ func serveApplication(ctx context.Context, settings config.Config, dependencies 
 	if err != nil {
 		return fmt.Errorf("METRICS_LISTEN_ADDRESS: %w", err)
 	}
-	metricsServer := &http.Server{Handler: metrics.NewHandler(dependencies.Logger), ReadHeaderTimeout: 10 * time.Second}
+	metricsRouter := http.NewServeMux()
+	metricsRouter.Handle("/", metrics.NewHandler(dependencies.Logger))
+	metricsRouter.HandleFunc("GET /debug/pprof/profile", pprof.Profile)
+	metricsRouter.Handle("GET /debug/pprof/heap", pprof.Handler("heap"))
+	metricsServer := &http.Server{Handler: metricsRouter, ReadHeaderTimeout: 10 * time.Second}
 	defer func() { _ = metricsServer.Close() }()
 	go func() {
 		if err := metricsServer.Serve(metricsListener); !errors.Is(err, http.ErrServerClosed) {
