@@ -50,6 +50,20 @@ CREATE TABLE messages (
 CREATE INDEX messages_sender_index ON messages (sender_id, sent_at);
 CREATE INDEX messages_shared_listing_index ON messages (shared_listing_id) WHERE shared_listing_id IS NOT NULL;
 
+-- The time of the message whose expiry ends a sender's rate limit, or NULL if the sender is under it.
+-- A volatile function takes a new snapshot, so it sees what was committed while its caller waited for a lock.
+-- +goose StatementBegin
+CREATE FUNCTION get_rate_limited_since(user_id uuid, window_start timestamptz, allowed_count integer) RETURNS timestamptz
+LANGUAGE plpgsql VOLATILE AS $$
+DECLARE
+    sent_times timestamptz[] := ARRAY(
+        SELECT sent_at FROM messages WHERE sender_id = user_id AND sent_at > window_start ORDER BY sent_at DESC);
+BEGIN
+    RETURN sent_times[allowed_count];
+END
+$$;
+-- +goose StatementEnd
+
 -- Each block in both directions.
 CREATE VIEW blocked_pairs AS
 SELECT blocker_id AS user_id, blocked_id AS other_id FROM blocks

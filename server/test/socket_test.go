@@ -1,14 +1,17 @@
 package test
 
 import (
+	"fmt"
 	"strings"
 	"testing"
 
+	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
 
 	"verandah/server/api"
+	"verandah/server/internal/app"
 	"verandah/server/internal/apperror"
 	"verandah/server/internal/event"
 	"verandah/server/internal/model"
@@ -102,6 +105,30 @@ func TestSocketClosesOnPacketOver64KB(t *testing.T) {
 	_ = socket.WritePacket(`42["message:send","` + strings.Repeat("a", 64<<10) + `"]`)
 
 	socket.WaitUntilClosed()
+}
+
+func TestSocketClosesWhenOver128EventsArePending(t *testing.T) {
+	service := newHangingService()
+	server := testserver.New(t, func(dependencies *app.Dependencies) { dependencies.Translator = service })
+	t.Cleanup(service.failCalls)
+	thread := server.CreateListingThread()
+	socket := thread.Seeker.ConnectSocket()
+
+	for range 129 {
+		require.NoError(t, socket.WritePacket(fmt.Sprintf(`42["message:send",{"clientMessageId":%q,"threadId":%q,"text":"Hello"}]`, uuid.New(), thread.ID)))
+	}
+
+	socket.WaitUntilClosed()
+}
+
+func TestSocketStaysOpenAfterOver128HandledEvents(t *testing.T) {
+	server := testserver.New(t)
+	thread := server.CreateListingThread()
+	socket := thread.Seeker.ConnectSocket()
+
+	for range 130 {
+		require.Nil(t, socket.JoinThread(thread.ID).Error)
+	}
 }
 
 func TestSocketSurvivesEventWithoutPayload(t *testing.T) {

@@ -3,6 +3,7 @@ package chat
 import (
 	"cmp"
 	"context"
+	"errors"
 	"fmt"
 	"slices"
 	"unicode/utf8"
@@ -39,6 +40,16 @@ type SendResult struct {
 	ViewerIDs []uuid.UUID
 }
 
+// UnknownOutcomeError reports an insert that lost its connection or timed out, and so may have committed.
+type UnknownOutcomeError struct {
+	RecipientIDs []uuid.UUID
+	cause        error
+}
+
+func (e *UnknownOutcomeError) Error() string { return "outcome is unknown: " + e.cause.Error() }
+
+func (e *UnknownOutcomeError) Unwrap() error { return e.cause }
+
 // SendMessage translates, checks and stores a message, or returns the stored one for a resend.
 // A text message without flags or pushes takes one read and one write statement.
 func (s *Service) SendMessage(ctx context.Context, request SendRequest) (SendResult, error) {
@@ -64,6 +75,9 @@ func (s *Service) SendMessage(ctx context.Context, request SendRequest) (SendRes
 	viewerIDs, err := s.storeMessage(ctx, &message, state, request.OriginID)
 	if database.IsViolation(err, "messages_pkey") {
 		return s.getStoredMessage(ctx, request)
+	}
+	if errors.Is(err, context.DeadlineExceeded) || database.IsUnavailable(err) {
+		return SendResult{}, &UnknownOutcomeError{RecipientIDs: parseIDs(state.RecipientIDs), cause: err}
 	}
 	if err != nil {
 		return SendResult{}, err

@@ -2,6 +2,8 @@ package chat
 
 import (
 	"context"
+	"database/sql"
+	"errors"
 	"fmt"
 	"time"
 
@@ -10,7 +12,6 @@ import (
 
 	"verandah/server/internal/access"
 	"verandah/server/internal/apperror"
-	"verandah/server/internal/database"
 	"verandah/server/internal/model"
 )
 
@@ -29,19 +30,19 @@ type sendState struct {
 	RateLimitedSince *time.Time
 	// InspectionStartsAt is the start of the two users' first confirmed inspection of the thread's listing.
 	InspectionStartsAt *time.Time
-	RecipientIDs       pq.StringArray `gorm:"type:text[]"`
-	RecipientLanguages pq.StringArray `gorm:"type:text[]"`
+	RecipientIDs       pq.StringArray
+	RecipientLanguages pq.StringArray
 	HasPushRecipient   bool
 }
 
-// The rate limit counts stored messages, so it adds no write and a resend is free.
-const sendStateStatement = `
+// SendStateSQL is the first of a send's two statements. The rate limit counts stored
+// messages, so it adds no write and a resend is free.
+const SendStateSQL = `
 SELECT sender.display_name AS sender_name, sender.language AS sender_language, sender.id_status AS sender_id_status,
        thread.type AS thread_type,
-       CASE thread.type WHEN 'listing' THEN thread.recipient_id = sender.id ELSE sender.role = 'host' END AS is_sender_host,
+       CASE thread.type WHEN 'listing' THEN thread.recipient_id IS NOT DISTINCT FROM sender.id ELSE sender.role = 'host' END AS is_sender_host,
        EXISTS (SELECT FROM messages WHERE id = @messageID) AS is_resend,
-       (SELECT sent_at FROM messages WHERE sender_id = sender.id AND sent_at > @windowStart
-        ORDER BY sent_at DESC OFFSET @allowedCount - 1 LIMIT 1) AS rate_limited_since,
+       get_rate_limited_since(sender.id, @windowStart, @allowedCount) AS rate_limited_since,
        (SELECT min(slot.starts_at) FROM inspections JOIN inspection_slots slot ON slot.id = inspections.slot_id
         WHERE inspections.listing_id = thread.listing_id AND inspections.seeker_id = thread.initiator_id
           AND inspections.status IN ('confirmed', 'completed')) AS inspection_starts_at,
@@ -51,15 +52,17 @@ JOIN users sender ON sender.id = sessions.user_id AND sender.suspended_at IS NUL
 LEFT JOIN visible_threads thread ON thread.id = @threadID AND thread.viewer_id = @senderID
 CROSS JOIN (
     SELECT array_agg(user_id) AS recipient_ids, array_agg(language::text) AS recipient_languages,
-           bool_or(EXISTS (SELECT FROM device_tokens WHERE user_id = recipient.user_id)) AS has_push_recipient
+           bool_or(EXISTS (SELECT FROM device_tokens WHERE user_id = recipient.user_id)) IS TRUE AS has_push_recipient
     FROM thread_recipients recipient WHERE thread_id = @threadID AND sender_id = @senderID
 ) recipients
 WHERE sessions.id = @sessionID AND sessions.expires_at > @now`
 
+var sendStateStatement = newStatement(SendStateSQL)
+
 func (s *Service) readSendState(ctx context.Context, request SendRequest) (sendState, error) {
 	now := s.Clock.Now()
 	var state sendState
-	err := s.DB.WithContext(ctx).Raw(sendStateStatement, map[string]any{
+	err := sendStateStatement.queryRow(s.DB.WithContext(ctx), map[string]any{
 		"sessionID":    request.SessionID,
 		"senderID":     request.SenderID,
 		"threadID":     request.ThreadID,
@@ -67,10 +70,13 @@ func (s *Service) readSendState(ctx context.Context, request SendRequest) (sendS
 		"now":          now,
 		"windowStart":  now.Add(-rateLimitWindow),
 		"allowedCount": s.Limits.MessagesPerMinute,
-	}).Take(&state).Error
+	}).Scan(&state.SenderName, &state.SenderLanguage, &state.SenderIDStatus, &state.ThreadType, &state.IsSenderHost, &state.IsResend,
+		&state.RateLimitedSince, &state.InspectionStartsAt, &state.RecipientIDs, &state.RecipientLanguages, &state.HasPushRecipient)
+	if errors.Is(err, sql.ErrNoRows) {
+		return state, apperror.Unauthenticated.Errorf("sessionId %s is revoked or expired", request.SessionID)
+	}
 	if err != nil {
-		revokedError := apperror.Unauthenticated.Errorf("sessionId %s is revoked or expired", request.SessionID)
-		return state, fmt.Errorf("read state of threadId %s: %w", request.ThreadID, database.ReplaceNotFound(err, revokedError))
+		return state, fmt.Errorf("read state of threadId %s: %w", request.ThreadID, err)
 	}
 	return state, nil
 }
@@ -85,10 +91,14 @@ func (s *Service) authorizeSend(request SendRequest, state sendState) error {
 	case *state.ThreadType != model.ThreadGroup && len(state.RecipientIDs) == 0:
 		return apperror.ThreadClosed.Errorf("the other user of threadId %s is deleted or suspended", request.ThreadID)
 	case state.RateLimitedSince != nil:
-		return apperror.RateLimited.Errorf("limit of %d messages in %s is exhausted", s.Limits.MessagesPerMinute, rateLimitWindow).
-			WithRetryAfter(state.RateLimitedSince.Add(rateLimitWindow).Sub(s.Clock.Now()))
+		return s.newRateLimitError(*state.RateLimitedSince)
 	}
 	return nil
+}
+
+func (s *Service) newRateLimitError(rateLimitedSince time.Time) error {
+	return apperror.RateLimited.Errorf("limit of %d messages in %s is exhausted", s.Limits.MessagesPerMinute, rateLimitWindow).
+		WithRetryAfter(rateLimitedSince.Add(rateLimitWindow).Sub(s.Clock.Now()))
 }
 
 // parseIDs converts the elements of a PostgreSQL uuid[] value.

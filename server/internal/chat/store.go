@@ -2,10 +2,9 @@ package chat
 
 import (
 	"context"
-	"database/sql"
 	"encoding/json"
-	"errors"
 	"fmt"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/lib/pq"
@@ -16,24 +15,31 @@ import (
 	"verandah/server/internal/notification"
 )
 
-// The thread's row lock orders its messages, and a duplicate ID undoes the whole statement, so sequence
-// numbers have no gaps. Membership and blocks are checked again, because translation can take seconds.
-const insertMessageStatement = `
-WITH thread AS (
+// InsertMessageSQL is the second of a send's two statements. The thread's row lock orders its messages,
+// and a duplicate ID undoes the whole statement, so sequence numbers have no gaps. Membership, blocks and the
+// rate limit are checked again, because translation can take seconds. The sender's advisory lock makes that
+// limit exact across instances.
+const InsertMessageSQL = `
+WITH rate_limit AS (
+    SELECT get_rate_limited_since(@senderID, @windowStart, @allowedCount) AS since
+    FROM pg_advisory_xact_lock(uuid_hash_extended(@senderID, 0))
+), thread AS (
     UPDATE threads SET last_sequence = last_sequence + 1, last_message_at = @sentAt
     WHERE id = @threadID AND EXISTS (SELECT FROM visible_threads WHERE id = @threadID AND viewer_id = @senderID)
+      AND (SELECT since FROM rate_limit) IS NULL
     RETURNING id, last_sequence, last_message_at
 ), message AS (
     INSERT INTO messages (id, thread_id, sequence, sent_at, sender_id, kind, text, lang, translations, scam_flags,
                           has_payment_reminder, shared_listing_id)
-    SELECT @id, id, last_sequence, last_message_at, @senderID, @kind, @text, @lang, @translations, @scamFlags,
+    SELECT @messageID, id, last_sequence, last_message_at, @senderID, @kind, @text, @lang, @translations, @scamFlags,
            @hasPaymentReminder, @sharedListingID
     FROM thread
-    RETURNING sequence
+    RETURNING sequence, pg_notify(@channel, @event)
 )
-SELECT sequence, ARRAY(SELECT user_id FROM thread_recipients WHERE thread_id = @threadID AND sender_id = @senderID),
-       pg_notify(@channel, @event)
-FROM message`
+SELECT (SELECT since FROM rate_limit) AS rate_limited_since, (SELECT sequence FROM message),
+       ARRAY(SELECT user_id FROM thread_recipients WHERE thread_id = @threadID AND sender_id = @senderID) AS recipient_ids`
+
+var insertMessageStatement = newStatement(InsertMessageSQL)
 
 // storeMessage sets the message's Sequence and SentAt, and returns its recipients followed by its sender.
 func (s *Service) storeMessage(ctx context.Context, message *model.Message, state sendState, originID uuid.UUID) ([]uuid.UUID, error) {
@@ -44,12 +50,12 @@ func (s *Service) storeMessage(ctx context.Context, message *model.Message, stat
 	isPushed := state.HasPushRecipient && s.Notifications.PushSender != nil
 
 	if !isFlagged && !isPushed {
-		recipientIDs, err := insertMessage(s.DB.WithContext(ctx), message, storedEvent)
+		recipientIDs, err := s.insertMessage(s.DB.WithContext(ctx), message, storedEvent)
 		return append(recipientIDs, senderID), err
 	}
 	var recipientIDs []uuid.UUID
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
-		if recipientIDs, err = insertMessage(tx, message, storedEvent); err != nil {
+		if recipientIDs, err = s.insertMessage(tx, message, storedEvent); err != nil {
 			return err
 		}
 		if isFlagged {
@@ -69,7 +75,7 @@ func (s *Service) storeMessage(ctx context.Context, message *model.Message, stat
 	return append(recipientIDs, senderID), err
 }
 
-func insertMessage(db *gorm.DB, message *model.Message, storedEvent event.Event) ([]uuid.UUID, error) {
+func (s *Service) insertMessage(db *gorm.DB, message *model.Message, storedEvent event.Event) ([]uuid.UUID, error) {
 	translations, err := json.Marshal(message.Translations)
 	if err != nil {
 		return nil, err
@@ -79,27 +85,34 @@ func insertMessage(db *gorm.DB, message *model.Message, storedEvent event.Event)
 		return nil, err
 	}
 
+	var rateLimitedSince *time.Time
+	var sequence *int32
 	var recipientIDs pq.StringArray
-	err = db.Raw(insertMessageStatement, map[string]any{
-		"id":                 message.ID,
+	err = insertMessageStatement.queryRow(db, map[string]any{
+		"messageID":          message.ID,
 		"threadID":           message.ThreadID,
 		"senderID":           *message.SenderID,
 		"sentAt":             message.SentAt,
+		"windowStart":        message.SentAt.Add(-rateLimitWindow),
+		"allowedCount":       s.Limits.MessagesPerMinute,
 		"kind":               string(message.Kind),
 		"text":               message.Text,
 		"lang":               string(message.Lang),
 		"translations":       string(translations),
-		"scamFlags":          message.ScamFlags,
+		"scamFlags":          []string(message.ScamFlags),
 		"hasPaymentReminder": message.HasPaymentReminder,
 		"sharedListingID":    message.SharedListingID,
 		"channel":            event.Channel,
 		"event":              string(eventPayload),
-	}).Row().Scan(&message.Sequence, &recipientIDs, new(any))
-	if errors.Is(err, sql.ErrNoRows) {
+	}).Scan(&rateLimitedSince, &sequence, &recipientIDs)
+	switch {
+	case err != nil:
+		return nil, fmt.Errorf("insert messageId %s: %w", message.ID, err)
+	case rateLimitedSince != nil:
+		return nil, s.newRateLimitError(*rateLimitedSince)
+	case sequence == nil:
 		return nil, newThreadNotFoundError(message.ThreadID)
 	}
-	if err != nil {
-		return nil, fmt.Errorf("insert messageId %s: %w", message.ID, err)
-	}
+	message.Sequence = *sequence
 	return parseIDs(recipientIDs), nil
 }

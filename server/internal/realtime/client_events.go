@@ -55,6 +55,10 @@ func (s *Server) sendMessage(ctx context.Context, sender *connection, payload ap
 	sender.sendMutex.Lock()
 	defer sender.sendMutex.Unlock()
 	result, err := s.Chat.SendMessage(ctx, request)
+	if unknownOutcome, isFound := errors.AsType[*chat.UnknownOutcomeError](err); isFound {
+		// This instance ignores its own NOTIFY and a resend is not delivered, so nothing else would tell these apps.
+		s.emitResourceChanges(append(unknownOutcome.RecipientIDs, sender.userID), chat.ThreadsResource, chat.MessagesResource)
+	}
 	if err != nil {
 		return nil, err
 	}

@@ -26,9 +26,7 @@ func (s *Server) deliverEvent(ctx context.Context, published event.Event) {
 	case event.MessageStored:
 		s.deliverStoredMessage(ctx, published.ID, connectedUserIDs)
 	case event.ResourceChanged:
-		s.forEachConnection(connectedUserIDs, func(target *connection) {
-			target.emitEvent("resource:changed", api.ResourceChangedEvent{Resource: published.Resource})
-		})
+		s.emitResourceChanges(connectedUserIDs, published.Resource)
 	case event.SessionsRevoked:
 		s.forEachConnection(connectedUserIDs, func(target *connection) {
 			if published.ID == uuid.Nil || published.ID == target.sessionID {
@@ -37,6 +35,14 @@ func (s *Server) deliverEvent(ctx context.Context, published event.Event) {
 			}
 		})
 	}
+}
+
+func (s *Server) emitResourceChanges(userIDs []uuid.UUID, resources ...string) {
+	s.forEachConnection(userIDs, func(target *connection) {
+		for _, resource := range resources {
+			target.emitEvent("resource:changed", api.ResourceChangedEvent{Resource: resource})
+		}
+	})
 }
 
 // deliverStoredMessage reads a message that another instance stored.

@@ -75,5 +75,5 @@ func (s *Server) CountSockets() int {
 }
 
 func (s *Server) ServeHTTP(writer http.ResponseWriter, request *http.Request) {
-	s.handler.ServeHTTP(writer, request)
+	s.handler.ServeHTTP(&upgradeWriter{ResponseWriter: writer}, request)
 }
