@@ -41,15 +41,16 @@ async function inviteToTeam(page: Page, displayName: string) {
 test('three students with different languages form a team and talk in its chat', async ({
   openApp,
 }) => {
+  test.slow(true, 'The flow loads the app on three phones.');
   const nameSuffix = randomInt(1_000_000);
   const founder = await registerUser();
   const linh = await registerUser({ displayName: `Linh ${nameSuffix}`, language: 'vi' });
   const mateo = await registerUser({ displayName: `Mateo ${nameSuffix}`, language: 'es' });
-  await saveProfile(linh, 'Mascot');
-  await saveProfile(mateo, 'Mascot');
+  await saveProfile(linh, 'Eastlakes');
+  await saveProfile(mateo, 'Eastlakes');
 
   const founderPage = await openApp(founder, '/roommates');
-  await publishProfileInEditor(founderPage, 'Mascot');
+  await publishProfileInEditor(founderPage, 'Eastlakes');
   await inviteToTeam(founderPage, linh.user.displayName);
   await inviteToTeam(founderPage, mateo.user.displayName);
   await expectNoSeriousAxeViolations(founderPage);
@@ -79,6 +80,6 @@ test('three students with different languages form a team and talk in its chat',
 
   // Profiles that stay visible would tie with those of the next run on the same server.
   for (const student of [founder, linh, mateo]) {
-    await saveProfile(student, 'Mascot', { visible: false });
+    await saveProfile(student, 'Eastlakes', { visible: false });
   }
 });

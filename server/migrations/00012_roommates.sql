@@ -13,6 +13,8 @@ CREATE INDEX roommate_profiles_newest_index ON roommate_profiles (saved_at, user
 CREATE INDEX roommate_profiles_budget_index ON roommate_profiles (budget_weekly_max) WHERE visible;
 CREATE INDEX roommate_profiles_move_in_index ON roommate_profiles (move_in) WHERE visible;
 CREATE INDEX roommate_profiles_tags_index ON roommate_profiles USING gin (suburb_ids, languages, lifestyle) WHERE visible;
+-- Serves the gender filter when few users match, which would otherwise read every profile.
+CREATE INDEX users_gender_index ON users (gender);
 
 -- Derived from the visible profiles, because an index on suburb_ids cannot return a suburb's newest profiles first.
 CREATE TABLE roommate_suburb_entries (
