@@ -5,7 +5,7 @@ import (
 	"time"
 
 	"verandah/server/internal/commute/estimate"
-	"verandah/server/internal/commute/geo"
+	"verandah/server/internal/geography"
 )
 
 // parameterSteps changes one parameter by one step, up (1) or down (-1).
@@ -43,7 +43,7 @@ func calibrateParameters(network *estimate.Network, references []referenceJourne
 func sumAbsoluteErrors(network *estimate.Network, references []referenceJourney, parameters estimate.Parameters) float64 {
 	sum := 0.0
 	for _, reference := range references {
-		if estimated := network.FindJourneys(reference.Origin, []geo.Point{reference.Destination}, parameters)[0]; estimated != nil {
+		if estimated := network.FindJourneys(reference.Origin, []geography.Point{reference.Destination}, parameters)[0]; estimated != nil {
 			sum += math.Abs(float64(estimated.Minutes - reference.TimetableMinutes))
 		}
 	}

@@ -13,9 +13,9 @@ import (
 
 	"verandah/server/internal/commute"
 	"verandah/server/internal/commute/estimate"
-	"verandah/server/internal/commute/geo"
 	"verandah/server/internal/commute/gtfs"
 	"verandah/server/internal/commute/transit"
+	"verandah/server/internal/geography"
 )
 
 const (
@@ -27,9 +27,9 @@ const (
 
 // referenceJourney is a timetabled journey that the estimate is scored against.
 type referenceJourney struct {
-	Origin           geo.Point `json:"origin"`
-	Destination      geo.Point `json:"destination"`
-	TimetableMinutes int       `json:"timetableMinutes"`
+	Origin           geography.Point `json:"origin"`
+	Destination      geography.Point `json:"destination"`
+	TimetableMinutes int             `json:"timetableMinutes"`
 }
 
 // evaluateEstimate scores the estimate against a feed, for random origins around each campus.
@@ -57,7 +57,7 @@ func evaluateEstimate(arguments []string) error {
 	random := rand.New(rand.NewPCG(*seed, 0))
 	var references []referenceJourney
 	for _, argument := range flags.Args()[2:] {
-		var campus geo.Point
+		var campus geography.Point
 		if _, err := fmt.Sscanf(argument, "%f,%f", &campus.Lat, &campus.Lng); err != nil {
 			return fmt.Errorf("campus %q is not LAT,LNG", argument)
 		}
@@ -68,31 +68,31 @@ func evaluateEstimate(arguments []string) error {
 
 // newOriginSampler draws uniformly from the disc around campus or, if isNearStops, from the
 // surroundings of a random stop in it. Stops follow housing; the disc includes parks and farmland.
-func newOriginSampler(feeds []*gtfs.Feed, campus geo.Point, isNearStops bool, random *rand.Rand) func() geo.Point {
-	var stops []geo.Point
+func newOriginSampler(feeds []*gtfs.Feed, campus geography.Point, isNearStops bool, random *rand.Rand) func() geography.Point {
+	var stops []geography.Point
 	for _, feed := range feeds {
 		for _, stop := range feed.Stops {
-			if geo.GetDistanceMetres(campus, stop.Point) <= originRadiusMetres {
+			if geography.GetDistanceMetres(campus, stop.Point) <= originRadiusMetres {
 				stops = append(stops, stop.Point)
 			}
 		}
 	}
-	return func() geo.Point {
+	return func() geography.Point {
 		centre, radiusMetres := campus, float64(originRadiusMetres)
 		if isNearStops && len(stops) > 0 {
 			centre, radiusMetres = stops[random.IntN(len(stops))], stopRadiusMetres
 		}
 		metres, bearing := radiusMetres*math.Sqrt(random.Float64()), 2*math.Pi*random.Float64()
-		return geo.OffsetPoint(centre, metres*math.Cos(bearing), metres*math.Sin(bearing))
+		return geography.OffsetPoint(centre, metres, bearing)
 	}
 }
 
 // sampleJourneys rejects origins without a timetabled journey, such as those in the sea.
-func sampleJourneys(timetable *transit.Timetable, campus geo.Point, originCount int, sampleOrigin func() geo.Point) []referenceJourney {
+func sampleJourneys(timetable *transit.Timetable, campus geography.Point, originCount int, sampleOrigin func() geography.Point) []referenceJourney {
 	var references []referenceJourney
 	for attempt := 0; len(references) < originCount && attempt < originCount*maxAttemptsPerOrigin; attempt++ {
 		origin := sampleOrigin()
-		if timetabled := timetable.FindJourneys(origin, []geo.Point{campus})[0]; timetabled != nil {
+		if timetabled := timetable.FindJourneys(origin, []geography.Point{campus})[0]; timetabled != nil {
 			references = append(references, referenceJourney{origin, campus, timetabled.Minutes})
 		}
 	}
@@ -122,10 +122,10 @@ func evaluateJourneys(arguments []string) error {
 	return scoreEstimate(references, false)
 }
 
-func parsePoint(latText, lngText string) (geo.Point, error) {
+func parsePoint(latText, lngText string) (geography.Point, error) {
 	lat, latError := strconv.ParseFloat(latText, 64)
 	lng, lngError := strconv.ParseFloat(lngText, 64)
-	return geo.Point{Lat: lat, Lng: lng}, errors.Join(latError, lngError)
+	return geography.Point{Lat: lat, Lng: lng}, errors.Join(latError, lngError)
 }
 
 func scoreEstimate(references []referenceJourney, shouldCalibrate bool) error {
@@ -142,7 +142,7 @@ func scoreEstimate(references []referenceJourney, shouldCalibrate bool) error {
 	var absoluteErrors []float64
 	errorSum := 0.0
 	for _, reference := range references {
-		estimated := network.FindJourneys(reference.Origin, []geo.Point{reference.Destination}, parameters)[0]
+		estimated := network.FindJourneys(reference.Origin, []geography.Point{reference.Destination}, parameters)[0]
 		if err := encoder.Encode(struct {
 			referenceJourney
 			Estimate *commute.Journey `json:"estimate"`

@@ -1,14 +1,14 @@
 package commute
 
 import (
-	"verandah/server/internal/commute/geo"
 	"verandah/server/internal/commute/journey"
+	"verandah/server/internal/geography"
 )
 
 // These aliases let callers import this package alone.
 type (
 	// Point is a WGS 84 coordinate in degrees.
-	Point = geo.Point
+	Point = geography.Point
 	// Journey is a door-to-door journey.
 	Journey = journey.Journey
 	// Leg is one walk or ride of a journey.

@@ -7,8 +7,13 @@ const earthRadiusMetres = 6_371_000
 
 // Point is a WGS 84 position in degrees.
 type Point struct {
-	Lat float64
-	Lng float64
+	Lat float64 `json:"lat"`
+	Lng float64 `json:"lng"`
+}
+
+// IsValid reports whether the position is in range. NaN is not.
+func (p Point) IsValid() bool {
+	return math.Abs(p.Lat) <= 90 && math.Abs(p.Lng) <= 180
 }
 
 // GetDistanceMetres returns the great-circle distance between two points.

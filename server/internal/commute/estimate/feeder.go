@@ -3,8 +3,8 @@ package estimate
 import (
 	"time"
 
-	"verandah/server/internal/commute/geo"
 	"verandah/server/internal/commute/journey"
+	"verandah/server/internal/geography"
 )
 
 // A feeder is a local bus that the tables do not list.
@@ -25,7 +25,7 @@ const (
 
 // door is one end of a journey.
 type door struct {
-	point geo.Point
+	point geography.Point
 	// nearbyStops are the stops within walking distance and the main stops within reach of a feeder.
 	nearbyStops []nearbyStop
 	// lineMetres is the distance to the nearest listed stop, at most maxLineMetres.
@@ -37,7 +37,7 @@ type nearbyStop struct {
 	metres    float64
 }
 
-func (network *Network) newDoor(point geo.Point) door {
+func (network *Network) newDoor(point geography.Point) door {
 	result := door{point: point, lineMetres: maxLineMetres}
 	for stopIndex, metres := range network.stopIndex.FindWithin(point, maxFeederMetres) {
 		result.lineMetres = min(result.lineMetres, metres)

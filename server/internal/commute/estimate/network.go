@@ -6,8 +6,8 @@ import (
 	"io/fs"
 	"time"
 
-	"verandah/server/internal/commute/geo"
 	"verandah/server/internal/commute/journey"
+	"verandah/server/internal/geography"
 )
 
 const maxTransferMetres = 600
@@ -19,11 +19,11 @@ var bundledTables embed.FS
 type Network struct {
 	stops     []stop
 	lines     []line
-	stopIndex *geo.Index
+	stopIndex *geography.Index
 }
 
 type stop struct {
-	point geo.Point
+	point geography.Point
 	// isMainStop is true for a stop of the tables. Only those are served by feeder buses.
 	isMainStop bool
 	transfers  []transfer
@@ -72,17 +72,17 @@ func NewNetwork(tables fs.FS) (*Network, error) {
 	return network, nil
 }
 
-func (network *Network) addStop(point geo.Point, isMainStop bool) int {
+func (network *Network) addStop(point geography.Point, isMainStop bool) int {
 	network.stops = append(network.stops, stop{point: point, isMainStop: isMainStop})
 	return len(network.stops) - 1
 }
 
 func (network *Network) connectStops() {
-	points := make([]geo.Point, len(network.stops))
+	points := make([]geography.Point, len(network.stops))
 	for stopIndex, networkStop := range network.stops {
 		points[stopIndex] = networkStop.point
 	}
-	network.stopIndex = geo.NewIndex(points)
+	network.stopIndex = geography.NewIndex(points)
 	for fromIndex := range network.stops {
 		from := &network.stops[fromIndex]
 		for toIndex, metres := range network.stopIndex.FindWithin(from.point, maxTransferMetres) {

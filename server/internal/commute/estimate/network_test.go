@@ -7,7 +7,6 @@ import (
 	"github.com/stretchr/testify/assert"
 	"github.com/stretchr/testify/require"
 
-	"verandah/server/internal/commute/geo"
 	"verandah/server/internal/commute/journey"
 	"verandah/server/internal/geography"
 )
@@ -29,7 +28,7 @@ func TestBundledLinesHavePlausibleSpeeds(t *testing.T) {
 		}
 		for index, to := range bundledLine.stops[1:] {
 			from := bundledLine.stops[index]
-			metres := geo.GetDistanceMetres(network.stops[from.stopIndex].point, network.stops[to.stopIndex].point)
+			metres := geography.GetDistanceMetres(network.stops[from.stopIndex].point, network.stops[to.stopIndex].point)
 			speedKPH := metres / 1000 / (to.offset - from.offset).Hours()
 
 			assert.True(t, 3 < speedKPH && speedKPH < maxSpeedKPH, "line %s runs at %.0f km/h from %v", bundledLine.name, speedKPH, network.stops[from.stopIndex].point)
@@ -42,9 +41,9 @@ func TestEveryCampusHasPlausibleJourneyFromEachDirection(t *testing.T) {
 	for _, campus := range geography.ListCampuses() {
 		for _, ring := range []struct{ metres, minMinutes, maxMinutes float64 }{{500, 2, 8}, {3000, 8, 47}, {10_000, 15, 100}} {
 			for bearing := 0.0; bearing < 2*math.Pi; bearing += math.Pi / 2 {
-				origin := geo.OffsetPoint(geo.Point(campus.Point), ring.metres*math.Cos(bearing), ring.metres*math.Sin(bearing))
+				origin := geography.OffsetPoint(campus.Point, ring.metres, bearing)
 
-				actual := network.FindJourneys(origin, []geo.Point{geo.Point(campus.Point)}, DefaultParameters)[0]
+				actual := network.FindJourneys(origin, []geography.Point{campus.Point}, DefaultParameters)[0]
 
 				require.NotNil(t, actual, campus.Name)
 				minutes := float64(actual.Minutes)
@@ -56,7 +55,7 @@ func TestEveryCampusHasPlausibleJourneyFromEachDirection(t *testing.T) {
 
 func TestCampusesWithoutStationAreReachedByListedBusOrTram(t *testing.T) {
 	network := readBundledNetwork(t)
-	for campusName, cityCentre := range map[string]geo.Point{
+	for campusName, cityCentre := range map[string]geography.Point{
 		"UNSW Kensington":               {Lat: -33.883, Lng: 151.206},
 		"Monash Clayton":                {Lat: -37.818, Lng: 144.967},
 		"La Trobe Melbourne (Bundoora)": {Lat: -37.818, Lng: 144.967},
@@ -67,7 +66,7 @@ func TestCampusesWithoutStationAreReachedByListedBusOrTram(t *testing.T) {
 			campus, exists := geography.FindCampusByName(campusName)
 			require.True(t, exists)
 
-			actual := network.FindJourneys(cityCentre, []geo.Point{geo.Point(campus.Point)}, DefaultParameters)[0]
+			actual := network.FindJourneys(cityCentre, []geography.Point{campus.Point}, DefaultParameters)[0]
 
 			lastRide := actual.Legs[len(actual.Legs)-2]
 			assert.Contains(t, []journey.Mode{journey.ModeBus, journey.ModeTram}, lastRide.Mode)

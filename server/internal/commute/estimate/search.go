@@ -5,8 +5,8 @@ import (
 	"slices"
 	"time"
 
-	"verandah/server/internal/commute/geo"
 	"verandah/server/internal/commute/journey"
+	"verandah/server/internal/geography"
 )
 
 const maxLineRideCount = 4
@@ -22,7 +22,7 @@ type search struct {
 }
 
 // FindJourneys returns one journey per destination, or nil where the network has none.
-func (network *Network) FindJourneys(origin geo.Point, destinations []geo.Point, parameters Parameters) []*journey.Journey {
+func (network *Network) FindJourneys(origin geography.Point, destinations []geography.Point, parameters Parameters) []*journey.Journey {
 	s := search{Network: network, parameters: parameters, origin: network.newDoor(origin), best: make([]*step, len(network.stops))}
 	s.reachFirstStops()
 	for range maxLineRideCount {
@@ -103,7 +103,7 @@ func (s *search) reachDestination(destination door) *step {
 
 // findDirectPath returns the cheapest path that uses no listed line, or nil.
 func (s *search) findDirectPath(destination door) *step {
-	metres := geo.GetDistanceMetres(s.origin.point, destination.point)
+	metres := geography.GetDistanceMetres(s.origin.point, destination.point)
 	if metres > maxDirectFeederMetres {
 		return nil
 	}

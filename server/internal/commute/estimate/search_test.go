@@ -9,17 +9,17 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"verandah/server/internal/commute/estimate"
-	"verandah/server/internal/commute/geo"
 	"verandah/server/internal/commute/journey"
+	"verandah/server/internal/geography"
 )
 
 const stopTable = "West, -34.9, 138.4\nCentre, -34.9, 138.6\nNorth, -34.7, 138.6\n"
 
 var (
-	west   = geo.Point{Lat: -34.9, Lng: 138.4}
-	centre = geo.Point{Lat: -34.9, Lng: 138.6}
-	north  = geo.Point{Lat: -34.7, Lng: 138.6}
-	remote = geo.Point{Lat: -30, Lng: 130}
+	west   = geography.Point{Lat: -34.9, Lng: 138.4}
+	centre = geography.Point{Lat: -34.9, Lng: 138.6}
+	north  = geography.Point{Lat: -34.7, Lng: 138.6}
+	remote = geography.Point{Lat: -30, Lng: 130}
 
 	parameters = estimate.Parameters{WaitFraction: 0.5, FeederWait: 4 * time.Minute, FeederWaitPerKM: time.Minute, FeederSpeedKPH: 12}
 )
@@ -28,15 +28,15 @@ func readNetwork(lineTable string) (*estimate.Network, error) {
 	return estimate.NewNetwork(fstest.MapFS{"city/stops.csv": {Data: []byte(stopTable)}, "city/lines.csv": {Data: []byte(lineTable)}})
 }
 
-func findJourney(t *testing.T, lineTable string, origin, destination geo.Point) *journey.Journey {
+func findJourney(t *testing.T, lineTable string, origin, destination geography.Point) *journey.Journey {
 	t.Helper()
 	network, err := readNetwork(lineTable)
 	require.NoError(t, err)
-	return network.FindJourneys(origin, []geo.Point{destination}, parameters)[0]
+	return network.FindJourneys(origin, []geography.Point{destination}, parameters)[0]
 }
 
 func TestJourneyWaitsHalfHeadwayForEachRide(t *testing.T) {
-	actual := findJourney(t, "train, T1, 10, West 0, Centre 20\nmetro, M1, 4, Centre 0, North 15", geo.OffsetPoint(west, 320, 0), north)
+	actual := findJourney(t, "train, T1, 10, West 0, Centre 20\nmetro, M1, 4, Centre 0, North 15", geography.OffsetPoint(west, 320, 0), north)
 
 	assert.Equal(t, &journey.Journey{
 		Minutes: 5 + 5 + 20 + 2 + 15, Source: journey.SourceEstimate, WalkingMinutes: 5, TransferCount: 1,
@@ -53,14 +53,14 @@ func TestLineRunsInBothDirections(t *testing.T) {
 }
 
 func TestOnlyStreetLinesStopBetweenMainStops(t *testing.T) {
-	midpoint := geo.Point{Lat: -34.9, Lng: 138.5}
+	midpoint := geography.Point{Lat: -34.9, Lng: 138.5}
 
 	assert.Contains(t, findJourney(t, "bus, 10, 10, West 0, Centre 20", midpoint, centre).Legs, journey.Leg{Mode: journey.ModeBus, Line: "10", Minutes: 10})
 	assert.Empty(t, findJourney(t, "busway, 10, 10, West 0, Centre 20", midpoint, centre).Legs[1].Line)
 }
 
 func TestFeederReachesLineBeyondWalkingDistance(t *testing.T) {
-	actual := findJourney(t, "train, T1, 10, West 0, Centre 20", geo.OffsetPoint(west, 3000, 0), centre)
+	actual := findJourney(t, "train, T1, 10, West 0, Centre 20", geography.OffsetPoint(west, 3000, 0), centre)
 
 	assert.Equal(t, []journey.Leg{
 		{Mode: journey.ModeWalk, Minutes: 5},
@@ -71,11 +71,11 @@ func TestFeederReachesLineBeyondWalkingDistance(t *testing.T) {
 }
 
 func TestRegionalCampusIsReachedByTownBus(t *testing.T) {
-	assert.Equal(t, 5+15+20+5, findJourney(t, "", geo.OffsetPoint(remote, 6000, 0), remote).Minutes)
+	assert.Equal(t, 5+15+20+5, findJourney(t, "", geography.OffsetPoint(remote, 6000, 0), remote).Minutes)
 }
 
 func TestNoJourneyBeyondRangeOfTownBus(t *testing.T) {
-	assert.Nil(t, findJourney(t, "", geo.OffsetPoint(remote, 31_000, 0), remote))
+	assert.Nil(t, findJourney(t, "", geography.OffsetPoint(remote, 31_000, 0), remote))
 }
 
 func TestJourneyToSamePointIsOneMinuteWalk(t *testing.T) {

@@ -11,8 +11,8 @@ import (
 	"strings"
 	"time"
 
-	"verandah/server/internal/commute/geo"
 	"verandah/server/internal/commute/journey"
+	"verandah/server/internal/geography"
 )
 
 // streetStopSpacingMetres separates the stops that are generated between a street line's main stops.
@@ -70,8 +70,8 @@ func readRows(tables fs.FS, fileName string, readRow func(row []string) error) e
 	return nil
 }
 
-func parseStop(row []string) (geo.Point, error) {
-	var point geo.Point
+func parseStop(row []string) (geography.Point, error) {
+	var point geography.Point
 	if _, err := fmt.Sscanf(strings.Join(row[1:], " "), "%f %f", &point.Lat, &point.Lng); err != nil {
 		return point, fmt.Errorf("stop %q: expected latitude and longitude: %w", row[0], err)
 	}
@@ -114,11 +114,11 @@ func (network *Network) addLine(row []string, stopIndexes map[string]int) error 
 
 func (network *Network) addStreetStops(from, to lineStop) []lineStop {
 	start, end := network.stops[from.stopIndex].point, network.stops[to.stopIndex].point
-	sectionCount := math.Round(geo.GetDistanceMetres(start, end) / streetStopSpacingMetres)
+	sectionCount := math.Round(geography.GetDistanceMetres(start, end) / streetStopSpacingMetres)
 	var streetStops []lineStop
 	for section := 1.0; section < sectionCount; section++ {
 		fraction := section / sectionCount
-		point := geo.Point{Lat: start.Lat + (end.Lat-start.Lat)*fraction, Lng: start.Lng + (end.Lng-start.Lng)*fraction}
+		point := geography.Point{Lat: start.Lat + (end.Lat-start.Lat)*fraction, Lng: start.Lng + (end.Lng-start.Lng)*fraction}
 		offset := from.offset + time.Duration(float64(to.offset-from.offset)*fraction)
 		streetStops = append(streetStops, lineStop{network.addStop(point, false), offset})
 	}

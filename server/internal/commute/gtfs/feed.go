@@ -4,8 +4,8 @@ package gtfs
 import (
 	"time"
 
-	"verandah/server/internal/commute/geo"
 	"verandah/server/internal/commute/journey"
+	"verandah/server/internal/geography"
 )
 
 // NoParent is the ParentIndex of a stop outside a station.
@@ -28,7 +28,7 @@ type Feed struct {
 // Stop is a stop, platform or station.
 type Stop struct {
 	ID          string
-	Point       geo.Point
+	Point       geography.Point
 	ParentIndex int
 }
 

@@ -8,7 +8,7 @@ import (
 	"strings"
 	"time"
 
-	"verandah/server/internal/commute/geo"
+	"verandah/server/internal/geography"
 )
 
 // excludedIndex marks an identifier that is defined but not routed on, such as a school route's trip.
@@ -61,7 +61,7 @@ func (p *parser) readStops() error {
 		}
 		lat, latError := strconv.ParseFloat(row[1], 64)
 		lng, lngError := strconv.ParseFloat(row[2], 64)
-		point := geo.Point{Lat: lat, Lng: lng}
+		point := geography.Point{Lat: lat, Lng: lng}
 		if latError != nil || lngError != nil || !point.IsValid() {
 			return fmt.Errorf("stop_lat %q and stop_lon %q are not a coordinate", row[1], row[2])
 		}

@@ -6,7 +6,7 @@ import (
 	"fmt"
 	"slices"
 
-	"verandah/server/internal/commute/geo"
+	"verandah/server/internal/geography"
 )
 
 const (
@@ -115,7 +115,7 @@ func (p *parser) interpolateTimes(stopTimes []StopTime) {
 	for index := 1; index <= lastIndex; index++ {
 		from, to := p.feed.Stops[stopTimes[index-1].StopIndex], p.feed.Stops[stopTimes[index].StopIndex]
 		// The minimum keeps the total above zero when stops share a coordinate.
-		cumulativeMetres[index] = cumulativeMetres[index-1] + max(geo.GetDistanceMetres(from.Point, to.Point), 1)
+		cumulativeMetres[index] = cumulativeMetres[index-1] + max(geography.GetDistanceMetres(from.Point, to.Point), 1)
 	}
 	start, end := stopTimes[0].Departure, stopTimes[lastIndex].Arrival
 	for index := 1; index < lastIndex; index++ {

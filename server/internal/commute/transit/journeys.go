@@ -4,8 +4,8 @@ import (
 	"slices"
 	"time"
 
-	"verandah/server/internal/commute/geo"
 	"verandah/server/internal/commute/journey"
+	"verandah/server/internal/geography"
 )
 
 const (
@@ -16,7 +16,7 @@ const (
 
 // FindJourneys leaves origin at the timetable's start, and returns one journey per destination. An
 // entry is nil unless both ends are within walking distance of a served stop and connected.
-func (t *Timetable) FindJourneys(origin geo.Point, destinations []geo.Point) []*journey.Journey {
+func (t *Timetable) FindJourneys(origin geography.Point, destinations []geography.Point) []*journey.Journey {
 	journeys := make([]*journey.Journey, len(destinations))
 	originWalks := t.findStopWalks(origin)
 	if len(originWalks) == 0 {
@@ -36,7 +36,7 @@ func (t *Timetable) FindJourneys(origin geo.Point, destinations []geo.Point) []*
 	return journeys
 }
 
-func (t *Timetable) findStopWalks(point geo.Point) []footpath {
+func (t *Timetable) findStopWalks(point geography.Point) []footpath {
 	var walks []footpath
 	for stop, metres := range t.stopIndex.FindWithin(point, journey.MaxStopWalkMetres) {
 		if t.isServed[stop] {
@@ -46,10 +46,10 @@ func (t *Timetable) findStopWalks(point geo.Point) []footpath {
 	return walks
 }
 
-func (s *search) chooseArrival(origin, destination geo.Point) label {
+func (s *search) chooseArrival(origin, destination geography.Point) label {
 	best := label{time: never}
 	destinationWalks := s.findStopWalks(destination)
-	if metres := geo.GetDistanceMetres(origin, destination); metres <= maxDirectWalkMetres && len(destinationWalks) > 0 {
+	if metres := geography.GetDistanceMetres(origin, destination); metres <= maxDirectWalkMetres && len(destinationWalks) > 0 {
 		best = label{getWalkingSeconds(metres), getWalkingSeconds(metres), noRide}
 	}
 	bestCost := best.time

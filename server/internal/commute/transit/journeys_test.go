@@ -5,24 +5,24 @@ import (
 
 	"github.com/stretchr/testify/assert"
 
-	"verandah/server/internal/commute/geo"
 	"verandah/server/internal/commute/journey"
+	"verandah/server/internal/geography"
 	"verandah/server/test/gtfstest"
 )
 
 var (
-	stopA = geo.Point{Lat: -34.9, Lng: 138.5}
-	stopC = geo.Point{Lat: -34.9, Lng: 138.6}
+	stopA = geography.Point{Lat: -34.9, Lng: 138.5}
+	stopC = geography.Point{Lat: -34.9, Lng: 138.6}
 )
 
-func findJourney(t *testing.T, origin, destination geo.Point, overrides gtfstest.Files) *journey.Journey {
+func findJourney(t *testing.T, origin, destination geography.Point, overrides gtfstest.Files) *journey.Journey {
 	t.Helper()
 	timetable, _ := buildTimetable(t, wednesday, overrides)
-	return timetable.FindJourneys(origin, []geo.Point{destination})[0]
+	return timetable.FindJourneys(origin, []geography.Point{destination})[0]
 }
 
 func TestJourneyIncludesWalkingAndWaiting(t *testing.T) {
-	actual := findJourney(t, geo.OffsetPoint(stopA, 320, 0), geo.OffsetPoint(stopC, 128, 0), gtfstest.Files{"stop_times.txt": changeAtB})
+	actual := findJourney(t, geography.OffsetPoint(stopA, 320, 0), geography.OffsetPoint(stopC, 128, 0), gtfstest.Files{"stop_times.txt": changeAtB})
 
 	assert.Equal(t, &journey.Journey{
 		Minutes: 32, Source: journey.SourceTimetable, WalkingMinutes: 7, TransferCount: 1,
@@ -54,12 +54,12 @@ func TestTripIsBoardedAtStopWithLeastWalking(t *testing.T) {
 }
 
 func TestShortJourneyIsWalked(t *testing.T) {
-	actual := findJourney(t, stopA, geo.OffsetPoint(stopA, 640, 0), nil)
+	actual := findJourney(t, stopA, geography.OffsetPoint(stopA, 640, 0), nil)
 
 	assert.Equal(t, []journey.Leg{{Mode: journey.ModeWalk, Minutes: 10}}, actual.Legs)
 }
 
 func TestNoJourneyBeyondWalkingDistanceOfServedStop(t *testing.T) {
-	assert.Nil(t, findJourney(t, geo.OffsetPoint(stopA, 1300, 0), stopC, nil))
-	assert.Nil(t, findJourney(t, stopA, geo.OffsetPoint(stopC, 1300, 0), nil))
+	assert.Nil(t, findJourney(t, geography.OffsetPoint(stopA, 1300, 0), stopC, nil))
+	assert.Nil(t, findJourney(t, stopA, geography.OffsetPoint(stopC, 1300, 0), nil))
 }

@@ -6,8 +6,8 @@ import (
 	"math"
 	"slices"
 
-	"verandah/server/internal/commute/geo"
 	"verandah/server/internal/commute/gtfs"
+	"verandah/server/internal/geography"
 )
 
 const (
@@ -22,8 +22,8 @@ type Network struct {
 	feeds []*gtfs.Feed
 	// stopOffsets holds the network index of each feed's first stop.
 	stopOffsets []int32
-	points      []geo.Point
-	stopIndex   *geo.Index
+	points      []geography.Point
+	stopIndex   *geography.Index
 	// footpaths lists the walks from each stop, and incomingFootpaths the walks to it.
 	footpaths, incomingFootpaths [][]footpath
 	// changeSeconds is the time needed to change vehicles at one stop.
@@ -43,7 +43,7 @@ func NewNetwork(feeds []*gtfs.Feed) *Network {
 			network.points = append(network.points, stop.Point)
 		}
 	}
-	network.stopIndex = geo.NewIndex(network.points)
+	network.stopIndex = geography.NewIndex(network.points)
 	network.footpaths = make([][]footpath, len(network.points))
 	network.changeSeconds = make([]int32, len(network.points))
 	for fromStop, point := range network.points {
@@ -106,7 +106,7 @@ func (n *Network) getTransferSeconds(transfer gtfs.Transfer, fromStop, toStop in
 	case transfer.Kind == gtfs.TransferTimed || fromStop == toStop:
 		return 0
 	default:
-		return getFootpathSeconds(geo.GetDistanceMetres(n.points[fromStop], n.points[toStop]))
+		return getFootpathSeconds(geography.GetDistanceMetres(n.points[fromStop], n.points[toStop]))
 	}
 }
 

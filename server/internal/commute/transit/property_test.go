@@ -8,10 +8,10 @@ import (
 
 	"github.com/stretchr/testify/require"
 
-	"verandah/server/internal/commute/geo"
 	"verandah/server/internal/commute/gtfs"
 	"verandah/server/internal/commute/journey"
 	"verandah/server/internal/commute/transit"
+	"verandah/server/internal/geography"
 )
 
 const (
@@ -36,7 +36,7 @@ func newDailyFeed() *gtfs.Feed {
 func generateFeed(random *rand.Rand) *gtfs.Feed {
 	feed := newDailyFeed()
 	for fromIndex := range generatedStopCount {
-		feed.Stops = append(feed.Stops, gtfs.Stop{Point: geo.Point{Lat: float64(fromIndex) / 10}, ParentIndex: gtfs.NoParent})
+		feed.Stops = append(feed.Stops, gtfs.Stop{Point: geography.Point{Lat: float64(fromIndex) / 10}, ParentIndex: gtfs.NoParent})
 		for toIndex := range generatedStopCount {
 			if random.IntN(15) == 0 {
 				feed.Transfers = append(feed.Transfers, gtfs.Transfer{FromIndex: fromIndex, ToIndex: toIndex, Kind: gtfs.TransferMinimumTime, MinimumSeconds: 60 * random.Int32N(4)})
@@ -137,7 +137,7 @@ func TestJourneyCostEqualsReferenceSearch(t *testing.T) {
 		rounds := findReferenceArrivals(feed, start)
 
 		for destination := 1; destination < generatedStopCount; destination++ {
-			actual := timetable.FindJourneys(feed.Stops[0].Point, []geo.Point{feed.Stops[destination].Point})[0]
+			actual := timetable.FindJourneys(feed.Stops[0].Point, []geography.Point{feed.Stops[destination].Point})[0]
 
 			require.Equal(t, rounds[len(rounds)-1][destination] < noArrival, actual != nil, "seed %d, destination %d", seed, destination)
 			if actual == nil || actual.TransferCount >= maxComparedRideCount {

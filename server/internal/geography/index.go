@@ -1,4 +1,4 @@
-package geo
+package geography
 
 import (
 	"cmp"
@@ -33,7 +33,7 @@ func NewIndex(points []Point) *Index {
 func (index *Index) FindWithin(centre Point, radiusMetres float64) iter.Seq2[int, float64] {
 	return func(yield func(int, float64) bool) {
 		// The margin keeps the bounding box larger than the circle on a sphere.
-		corner := OffsetPoint(centre, radiusMetres*1.01, radiusMetres*1.01)
+		corner := OffsetPoint(centre, radiusMetres*math.Sqrt2*1.01, math.Pi/4)
 		latRange, lngRange := corner.Lat-centre.Lat, corner.Lng-centre.Lng
 		firstIndex := sort.Search(len(index.entries), func(i int) bool { return index.entries[i].point.Lat >= centre.Lat-latRange })
 		for _, entry := range index.entries[firstIndex:] {
