@@ -30,6 +30,3 @@ CREATE TABLE device_tokens (
     token      text NOT NULL UNIQUE
 );
 CREATE INDEX device_tokens_user_index ON device_tokens (user_id);
-
--- +goose Down
-DROP TABLE device_tokens, muted_notification_categories, notifications;

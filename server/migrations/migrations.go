@@ -1,4 +1,5 @@
-// Package migrations holds the database schema as goose migrations.
+// Package migrations holds the database schema as goose migrations. They have no Down sections: a fault is
+// corrected by a later migration, or by restoring a backup.
 package migrations
 
 import (
@@ -28,6 +29,7 @@ func Apply(ctx context.Context, pool *sql.DB) error {
 		goose.WithSessionLocker(locker),
 		goose.WithGoMigrations(
 			goose.NewGoMigration(1, &goose.GoFunc{RunDB: createJobTables}, nil),
+			// This version must follow the SQL migrations that create the campuses and suburbs tables.
 			goose.NewGoMigration(16, &goose.GoFunc{RunTx: upsertGeography}, nil),
 		),
 	)
