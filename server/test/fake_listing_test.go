@@ -3,6 +3,7 @@ package test
 import (
 	"bytes"
 	"image/jpeg"
+	"maps"
 	"os"
 	"path/filepath"
 	"testing"
@@ -111,4 +112,23 @@ func TestApprovedEvidenceDoesNotHoldALaterEdit(t *testing.T) {
 	content["title"] = "Room in exchange for help in the garden"
 
 	assert.Equal(t, api.ListingStatusLive, host.EditListing(listing.ID, content).Status)
+}
+
+func TestLowRentIsCheckedAgainAfterAMoveOrARoomTypeChange(t *testing.T) {
+	server := testserver.New(t)
+	host, finalContent, _ := publishAmongLocalListings(server, 10, 300)
+	suburb := server.GetSuburb("Bathurst", model.StateNSW)
+
+	for name, firstValues := range map[string]testserver.Object{
+		"move":      {"suburbId": suburb.ID, "location": api.Coordinates{Lat: suburb.Lat, Lng: suburb.Lng}},
+		"room type": {"roomType": model.RoomShared},
+	} {
+		finalContent["rentWeekly"], finalContent["photos"] = 100, []uuid.UUID{host.UploadPhoto(model.MediaListingPhoto)}
+		firstContent := maps.Clone(finalContent)
+		maps.Copy(firstContent, firstValues)
+		listing := host.PublishListing(firstContent)
+		require.Equal(t, api.ListingStatusLive, listing.Status, name)
+
+		assert.True(t, host.EditListing(listing.ID, finalContent).IsInReview, name)
+	}
 }

@@ -8,7 +8,6 @@ import (
 
 	"verandah/server/api"
 	"verandah/server/internal/apperror"
-	"verandah/server/internal/inspection"
 	"verandah/server/internal/model"
 	"verandah/server/test/testserver"
 )
@@ -102,7 +101,7 @@ func TestInspectionRequestWithAnotherUsersIDIsRefused(t *testing.T) {
 func TestInspectionRequestsAreRateLimited(t *testing.T) {
 	server := testserver.New(t)
 	booking := server.CreateBooking()
-	for range inspection.MaxRequestsPerDay {
+	for range server.Dependencies.Limits.InspectionsPerDay {
 		request := testserver.Decode[api.Inspection](booking.Seeker.RequestSlot(booking.Slot.ID))
 		booking.Seeker.ChangeInspection(request.ID, "cancel").RequireSuccess()
 	}

@@ -90,6 +90,14 @@ func TestReceiptPDFIsStoredUnchanged(t *testing.T) {
 	assert.Equal(t, "application/pdf", actual.Header.Get("Content-Type"))
 }
 
+func TestReceiptOfTenPagesIsAccepted(t *testing.T) {
+	student := testserver.New(t).CreateUnverifiedStudent()
+
+	actual := student.PostMedia(model.MediaReceipt, mediafixture.RepeatPDF(t, receiptDirectory+matchingReceipt, 10))
+
+	assert.Equal(t, http.StatusCreated, actual.Status)
+}
+
 func TestHEICNamedAsJPEGIsRefusedWithItsFormat(t *testing.T) {
 	host := testserver.New(t).CreateVerifiedHost()
 
@@ -112,6 +120,7 @@ func TestUnusableUploadGetsItsCodeAndStoresNothing(t *testing.T) {
 		{model.MediaListingPhoto, []byte{}, apperror.ImageFormatUnsupported},
 		{model.MediaAvatar, []byte("%PDF-1.7"), apperror.ImageFormatUnsupported},
 		{model.MediaReceipt, []byte("plain text"), apperror.ReceiptFormatUnsupported},
+		{model.MediaReceipt, mediafixture.RepeatPDF(t, receiptDirectory+matchingReceipt, 11), apperror.ReceiptTooManyPages},
 		{model.MediaListingVideo, photo, apperror.VideoFormatUnsupported},
 		{model.MediaListingVideo, video[:len(video)/2], apperror.VideoCorrupt},
 		{model.MediaListingVideo, mediafixture.NewVideo(t, 181), apperror.VideoTooLong},

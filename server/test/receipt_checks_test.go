@@ -19,13 +19,14 @@ import (
 )
 
 const (
+	receiptDirectory = "../internal/bond/receipt/testdata/"
 	matchingReceipt  = "nsw_bond_1200.pdf"
 	excessiveReceipt = "nsw_bond_1300.pdf"
 )
 
 // newReceiptRequest uploads a receipt and returns a request with the terms NSW, $300 a week and a $1,200 bond.
 func newReceiptRequest(client *testserver.Client, fileName string) api.ReceiptCheckRequest {
-	content, err := os.ReadFile("../internal/bond/receipt/testdata/" + fileName)
+	content, err := os.ReadFile(receiptDirectory + fileName)
 	require.NoError(client.Server.T, err)
 	return api.ReceiptCheckRequest{
 		ID: uuid.New(), FileKey: client.UploadMedia(model.MediaReceipt, content),
@@ -235,7 +236,7 @@ func TestReceiptChecksArePagedNewestFirst(t *testing.T) {
 
 func TestReceiptChecksAreRateLimited(t *testing.T) {
 	student := testserver.New(t).CreateVerifiedStudent()
-	for range bond.MaxChecksPerHour {
+	for range student.Server.Dependencies.Limits.ReceiptChecksPerHour {
 		student.Post("/bond/receipts", newReceiptRequest(student, matchingReceipt)).RequireSuccess()
 	}
 

@@ -18,6 +18,7 @@ const FILE_ERROR_CODES: readonly ApiErrorCode[] = [
   'image_format_unsupported',
   'image_too_many_pixels',
   'receipt_format_unsupported',
+  'receipt_too_many_pages',
   'video_corrupt',
   'video_format_unsupported',
   'video_too_long',

@@ -85,6 +85,7 @@ errorCodes:
   - video_too_long
   - video_processing_failed
   - receipt_format_unsupported
+  - receipt_too_many_pages
   - upload_interrupted
   - storage_unavailable
   - media_unavailable

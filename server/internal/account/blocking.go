@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"verandah/server/internal/access"
 	"verandah/server/internal/apperror"
 	"verandah/server/internal/database"
 	"verandah/server/internal/model"
@@ -26,6 +27,9 @@ func (s *Service) BlockUser(ctx context.Context, blockerID, blockedID uuid.UUID)
 		return apperror.SelfBlock.Errorf("userId %s is the caller", blockedID)
 	}
 	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if err := access.LockUsers(tx, blockerID, blockedID); err != nil {
+			return err
+		}
 		insertion := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&model.Block{BlockerID: blockerID, BlockedID: blockedID})
 		if database.IsViolation(insertion.Error, "blocks_blocked_id_fkey") {
 			return apperror.NotFound.Errorf("userId %s does not exist", blockedID)

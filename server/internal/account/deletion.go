@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"verandah/server/internal/access"
 	"verandah/server/internal/model"
 	"verandah/server/internal/ratelimit"
 )
@@ -15,7 +16,7 @@ import (
 // for a suspended user, an HMAC of the phone. Foreign keys remove the rows that need no other step.
 func (s *Service) DeleteAccount(ctx context.Context, userID uuid.UUID) error {
 	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		user, err := lockUser(tx, userID)
+		user, err := access.LockUser(tx, userID)
 		if err != nil {
 			return err
 		}

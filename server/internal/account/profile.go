@@ -6,6 +6,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"verandah/server/internal/access"
 	"verandah/server/internal/apperror"
 	"verandah/server/internal/geography"
 	"verandah/server/internal/input"
@@ -57,7 +58,7 @@ func (s *Service) SetPhoto(ctx context.Context, userID uuid.UUID, key *uuid.UUID
 func (s *Service) changeUser(ctx context.Context, userID uuid.UUID, change func(*gorm.DB, *model.User) error) (*model.User, error) {
 	var user *model.User
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
-		if user, err = lockUser(tx, userID); err != nil {
+		if user, err = access.LockUser(tx, userID); err != nil {
 			return err
 		}
 		if err := change(tx, user); err != nil {

@@ -6,13 +6,14 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"verandah/server/internal/access"
 	"verandah/server/internal/apperror"
 )
 
 // SuspendUser hides a user's listings and profile, cancels their inspections and signs them out everywhere.
 // Suspending a suspended user changes nothing.
 func (s *Service) SuspendUser(tx *gorm.DB, userID uuid.UUID) error {
-	user, err := lockUser(tx, userID)
+	user, err := access.LockUser(tx, userID)
 	if err != nil || user.SuspendedAt != nil {
 		return err
 	}
@@ -30,7 +31,7 @@ func (s *Service) SuspendUser(tx *gorm.DB, userID uuid.UUID) error {
 
 // LiftSuspension makes a suspended user's listings and profile visible again.
 func (s *Service) LiftSuspension(tx *gorm.DB, userID uuid.UUID) error {
-	user, err := lockUser(tx, userID)
+	user, err := access.LockUser(tx, userID)
 	if err != nil {
 		return err
 	}

@@ -44,15 +44,15 @@ func newServices(dependencies Dependencies, db *gorm.DB, jobs *job.Queue) httpap
 		Notifications: services.Notifications, Reports: services.Reports,
 	}
 	services.Inspections = &inspection.Service{
-		DB: db, Clock: dependencies.Clock,
+		DB: db, Clock: dependencies.Clock, Limits: dependencies.Limits,
 		Notifications: services.Notifications,
 	}
 	services.Listings = &listing.Service{
-		DB: db, Clock: dependencies.Clock, Jobs: jobs, Router: dependencies.Router, Translator: dependencies.Translator,
+		DB: db, Clock: dependencies.Clock, Jobs: jobs, Limits: dependencies.Limits, Router: dependencies.Router, Translator: dependencies.Translator,
 		Media: services.Media, Notifications: services.Notifications, Inspections: services.Inspections,
 	}
 	services.Verification = &verification.Service{
-		DB: db, Clock: dependencies.Clock, Limits: dependencies.Limits, MailSender: dependencies.MailSender,
+		DB: db, Clock: dependencies.Clock, MailSender: dependencies.MailSender,
 		Auth: services.Auth, Media: services.Media,
 	}
 	services.Roommates = &roommate.Service{

@@ -13,6 +13,7 @@ var (
 	VideoTooLong             = define("video_too_long", http.StatusUnprocessableEntity)
 	VideoProcessingFailed    = define("video_processing_failed", http.StatusUnprocessableEntity)
 	ReceiptFormatUnsupported = define("receipt_format_unsupported", http.StatusUnsupportedMediaType)
+	ReceiptTooManyPages      = define("receipt_too_many_pages", http.StatusUnprocessableEntity)
 	UploadInterrupted        = define("upload_interrupted", http.StatusBadRequest)
 	StorageUnavailable       = define("storage_unavailable", http.StatusServiceUnavailable)
 	MediaUnavailable         = define("media_unavailable", http.StatusUnprocessableEntity)

@@ -13,9 +13,6 @@ import (
 	"verandah/server/internal/ratelimit"
 )
 
-// MaxChecksPerHour limits each user, because all users share the text recognition workers.
-const MaxChecksPerHour = 20
-
 // CheckRequest names an uploaded receipt and either a listing or typed terms to check it against.
 type CheckRequest struct {
 	ID         uuid.UUID
@@ -50,7 +47,7 @@ func (s *Service) insertCheck(tx *gorm.DB, userID uuid.UUID, request CheckReques
 	} else if err != nil {
 		return err
 	}
-	counter := ratelimit.Counter{Key: "receipts:" + userID.String(), Limit: MaxChecksPerHour, Window: time.Hour}
+	counter := ratelimit.Counter{Key: "receipts:" + userID.String(), Limit: s.Limits.ReceiptChecksPerHour, Window: time.Hour}
 	if err := ratelimit.Consume(tx, counter); err != nil {
 		return err
 	}

@@ -15,11 +15,7 @@ import (
 
 // writeProblem responds with err as RFC 9457 problem details and ends the request.
 func writeProblem(c *gin.Context, err error) {
-	applicationError := apperror.From(err)
-	isInterrupted := errors.Is(err, context.DeadlineExceeded) || errors.Is(err, context.Canceled)
-	if applicationError.Code == apperror.Internal && (isInterrupted || database.IsUnavailable(err)) {
-		applicationError = apperror.ServiceUnavailable.Errorf("a service that this operation needs is unavailable").WithCause(err)
-	}
+	applicationError := classifyError(err)
 	c.Set(errorKey, applicationError)
 	c.Abort()
 	if c.Writer.Written() {
@@ -41,6 +37,20 @@ func writeProblem(c *gin.Context, err error) {
 			return api.FieldError{Field: field.Field, Code: api.ErrorCode(field.Code), Parameters: newErrorParameters(field.Parameters)}
 		}),
 	})
+}
+
+// classifyError gives a code to the failures that any statement can meet.
+func classifyError(err error) *apperror.Error {
+	switch applicationError := apperror.From(err); {
+	case applicationError.Code != apperror.Internal:
+		return applicationError
+	case errors.Is(err, context.DeadlineExceeded), errors.Is(err, context.Canceled), database.IsUnavailable(err):
+		return apperror.ServiceUnavailable.Errorf("a service that this operation needs is unavailable").WithCause(err)
+	case database.IsMissingReference(err):
+		return apperror.NotFound.Errorf("an account or listing was deleted during the request").WithCause(err)
+	default:
+		return applicationError
+	}
 }
 
 // writeMalformedRequest discards the decoder's error, which quotes the request.

@@ -19,7 +19,7 @@ func (h *Handler) RequestStudentEmailCode(ctx context.Context, request api.Reque
 	if err != nil {
 		return nil, err
 	}
-	return api.RequestStudentEmailCode200JSONResponse{Email: email, ResendAfterSeconds: int(h.Verification.Limits.CodeResendDelay.Seconds())}, nil
+	return api.RequestStudentEmailCode200JSONResponse{Email: email, ResendAfterSeconds: int(h.Auth.Limits.CodeResendDelay.Seconds())}, nil
 }
 
 func (h *Handler) ConfirmStudentEmail(ctx context.Context, request api.ConfirmStudentEmailRequestObject) (api.ConfirmStudentEmailResponseObject, error) {

@@ -96,11 +96,11 @@ func loadRelations(db *gorm.DB, details []Detail) ([]Detail, error) {
 		listingIDs = append(listingIDs, detail.ListingID)
 		userIDs = append(userIDs, detail.HostID, detail.SeekerID)
 	}
-	listingsByID, err := findByIDs(db, listingIDs, func(listing *model.Listing) uuid.UUID { return listing.ID })
+	listingsByID, err := database.FindByIDs(db, listingIDs, func(listing *model.Listing) uuid.UUID { return listing.ID })
 	if err != nil {
 		return nil, err
 	}
-	usersByID, err := findByIDs(db, userIDs, func(user *model.User) uuid.UUID { return user.ID })
+	usersByID, err := database.FindByIDs(db, userIDs, func(user *model.User) uuid.UUID { return user.ID })
 	if err != nil {
 		return nil, err
 	}
@@ -113,18 +113,6 @@ func loadRelations(db *gorm.DB, details []Detail) ([]Detail, error) {
 		}
 	}
 	return loaded, nil
-}
-
-func findByIDs[Row any](db *gorm.DB, ids []uuid.UUID, getID func(*Row) uuid.UUID) (map[uuid.UUID]*Row, error) {
-	var rows []*Row
-	if err := db.Find(&rows, "id IN ?", ids).Error; err != nil {
-		return nil, fmt.Errorf("read %T of inspections: %w", rows, err)
-	}
-	rowsByID := make(map[uuid.UUID]*Row, len(rows))
-	for _, row := range rows {
-		rowsByID[getID(row)] = row
-	}
-	return rowsByID, nil
 }
 
 func (d *Detail) getPartyIDs() []uuid.UUID {

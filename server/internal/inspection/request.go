@@ -17,9 +17,6 @@ import (
 	"verandah/server/internal/ratelimit"
 )
 
-// MaxRequestsPerDay keeps a seeker from flooding a host with notifications by requesting and cancelling.
-const MaxRequestsPerDay = 30
-
 // RequestInspection requests a slot of a live listing. Repeating inspectionID returns the stored inspection.
 func (s *Service) RequestInspection(ctx context.Context, seekerID, inspectionID, slotID uuid.UUID) (*Detail, error) {
 	var detail *Detail
@@ -81,7 +78,7 @@ func (s *Service) insertRequest(tx *gorm.DB, inspection *model.Inspection) (*Det
 		return nil, fmt.Errorf("insert inspectionId %s: %w", inspection.ID, err)
 	}
 
-	counter := ratelimit.Counter{Key: "inspection_requests:" + inspection.SeekerID.String(), Limit: MaxRequestsPerDay, Window: 24 * time.Hour}
+	counter := ratelimit.Counter{Key: "inspection_requests:" + inspection.SeekerID.String(), Limit: s.Limits.InspectionsPerDay, Window: 24 * time.Hour}
 	if err := ratelimit.Consume(tx, counter); err != nil {
 		return nil, err
 	}

@@ -16,6 +16,7 @@ import (
 	"verandah/server/internal/job"
 	"verandah/server/internal/model"
 	"verandah/server/internal/notification"
+	"verandah/server/internal/ratelimit"
 )
 
 // ScheduledJobName names the job that expires, completes and reminds of inspections.
@@ -31,6 +32,7 @@ const (
 type Service struct {
 	DB            *gorm.DB
 	Clock         clock.Clock
+	Limits        ratelimit.Limits
 	Notifications *notification.Service
 }
 

@@ -1,10 +1,10 @@
 package listing
 
 import (
-	"cmp"
 	"context"
 	"fmt"
 	"slices"
+	"time"
 
 	"github.com/google/uuid"
 	"github.com/lib/pq"
@@ -12,9 +12,8 @@ import (
 	"gorm.io/gorm/clause"
 
 	"verandah/server/internal/apperror"
-	"verandah/server/internal/geography"
-	"verandah/server/internal/input"
 	"verandah/server/internal/model"
+	"verandah/server/internal/ratelimit"
 )
 
 // Edit is a listing's complete new content.
@@ -57,19 +56,30 @@ func (s *Service) DuplicateListing(ctx context.Context, host *model.User, source
 
 // upsertOwnListing is changeOwnListing for a listing that starts as an empty draft, with a zero UpdatedAt, if it is new.
 func (s *Service) upsertOwnListing(ctx context.Context, host *model.User, listingID uuid.UUID, change listingChange) (*HostListing, error) {
-	draft := model.Listing{
-		ID: listingID, HostID: host.ID, Status: model.ListingDraft, Language: host.Language,
-		ListingContent: normalizeContent(model.ListingContent{}),
-	}
 	var changed *HostListing
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
-		if err := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&draft).Error; err != nil {
-			return fmt.Errorf("create listingId %s: %w", listingID, err)
+		if err := s.insertDraft(tx, host, listingID); err != nil {
+			return err
 		}
 		changed, err = s.applyHostChange(tx, host.ID, listingID, change)
 		return err
 	})
 	return changed, err
+}
+
+// insertDraft does nothing if listingID exists.
+func (s *Service) insertDraft(tx *gorm.DB, host *model.User, listingID uuid.UUID) error {
+	insertion := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&model.Listing{
+		ID: listingID, HostID: host.ID, Status: model.ListingDraft, Language: host.Language,
+		ListingContent: normalizeContent(model.ListingContent{}),
+	})
+	if insertion.Error != nil {
+		return fmt.Errorf("create listingId %s: %w", listingID, insertion.Error)
+	}
+	if insertion.RowsAffected == 0 {
+		return nil
+	}
+	return ratelimit.Consume(tx, ratelimit.Counter{Key: "listings:" + host.ID.String(), Limit: s.Limits.ListingsPerDay, Window: 24 * time.Hour})
 }
 
 func (s *Service) applyEdit(tx *gorm.DB, host *model.User, listing *model.Listing, edit Edit) error {
@@ -80,6 +90,8 @@ func (s *Service) applyEdit(tx *gorm.DB, host *model.User, listing *model.Listin
 	}
 	if listing.Title != previous.Title || listing.Description != previous.Description {
 		listing.Language = host.Language
+	}
+	if !slices.Equal(listTextParts(listing), listTextParts(&previous)) {
 		if err := tx.Delete(&model.ListingTranslation{}, "listing_id = ?", listing.ID).Error; err != nil {
 			return fmt.Errorf("delete translations of listingId %s: %w", listing.ID, err)
 		}
@@ -91,6 +103,10 @@ func (s *Service) applyEdit(tx *gorm.DB, host *model.User, listing *model.Listin
 		if err := checkAddressUnlocked(tx, listing.ID); err != nil {
 			return err
 		}
+	}
+	if hasMoved || listing.RoomType != previous.RoomType {
+		// The rent was cleared against the median of another area or room type.
+		listing.ClearedRentWeekly = 0
 	}
 	addedPhotos := subtractKeys(listing.GetPhotoKeys(), previous.GetPhotoKeys())
 	if err := s.Media.Attach(tx, host.ID, model.MediaListingPhoto, addedPhotos...); err != nil {
@@ -111,46 +127,6 @@ func (s *Service) applyEdit(tx *gorm.DB, host *model.User, listing *model.Listin
 	default:
 		return prepareForDisplay(tx, listing)
 	}
-}
-
-func normalizeContent(content model.ListingContent) model.ListingContent {
-	content.Title = input.CleanLine(content.Title)
-	content.Description = input.TrimText(content.Description)
-	content.BillsNote = input.CleanLine(content.BillsNote)
-	content.AddressLine = input.CleanLine(content.AddressLine)
-	content.RoomType = cmp.Or(content.RoomType, model.RoomPrivate)
-	content.HouseholdGender = cmp.Or(content.HouseholdGender, model.HouseholdMixed)
-	if content.BillsIncluded {
-		content.BillsWeeklyEstimate = nil
-	}
-	// cleanLines also turns nil, which the driver would store as NULL, into an empty array.
-	for _, lines := range []*pq.StringArray{&content.HouseRules, &content.HouseRulePresets, &content.Amenities, &content.Photos} {
-		*lines = cleanLines(*lines)
-	}
-	return content
-}
-
-// cleanLines drops empty and repeated lines.
-func cleanLines(lines []string) pq.StringArray {
-	cleaned := pq.StringArray{}
-	for _, line := range lines {
-		if line = input.CleanLine(line); line != "" && !slices.Contains(cleaned, line) {
-			cleaned = append(cleaned, line)
-		}
-	}
-	return cleaned
-}
-
-func copySuburb(listing *model.Listing) error {
-	var suburb geography.Suburb
-	if listing.SuburbID != nil {
-		var isFound bool
-		if suburb, isFound = geography.FindSuburb(*listing.SuburbID); !isFound {
-			return apperror.NewValidationError(apperror.FieldError{Field: "suburbId", Code: apperror.FieldInvalid})
-		}
-	}
-	listing.Suburb, listing.State, listing.Postcode = suburb.Name, suburb.State, suburb.Postcode
-	return nil
 }
 
 // checkAddressUnlocked keeps a seeker who confirmed an inspection of one address from reading another.

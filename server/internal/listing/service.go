@@ -18,6 +18,7 @@ import (
 	"verandah/server/internal/media"
 	"verandah/server/internal/model"
 	"verandah/server/internal/notification"
+	"verandah/server/internal/ratelimit"
 	"verandah/server/internal/translation"
 )
 
@@ -26,6 +27,7 @@ type Service struct {
 	DB            *gorm.DB
 	Clock         clock.Clock
 	Jobs          *job.Queue
+	Limits        ratelimit.Limits
 	Router        *commute.Router
 	Translator    translation.Translator
 	Media         *media.Service

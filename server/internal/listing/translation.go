@@ -42,7 +42,7 @@ func (s *Service) TranslateListing(ctx context.Context, reader *model.User, list
 	if err != nil {
 		return Translation{}, err
 	}
-	originals := append([]string{listing.Title, listing.Description, listing.BillsNote}, listing.HouseRules...)
+	originals := listTextParts(listing)
 	parts, isComplete := originals, true
 	if reader.Language != listing.Language {
 		if parts, isComplete, err = s.translateParts(ctx, listing, originals, reader.Language); err != nil {
@@ -57,6 +57,10 @@ func (s *Service) TranslateListing(ctx context.Context, reader *model.User, list
 		translation.Status = TranslationNotNeeded
 	}
 	return translation, nil
+}
+
+func listTextParts(listing *model.Listing) []string {
+	return append([]string{listing.Title, listing.Description, listing.BillsNote}, listing.HouseRules...)
 }
 
 // translateParts caches each part under the hash of its original, so an edit never shows an outdated translation.

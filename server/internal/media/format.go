@@ -7,6 +7,7 @@ import (
 	"github.com/gabriel-vasile/mimetype"
 
 	"verandah/server/internal/apperror"
+	"verandah/server/internal/media/pdf"
 	"verandah/server/internal/media/photo"
 	"verandah/server/internal/media/video"
 	"verandah/server/internal/model"
@@ -83,15 +84,19 @@ func detectContentType(path string, rules formatRules) (string, error) {
 	return detected.String(), nil
 }
 
-// convertContentError gives the photo and video packages' refusals their API codes. It returns other errors unchanged.
+// codeByRefusal gives the photo, video and pdf packages' refusals their API codes.
+var codeByRefusal = map[error]apperror.Code{
+	photo.ErrCorrupt:       apperror.ImageCorrupt,
+	photo.ErrAnimated:      apperror.ImageFormatUnsupported,
+	photo.ErrTooManyPixels: apperror.ImageTooManyPixels,
+	video.ErrCorrupt:       apperror.VideoCorrupt,
+	video.ErrTooLong:       apperror.VideoTooLong,
+	pdf.ErrTooManyPages:    apperror.ReceiptTooManyPages,
+}
+
+// convertContentError applies codeByRefusal. It returns other errors unchanged.
 func convertContentError(err error) error {
-	for refusal, code := range map[error]apperror.Code{
-		photo.ErrCorrupt:       apperror.ImageCorrupt,
-		photo.ErrAnimated:      apperror.ImageFormatUnsupported,
-		photo.ErrTooManyPixels: apperror.ImageTooManyPixels,
-		video.ErrCorrupt:       apperror.VideoCorrupt,
-		video.ErrTooLong:       apperror.VideoTooLong,
-	} {
+	for refusal, code := range codeByRefusal {
 		if errors.Is(err, refusal) {
 			return code.Errorf("%s", refusal)
 		}
@@ -103,6 +108,7 @@ func convertContentError(err error) error {
 func IsContentError(err error) bool {
 	return err != nil && slices.Contains([]apperror.Code{
 		apperror.FileTooLarge, apperror.ImageFormatUnsupported, apperror.ImageCorrupt, apperror.ImageTooManyPixels,
-		apperror.VideoFormatUnsupported, apperror.VideoCorrupt, apperror.VideoTooLong, apperror.ReceiptFormatUnsupported,
+		apperror.VideoFormatUnsupported, apperror.VideoCorrupt, apperror.VideoTooLong,
+		apperror.ReceiptFormatUnsupported, apperror.ReceiptTooManyPages,
 	}, apperror.From(err).Code)
 }

@@ -6,7 +6,7 @@ import (
 	"strings"
 )
 
-var requiredPrograms = []string{"ffmpeg", "ffprobe", "tesseract", "pdftotext", "pdftoppm"}
+var requiredPrograms = []string{"ffmpeg", "ffprobe", "tesseract", "pdfinfo", "pdftotext", "pdftoppm"}
 
 // CheckPrograms returns an error that names each video or receipt program missing from PATH.
 func CheckPrograms() error {

@@ -18,7 +18,7 @@ func setPathToPrograms(t *testing.T, names ...string) {
 }
 
 func TestCheckProgramsNamesOnlyMissingPrograms(t *testing.T) {
-	setPathToPrograms(t, "ffmpeg", "ffprobe", "pdftotext")
+	setPathToPrograms(t, "ffmpeg", "ffprobe", "pdfinfo", "pdftotext")
 
 	assert.ErrorContains(t, CheckPrograms(), "PATH: tesseract, pdftoppm;")
 }

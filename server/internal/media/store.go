@@ -12,6 +12,7 @@ import (
 	"gorm.io/gorm/clause"
 
 	"verandah/server/internal/apperror"
+	"verandah/server/internal/media/pdf"
 	"verandah/server/internal/media/photo"
 	"verandah/server/internal/media/video"
 	"verandah/server/internal/model"
@@ -126,6 +127,9 @@ func (s *Service) writeContent(ctx context.Context, row *model.Media, spool *spo
 		row.Status, row.ContentType, row.ByteCount, row.DurationSec = model.MediaProcessing, contentTypeMP4, spool.byteCount, properties.DurationSeconds
 		return s.writeVariant(ctx, row.StorageID, variantOriginal, contentType, spool)
 	case contentType == contentTypePDF:
+		if err := pdf.CheckPageCount(ctx, spool.Name()); err != nil {
+			return err
+		}
 		row.ContentType, row.ByteCount = contentTypePDF, spool.byteCount
 		return s.writeVariant(ctx, row.StorageID, VariantFull, contentType, spool)
 	default:

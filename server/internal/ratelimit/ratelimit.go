@@ -23,6 +23,11 @@ type Limits struct {
 	UploadsPerHour        int
 	ReportsPerDay         int
 	InvitationsPerDay     int
+	ListingsPerDay        int
+	// InspectionsPerDay keeps a seeker from flooding a host with notifications by requesting and cancelling.
+	InspectionsPerDay int
+	// ReceiptChecksPerHour protects the text recognition workers, which all users share.
+	ReceiptChecksPerHour int
 }
 
 // GetDefaultLimits returns the production limits.
@@ -38,6 +43,9 @@ func GetDefaultLimits() Limits {
 		UploadsPerHour:        200,
 		ReportsPerDay:         50,
 		InvitationsPerDay:     30,
+		ListingsPerDay:        50,
+		InspectionsPerDay:     30,
+		ReceiptChecksPerHour:  20,
 	}
 }
 

@@ -9,6 +9,7 @@ import (
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
 
+	"verandah/server/internal/access"
 	"verandah/server/internal/apperror"
 	"verandah/server/internal/database"
 	"verandah/server/internal/event"
@@ -49,7 +50,7 @@ func (s *Service) DecideIDSubmission(tx *gorm.DB, decision IDDecision) (model.ID
 	if submission.UserID == decision.ModeratorID {
 		return submission, apperror.Forbidden.Errorf("submission %s is the moderator's own", submission.ID)
 	}
-	user, err := lockUser(tx, submission.UserID)
+	user, err := access.LockUser(tx, submission.UserID)
 	if err != nil {
 		return submission, err
 	}

@@ -2,13 +2,13 @@ package verification
 
 import (
 	"context"
-	"fmt"
 	"slices"
 	"unicode/utf8"
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"verandah/server/internal/access"
 	"verandah/server/internal/apperror"
 	"verandah/server/internal/database"
 	"verandah/server/internal/input"
@@ -38,7 +38,7 @@ func (s *Service) SubmitID(ctx context.Context, userID uuid.UUID, form IDForm) (
 	}
 
 	err = s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		user, err := lockUser(tx, userID)
+		user, err := access.LockUser(tx, userID)
 		if err != nil {
 			return err
 		}
@@ -118,15 +118,6 @@ func parseIDForm(userID uuid.UUID, form IDForm) (model.IDSubmission, error) {
 		SelfieKey:    &form.SelfieKey,
 		Status:       model.IDStatusPending,
 	}, nil
-}
-
-// lockUser serialises a user's submissions, decisions and profile changes.
-func lockUser(tx *gorm.DB, userID uuid.UUID) (*model.User, error) {
-	var user model.User
-	if err := tx.Clauses(database.ForUpdate).Take(&user, "id = ?", userID).Error; err != nil {
-		return nil, database.ReplaceNotFound(fmt.Errorf("lock user: %w", err), apperror.NotFound.Errorf("user %s does not exist", userID))
-	}
-	return &user, nil
 }
 
 // setUnverifiedStatus leaves a verified user unchanged, because their submission is only a name change.

@@ -9,14 +9,12 @@ import (
 	"verandah/server/internal/job"
 	"verandah/server/internal/media"
 	"verandah/server/internal/notification"
-	"verandah/server/internal/ratelimit"
 )
 
 // Service manages verification.
 type Service struct {
 	DB         *gorm.DB
 	Clock      clock.Clock
-	Limits     ratelimit.Limits
 	MailSender notification.MailSender
 	Auth       *auth.Service
 	Media      *media.Service

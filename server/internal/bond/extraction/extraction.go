@@ -16,7 +16,6 @@ import (
 // Limits of one document.
 const (
 	MaxFileBytes  = 15 << 20
-	MaxPageCount  = 10
 	maxPixelCount = 50_000_000
 	// A PDF can inflate to any amount of text; ten dense pages are about 100 KB.
 	maxTextBytes = 256 << 10
@@ -24,10 +23,9 @@ const (
 
 // Errors that the content of a document causes. A retry gives the same error.
 var (
-	ErrEncrypted    = errors.New("document is encrypted")
-	ErrCorrupt      = errors.New("document is corrupt or is not a PDF, JPEG, PNG or WebP file")
-	ErrTooLarge     = errors.New("document exceeds MaxFileBytes or maxPixelCount")
-	ErrTooManyPages = errors.New("document exceeds MaxPageCount")
+	ErrEncrypted = errors.New("document is encrypted")
+	ErrCorrupt   = errors.New("document is corrupt or is not a PDF, JPEG, PNG or WebP file")
+	ErrTooLarge  = errors.New("document exceeds MaxFileBytes or maxPixelCount")
 )
 
 // Pass is the outcome of one attempt to read a document.

@@ -7,6 +7,8 @@ import (
 	"os/exec"
 	"strconv"
 	"strings"
+
+	"verandah/server/internal/media/pdf"
 )
 
 const (
@@ -45,14 +47,14 @@ func extractPDF(ctx context.Context, content []byte, yield func(Pass) bool) erro
 
 // extractTextLayer returns the text of each page. It reads one page past the limit to detect an excess.
 func extractTextLayer(ctx context.Context, content []byte) ([]string, error) {
-	output, err := runCommand(ctx, content, "pdftotext", "-layout", "-l", strconv.Itoa(MaxPageCount+1), "-", "-")
+	output, err := runCommand(ctx, content, "pdftotext", "-layout", "-l", strconv.Itoa(pdf.MaxPageCount+1), "-", "-")
 	if err != nil {
 		return nil, classifyPopplerError(err)
 	}
 	// A form feed ends each page.
 	pageTexts := strings.Split(strings.TrimSuffix(string(output), "\f"), "\f")
-	if len(pageTexts) > MaxPageCount {
-		return nil, ErrTooManyPages
+	if len(pageTexts) > pdf.MaxPageCount {
+		return nil, pdf.ErrTooManyPages
 	}
 	return pageTexts, nil
 }

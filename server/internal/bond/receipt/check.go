@@ -8,6 +8,7 @@ import (
 	"time"
 
 	"verandah/server/internal/bond/extraction"
+	"verandah/server/internal/media/pdf"
 	"verandah/server/internal/model"
 )
 
@@ -23,11 +24,11 @@ type Expectation struct {
 }
 
 var findingCodeByError = map[error]string{
-	extraction.ErrEncrypted:    FindingFileEncrypted,
-	extraction.ErrCorrupt:      FindingFileCorrupt,
-	extraction.ErrTooLarge:     FindingFileTooLarge,
-	extraction.ErrTooManyPages: FindingTooManyPages,
-	context.DeadlineExceeded:   FindingCheckFailed,
+	extraction.ErrEncrypted:  FindingFileEncrypted,
+	extraction.ErrCorrupt:    FindingFileCorrupt,
+	extraction.ErrTooLarge:   FindingFileTooLarge,
+	pdf.ErrTooManyPages:      FindingTooManyPages,
+	context.DeadlineExceeded: FindingCheckFailed,
 }
 
 // CheckFile reads content, a PDF or an image, and assesses it. A fault of the file is a warn outcome
