@@ -1,4 +1,3 @@
-import { format, isValid, parse } from 'date-fns';
 import { useRef, type CSSProperties } from 'react';
 import { useTranslation } from 'react-i18next';
 
@@ -6,28 +5,15 @@ import type { DatePickerProps } from '@/adapters/date-picker';
 import { Button } from '@/components/ui/button';
 import { Sheet } from '@/components/ui/sheet';
 import { colors, fontFamilies, radii, sizes, spacing } from '@/constants/theme';
+import { parseCalendarDate, toCalendarDate } from '@/utils/dates';
 
-const INPUT_PATTERNS = { date: 'yyyy-MM-dd', time: 'HH:mm' };
-
-export function PreviewDatePicker({
-  mode,
-  value,
-  minimumDate,
-  maximumDate,
-  onConfirm,
-  onCancel,
-}: DatePickerProps) {
+export function PreviewDatePicker({ value, minimumDate, onConfirm, onCancel }: DatePickerProps) {
   const { t } = useTranslation();
   const inputRef = useRef<HTMLInputElement>(null);
-  const pattern = INPUT_PATTERNS[mode];
-  const title = t(`datePicker.${mode}`);
-  const formatLimit = (limit?: Date) =>
-    limit && mode === 'date' ? format(limit, pattern) : undefined;
+  const title = t('datePicker.date');
 
   function confirmDate() {
-    if (!inputRef.current?.reportValidity()) return;
-    const date = parse(inputRef.current.value, pattern, value);
-    if (isValid(date)) onConfirm(date);
+    if (inputRef.current?.reportValidity()) onConfirm(parseCalendarDate(inputRef.current.value));
   }
 
   return (
@@ -41,11 +27,10 @@ export function PreviewDatePicker({
         ref={inputRef}
         aria-label={title}
         data-testid="date-picker-input"
-        type={mode}
+        type="date"
         required
-        defaultValue={format(value, pattern)}
-        min={formatLimit(minimumDate)}
-        max={formatLimit(maximumDate)}
+        defaultValue={toCalendarDate(value)}
+        min={minimumDate && toCalendarDate(minimumDate)}
         style={inputStyle}
       />
     </Sheet>

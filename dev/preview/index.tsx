@@ -7,6 +7,9 @@ import { IllustrationDefinitions } from './illustration-definitions';
 import { previewAdapters } from './preview-adapters';
 import { suppressDragClicks } from './suppress-drag-clicks';
 
+// The app's fields draw their own focus indicator.
+const INPUT_STYLES = 'input, textarea { outline: none; }';
+
 suppressDragClicks();
 
 // BottomSheetTextInput calls this on blur, and react-native-web has only its former name.
@@ -15,6 +18,7 @@ Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentl
 function Preview() {
   return (
     <>
+      <style>{INPUT_STYLES}</style>
       <IllustrationDefinitions />
       <AppRoot adapters={previewAdapters} />
     </>

@@ -11,7 +11,8 @@ import { formatMoney } from '@/utils/money';
 
 /** Returns the first of the device's preferred languages that the app supports. */
 export function getDeviceLanguage(): Language {
-  const languageCodes = getLocales().map((locale) => locale.languageCode);
+  // Before Android 15, `languageCode` is the obsolete `in` for Indonesian; the tag has `id`.
+  const languageCodes = getLocales().map((locale) => locale.languageTag.split('-')[0]);
   return languageCodes.find(isLanguage) ?? DEFAULT_LANGUAGE;
 }
 

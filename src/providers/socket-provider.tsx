@@ -1,5 +1,4 @@
 import { useQueryClient, type QueryClient } from '@tanstack/react-query';
-import * as Haptics from 'expo-haptics';
 import { useEffect, type ReactNode } from 'react';
 import { AccessibilityInfo, AppState } from 'react-native';
 
@@ -10,6 +9,7 @@ import { flushOutbox } from '@/queries/use-outbox';
 import { useOutboxStore } from '@/stores/outbox-store';
 import { useSessionStore } from '@/stores/session-store';
 import { useStoreHydration } from '@/stores/user-store';
+import { playWarningHaptic } from '@/utils/haptics';
 
 /** The query key prefixes that socket events keep current. */
 const LIVE_RESOURCES = [
@@ -40,7 +40,7 @@ function createListeners(queryClient: QueryClient): SocketListeners {
       if (status === 'sent' && entry?.failure) void flushOutbox(queryClient, clientMessageId);
     },
     onScamFlag() {
-      void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning);
+      playWarningHaptic();
       AccessibilityInfo.announceForAccessibility(i18n.t('chat:scam.announcement'));
     },
     onResourceChange: ({ resource }) => invalidateResource(resource),

@@ -6,7 +6,7 @@ import {
   requestPhoneChangeCode,
   type PhoneChangeRequest,
 } from '@/api/generated';
-import { meKeys } from '@/queries/keys/me';
+import { cacheCurrentUser } from '@/queries/use-current-user';
 import { useClearSession } from '@/queries/use-session';
 
 export function useRequestPhoneChangeCode() {
@@ -20,7 +20,7 @@ export function useChangePhone() {
 
   return useMutation({
     mutationFn: async (body: PhoneChangeRequest) => (await changePhone({ body })).data,
-    onSuccess: (user) => queryClient.setQueryData(meKeys.current, user),
+    onSuccess: (user) => cacheCurrentUser(queryClient, user),
   });
 }
 

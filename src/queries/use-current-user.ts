@@ -1,4 +1,4 @@
-import { useMutation, useQuery, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useQuery, useQueryClient, type QueryClient } from '@tanstack/react-query';
 import { useState } from 'react';
 
 import { getCurrentUser, updateCurrentUser, type User, type UserUpdate } from '@/api/generated';
@@ -28,15 +28,17 @@ export function useCurrentUser(): User {
   return user;
 }
 
+export async function cacheCurrentUser(queryClient: QueryClient, user: User): Promise<void> {
+  // A refetch that started before the change would overwrite it.
+  await queryClient.cancelQueries({ queryKey: meKeys.current });
+  queryClient.setQueryData(meKeys.current, user);
+}
+
 export function useUpdateCurrentUser() {
   const queryClient = useQueryClient();
 
   return useMutation({
     mutationFn: async (body: UserUpdate) => (await updateCurrentUser({ body })).data,
-    async onSuccess(user) {
-      // A refetch that started before the update would overwrite it.
-      await queryClient.cancelQueries({ queryKey: meKeys.current });
-      queryClient.setQueryData(meKeys.current, user);
-    },
+    onSuccess: (user) => cacheCurrentUser(queryClient, user),
   });
 }

@@ -34,11 +34,16 @@ export function useIsListingSaved(listingId: string): boolean {
   return data ?? false;
 }
 
-/** Shows the change at once and reverts it if the request fails. */
-export function useSetListingSaved(listingId: string) {
+type SavedChange = { listingId: string; isSaved: boolean };
+
+/**
+ * Shows the change at once and reverts it if the request fails. `listingId` is a variable, because
+ * a list can recycle the calling row for another listing while the request is pending.
+ */
+export function useSetListingSaved() {
   const queryClient = useQueryClient();
 
-  function showAsSaved(isSaved: boolean) {
+  function cacheChange({ listingId, isSaved }: SavedChange) {
     queryClient.setQueryData<string[]>(savedKeys.listingIds, (listingIds = []) => {
       const otherIds = listingIds.filter((id) => id !== listingId);
       return isSaved ? [...otherIds, listingId] : otherIds;
@@ -46,16 +51,16 @@ export function useSetListingSaved(listingId: string) {
   }
 
   return useMutation({
-    // Quick taps on one heart reach the server in order.
-    scope: { id: `saved-listing-${listingId}` },
+    // Quick taps reach the server in order.
+    scope: { id: 'saved-listings' },
     mutationKey: savedKeys.listingIds,
-    mutationFn: (isSaved: boolean) =>
+    mutationFn: ({ listingId, isSaved }: SavedChange) =>
       (isSaved ? saveListing : unsaveListing)({ path: { id: listingId } }),
-    async onMutate(isSaved) {
+    async onMutate(change) {
       await queryClient.cancelQueries({ queryKey: savedKeys.listingIds });
-      showAsSaved(isSaved);
+      cacheChange(change);
     },
-    onError: (_error, isSaved) => showAsSaved(!isSaved),
+    onError: (_error, change) => cacheChange({ ...change, isSaved: !change.isSaved }),
     onSettled() {
       // An earlier refetch would undo the taps that are still in flight.
       if (queryClient.isMutating({ mutationKey: savedKeys.listingIds }) > 1) return;

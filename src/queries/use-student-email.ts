@@ -5,7 +5,7 @@ import {
   requestStudentEmailCode,
   type StudentEmailConfirmation,
 } from '@/api/generated';
-import { meKeys } from '@/queries/keys/me';
+import { cacheCurrentUser } from '@/queries/use-current-user';
 
 export function useRequestStudentEmailCode() {
   return useMutation({
@@ -19,9 +19,6 @@ export function useConfirmStudentEmail() {
   return useMutation({
     mutationFn: async (body: StudentEmailConfirmation) =>
       (await confirmStudentEmail({ body })).data,
-    async onSuccess(user) {
-      await queryClient.cancelQueries({ queryKey: meKeys.current });
-      queryClient.setQueryData(meKeys.current, user);
-    },
+    onSuccess: (user) => cacheCurrentUser(queryClient, user),
   });
 }

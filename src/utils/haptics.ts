@@ -7,3 +7,7 @@ export function playSelectionHaptic() {
 export function playImpactHaptic() {
   void Haptics.impactAsync(Haptics.ImpactFeedbackStyle.Light);
 }
+
+export function playWarningHaptic() {
+  void Haptics.notificationAsync(Haptics.NotificationFeedbackType.Warning);
+}

@@ -1,5 +1,12 @@
 import { normalizeTypedNumber } from '@/utils/digits';
 
+// Hermes builds a native formatter for each `toLocaleString` call, which slows scrolling.
+const DOLLAR_FORMAT = new Intl.NumberFormat('en-AU');
+const CENT_FORMAT = new Intl.NumberFormat('en-AU', {
+  minimumFractionDigits: 2,
+  maximumFractionDigits: 2,
+});
+
 const CURRENCY_MARKS = /aud|au?\$|\$/gi;
 const AMOUNT_PATTERN = /^(\d+|[1-9]\d{0,2}([,.\s'’])\d{3}(?:\2\d{3})*)(?:[.,](\d{0,2}))?$/;
 
@@ -8,12 +15,7 @@ const AMOUNT_PATTERN = /^(\d+|[1-9]\d{0,2}([,.\s'’])\d{3}(?:\2\d{3})*)(?:[.,](
  * see them on leases and receipts.
  */
 export function formatMoney(amount: number): string {
-  const fractionDigits = Number.isInteger(amount) ? 0 : 2;
-  const formattedAmount = amount.toLocaleString('en-AU', {
-    minimumFractionDigits: fractionDigits,
-    maximumFractionDigits: fractionDigits,
-  });
-  return `$${formattedAmount}`;
+  return `$${(Number.isInteger(amount) ? DOLLAR_FORMAT : CENT_FORMAT).format(amount)}`;
 }
 
 /**

@@ -8,6 +8,9 @@ export type MediaKind = 'photo' | 'video' | 'photoOrPdf';
 export type PickerSource = 'camera' | 'library' | 'files';
 
 const UNKNOWN_TYPE = 'application/octet-stream';
+// A 3-minute recording at an iPhone's default quality can exceed the upload limit.
+const VIDEO_EXPORT_PRESET = ImagePicker.VideoExportPreset.H264_1280x720;
+
 const DOCUMENT_TYPES: Record<MediaKind, string[]> = {
   photo: ['image/*'],
   video: ['video/mp4', 'video/quicktime'],
@@ -51,6 +54,7 @@ export async function pickMedia(
       await ImagePicker.launchCameraAsync({
         mediaTypes,
         videoMaxDuration: MAX_VIDEO_DURATION_SECONDS,
+        videoExportPreset: VIDEO_EXPORT_PRESET,
       }),
     );
   }
@@ -60,8 +64,7 @@ export async function pickMedia(
       selectionLimit,
       allowsMultipleSelection: selectionLimit > 1,
       orderedSelection: true,
-      // A 3-minute recording at an iPhone's default quality can exceed the upload limit.
-      videoExportPreset: ImagePicker.VideoExportPreset.H264_1280x720,
+      videoExportPreset: VIDEO_EXPORT_PRESET,
     }),
   );
 }

@@ -9,17 +9,10 @@ import { Sheet } from '@/components/ui/sheet';
 import { colors } from '@/constants/theme';
 
 /** Android has a system dialog. It opens once, because reopening it discards the selection. */
-export function DialogDatePicker({
-  mode,
-  value,
-  minimumDate,
-  maximumDate,
-  onConfirm,
-  onCancel,
-}: DatePickerProps) {
+export function DialogDatePicker({ value, minimumDate, onConfirm, onCancel }: DatePickerProps) {
   const confirmDate = useEffectEvent(onConfirm);
   const cancelDialog = useEffectEvent(onCancel);
-  const [options] = useState({ mode, value, minimumDate, maximumDate });
+  const [options] = useState({ value, minimumDate });
 
   useEffect(() => {
     DateTimePickerAndroid.open({
@@ -27,37 +20,29 @@ export function DialogDatePicker({
       onValueChange: (_event, date) => confirmDate(date),
       onDismiss: () => cancelDialog(),
     });
-    return () => void DateTimePickerAndroid.dismiss(options.mode);
+    return () => void DateTimePickerAndroid.dismiss('date');
   }, [options]);
 
   return null;
 }
 
 /** iOS has only an inline control, which a sheet presents. */
-export function SheetDatePicker({
-  mode,
-  value,
-  minimumDate,
-  maximumDate,
-  onConfirm,
-  onCancel,
-}: DatePickerProps) {
+export function SheetDatePicker({ value, minimumDate, onConfirm, onCancel }: DatePickerProps) {
   const { t, i18n } = useTranslation();
   const [selectedDate, setSelectedDate] = useState(value);
 
   return (
     <Sheet
       isOpen
-      title={t(`datePicker.${mode}`)}
+      title={t('datePicker.date')}
       onClose={onCancel}
       footer={<Button label={t('datePicker.confirm')} onPress={() => onConfirm(selectedDate)} />}
     >
       <DateTimePicker
-        mode={mode}
-        display={mode === 'date' ? 'inline' : 'spinner'}
+        mode="date"
+        display="inline"
         value={selectedDate}
         minimumDate={minimumDate}
-        maximumDate={maximumDate}
         locale={i18n.language}
         accentColor={colors.lime700}
         themeVariant="light"

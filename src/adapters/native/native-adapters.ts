@@ -1,11 +1,11 @@
 import { Linking } from 'react-native';
 
 import type { Adapters } from '@/adapters/adapters';
-import { NativeMap } from '@/adapters/map-native';
 import { nativeCamera, NativeCameraView } from '@/adapters/native/camera';
 import { NativeDatePicker } from '@/adapters/native/date-picker';
 import { fileUploadTransport } from '@/adapters/native/file-upload-transport';
 import { NativeLottieView } from '@/adapters/native/lottie';
+import { NativeMap } from '@/adapters/native/map';
 import { nativeNetwork } from '@/adapters/native/network';
 import { nativeNotifications } from '@/adapters/native/notifications';
 import { nativeSecureStore } from '@/adapters/native/secure-store';

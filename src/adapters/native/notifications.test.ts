@@ -53,6 +53,12 @@ test('requesting permission creates the Android channel', async () => {
   );
 });
 
+test('registering without a permission request creates the Android channel', async () => {
+  await nativeNotifications.getDeviceToken();
+
+  expect(library.setNotificationChannelAsync).toHaveBeenCalledTimes(1);
+});
+
 test('the device token names its platform', async () => {
   library.getDevicePushTokenAsync.mockResolvedValue({ type: 'android', data: 'fcm-token' });
 

@@ -15,6 +15,13 @@ Notifications.setNotificationHandler({
   }),
 });
 
+async function createAndroidChannel(): Promise<void> {
+  await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
+    name: i18n.t('notificationChannelName'),
+    importance: Notifications.AndroidImportance.HIGH,
+  });
+}
+
 function toDeviceToken({ type, data }: Notifications.DevicePushToken): DeviceToken {
   return { platform: type === 'ios' ? 'ios' : 'android', token: String(data) };
 }
@@ -36,14 +43,13 @@ export const nativeNotifications: NotificationsAdapter = {
 
   async requestPermission() {
     // Android 13 shows its permission prompt only after a channel exists.
-    await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
-      name: i18n.t('notificationChannelName'),
-      importance: Notifications.AndroidImportance.HIGH,
-    });
+    await createAndroidChannel();
     return (await Notifications.requestPermissionsAsync()).status;
   },
 
   async getDeviceToken() {
+    // Android 12 and earlier grant the permission without a request.
+    await createAndroidChannel();
     try {
       return toDeviceToken(await Notifications.getDevicePushTokenAsync());
     } catch {

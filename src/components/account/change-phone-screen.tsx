@@ -26,9 +26,10 @@ export function ChangePhoneScreen() {
 
   function requestCode() {
     if (codeRequest.isPending) return;
-    codeRequest.mutate(toInternationalPhone(phoneInput), {
-      onSuccess: ({ phone }) => setNewPhone(phone),
-    });
+    const typedPhone = toInternationalPhone(phoneInput);
+    // Returning to the form and submitting the same number continues with the code already sent.
+    if (typedPhone === codeRequest.data?.phone) return setNewPhone(typedPhone);
+    codeRequest.mutate(typedPhone, { onSuccess: ({ phone }) => setNewPhone(phone) });
   }
 
   async function submitCode(phone: string, code: string) {

@@ -17,6 +17,7 @@ export function DeleteAccountSheet({ isOpen, onClose }: { isOpen: boolean; onClo
   function closeSheet() {
     setIsAcknowledged(false);
     setWasAttempted(false);
+    if (deleteAccount.isError) deleteAccount.reset();
     onClose();
   }
 

@@ -56,7 +56,7 @@ export function EditProfileScreen() {
             name="displayName"
             label={t('edit.name')}
             hint={isNameVerified ? t('edit.verifiedNameHint') : undefined}
-            readOnly={isNameVerified}
+            editable={!isNameVerified}
             autoComplete="name"
             autoCapitalize="words"
             containerStyle={{ alignSelf: 'stretch' }}

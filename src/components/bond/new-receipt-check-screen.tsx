@@ -20,6 +20,7 @@ import { ErrorState } from '@/components/ui/error-state';
 import { FieldError } from '@/components/ui/field';
 import { FormBody } from '@/components/ui/form-body';
 import { FormChipGroup, FormSelectField, FormTextField } from '@/components/ui/form-fields';
+import { FormScreen } from '@/components/ui/form-screen';
 import { IconText } from '@/components/ui/icon-text';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { useCreateReceiptCheck, useReceiptListings } from '@/queries/use-receipt-checks';
@@ -71,65 +72,67 @@ function ReceiptForm({ listings }: { listings: ReceiptListing[] }) {
   });
 
   return (
-    <FormBody
-      footer={
-        <>
-          <FieldError message={formState.errors.root?.server?.message} />
-          <Button
-            label={t('form.submit')}
-            disabled={isUploading}
-            isLoading={formState.isSubmitting}
-            onPress={submit}
-          />
-        </>
-      }
-    >
-      <ReceiptFileField control={control} onUploadingChange={setIsUploading} />
-      {listings.length > 0 && (
-        <FormSelectField
-          control={control}
-          name="listingId"
-          label={t('form.listing')}
-          hint={listingOptions.find((option) => option.value === listingId)?.description}
-          options={[
-            ...listingOptions,
-            {
-              value: TYPED_TERMS,
-              label: t('form.otherListing'),
-              description: t('form.otherListingHint'),
-            },
-          ]}
-        />
-      )}
-      {listingId === TYPED_TERMS && (
-        <>
-          <FormChipGroup
+    <FormScreen title={t('checkReceipt')} hasChanges={formState.isDirty || isUploading}>
+      <FormBody
+        footer={
+          <>
+            <FieldError message={formState.errors.root?.server?.message} />
+            <Button
+              label={t('form.submit')}
+              disabled={isUploading}
+              isLoading={formState.isSubmitting}
+              onPress={submit}
+            />
+          </>
+        }
+      >
+        <ReceiptFileField control={control} onUploadingChange={setIsUploading} />
+        {listings.length > 0 && (
+          <FormSelectField
             control={control}
-            name="state"
-            label={t('form.state')}
-            options={STATE_OPTIONS}
-            layout="fill"
+            name="listingId"
+            label={t('form.listing')}
+            hint={listingOptions.find((option) => option.value === listingId)?.description}
+            options={[
+              ...listingOptions,
+              {
+                value: TYPED_TERMS,
+                label: t('form.otherListing'),
+                description: t('form.otherListingHint'),
+              },
+            ]}
           />
-          <FormTextField
-            control={control}
-            name="rentWeekly"
-            label={t('form.rent')}
-            prefix="$"
-            inputMode="numeric"
-          />
-          <FormTextField
-            control={control}
-            name="bondAmount"
-            label={t('form.bond')}
-            prefix="$"
-            inputMode="numeric"
-          />
-        </>
-      )}
-      <IconText icon={Lock} variant="caption" color="gray600">
-        {t('form.privacy')}
-      </IconText>
-    </FormBody>
+        )}
+        {listingId === TYPED_TERMS && (
+          <>
+            <FormChipGroup
+              control={control}
+              name="state"
+              label={t('form.state')}
+              options={STATE_OPTIONS}
+              layout="fill"
+            />
+            <FormTextField
+              control={control}
+              name="rentWeekly"
+              label={t('form.rent')}
+              prefix="$"
+              inputMode="numeric"
+            />
+            <FormTextField
+              control={control}
+              name="bondAmount"
+              label={t('form.bond')}
+              prefix="$"
+              inputMode="numeric"
+            />
+          </>
+        )}
+        <IconText icon={Lock} variant="caption" color="gray600">
+          {t('form.privacy')}
+        </IconText>
+      </FormBody>
+    </FormScreen>
   );
 }
 
@@ -137,13 +140,16 @@ export function NewReceiptCheckScreen() {
   const { t } = useTranslation('bond');
   const listingsQuery = useReceiptListings();
 
+  if (listingsQuery.data) return <ReceiptForm listings={listingsQuery.data} />;
+
   return (
     <StackScreen title={t('checkReceipt')}>
-      {listingsQuery.isPending && <BondSkeleton />}
-      {listingsQuery.isLoadingError && (
+      {' '}
+      {listingsQuery.isPending ? (
+        <BondSkeleton />
+      ) : (
         <ErrorState error={listingsQuery.error} onRetry={listingsQuery.refetch} />
       )}
-      {listingsQuery.data && <ReceiptForm listings={listingsQuery.data} />}
     </StackScreen>
   );
 }

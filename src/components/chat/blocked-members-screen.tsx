@@ -85,7 +85,8 @@ export function BlockedMembersScreen() {
         query={blocksQuery}
         data={blocksQuery.data}
         keyExtractor={({ user }) => user.id}
-        renderItem={({ item }) => <BlockedMemberRow {...item} />}
+        // The key keeps a recycled row from inheriting another user's sheet and error.
+        renderItem={({ item }) => <BlockedMemberRow key={item.user.id} {...item} />}
       />
     );
   }

@@ -1,7 +1,7 @@
 import SendHorizontal from 'lucide-react-native/icons/send-horizontal';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Thread } from '@/api/generated';
@@ -20,6 +20,7 @@ import { QuickReplies } from './quick-replies';
 
 const MAX_MESSAGE_LENGTH = 2000;
 const MAX_INPUT_HEIGHT = 120;
+const MAX_FONT_SCALE = 1.6;
 
 /** Only this component subscribes to the draft, so typing renders no message row. */
 export function Composer({ thread }: { thread: Thread }) {
@@ -30,6 +31,9 @@ export function Composer({ thread }: { thread: Thread }) {
   const draft = useMessageDraftStore((state) => state.textByThreadId[thread.id] ?? '');
   const [isFocused, setIsFocused] = useState(false);
 
+  const fontScale = Math.min(useWindowDimensions().fontScale, MAX_FONT_SCALE);
+  // On iOS, a multiline input keeps its height when its value is cleared.
+  const emptyInputHeight = sizes.control + typography.bodyLarge.lineHeight * (fontScale - 1);
   const text = draft.trim();
   // The server counts code points, not UTF-16 units.
   const isTooLong = [...text].length > MAX_MESSAGE_LENGTH;
@@ -67,12 +71,16 @@ export function Composer({ thread }: { thread: Thread }) {
             aria-label={t('composer.placeholder')}
             placeholder={t('composer.placeholder')}
             placeholderTextColor={colors.gray600}
-            maxFontSizeMultiplier={1.6}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
             value={draft}
             onChangeText={(value) => setMessageDraft(thread.id, value)}
             onFocus={() => setIsFocused(true)}
             onBlur={() => setIsFocused(false)}
-            style={[styles.input, !draft && styles.emptyInput, isFocused && styles.focusedInput]}
+            style={[
+              styles.input,
+              !draft && { height: emptyInputHeight },
+              isFocused && styles.focusedInput,
+            ]}
           />
           <IconButton
             icon={SendHorizontal}
@@ -109,10 +117,6 @@ const styles = StyleSheet.create({
     borderColor: colors.gray500,
     borderRadius: radii.control,
     color: colors.gray900,
-    outlineWidth: 0,
-    outlineStyle: 'solid',
   },
-  // On iOS, a multiline input keeps its height when its value is cleared.
-  emptyInput: { height: sizes.control },
   focusedInput: { borderColor: colors.lime700 },
 });

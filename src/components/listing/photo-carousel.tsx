@@ -28,7 +28,6 @@ function configurePanGesture(gesture: CarouselPanGesture) {
   gesture
     .activeOffsetX([-SWIPE_THRESHOLD, SWIPE_THRESHOLD])
     .failOffsetY([-SWIPE_THRESHOLD, SWIPE_THRESHOLD]);
-  gesture.config.touchAction = 'pan-y';
 }
 
 export function PhotoCarousel({

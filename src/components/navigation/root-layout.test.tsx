@@ -5,6 +5,7 @@ import { renderRouter } from 'expo-router/testing-library';
 
 import { AdaptersContext } from '@/adapters/adapters-context';
 import type { User } from '@/api/generated';
+import { SessionMenu } from '@/components/account/session-menu';
 import { GuestLayout } from '@/components/navigation/guest-layout';
 import { HomeRedirect } from '@/components/navigation/home-redirect';
 import { MemberLayout } from '@/components/navigation/member-layout';
@@ -15,8 +16,16 @@ import { WelcomeScreen } from '@/components/onboarding/welcome-screen';
 import { ROLE_TABS } from '@/constants/role-tabs';
 import { SESSION_TOKEN_KEY } from '@/hooks/use-session-persistence';
 import { useDeviceStore } from '@/stores/device-store';
+import {
+  createListingDraft,
+  setListingDraft,
+  useListingDraftStore,
+} from '@/stores/listing-draft-store';
+import { setMessageDraft, useMessageDraftStore } from '@/stores/message-draft-store';
+import { addOutboxEntry, useOutboxStore } from '@/stores/outbox-store';
 import { expireSession } from '@/stores/session-store';
 import { createFakeAdapters } from '@/test/fake-adapters';
+import { ADDRESS, createConfirmedInspection, mockInspections } from '@/test/fixtures/inspection';
 import { createUser } from '@/test/fixtures/user';
 import { mockApi, mockApiNetworkError } from '@/test/mock-api';
 import { flushUpdates } from '@/test/render-screen';
@@ -46,6 +55,7 @@ const ROUTES = {
       .flat()
       .map((name) => [`(member)/(tabs)/${name}`, EmptyScreen]),
   ),
+  '(member)/(tabs)/profile': SessionMenu,
 };
 
 async function createSignedInDevice(user: User = createUser()) {
@@ -162,4 +172,40 @@ test('a signed-in user reaches the tabs on repeated offline launches', async () 
   const app = await launchApp(adapters);
 
   expect(app.getPathname()).toBe('/search');
+});
+
+describe('signing out', () => {
+  const PRIVATE_TEXTS = [ADDRESS.addressLine, 'Typed message', 'Queued message', 'draft-listing'];
+
+  async function findPrivateTexts() {
+    const storedItems = await AsyncStorage.multiGet(await AsyncStorage.getAllKeys());
+    const states = [useMessageDraftStore, useOutboxStore, useListingDraftStore].map((store) =>
+      store.getState(),
+    );
+    const deviceData = JSON.stringify([storedItems, states]);
+    return PRIVATE_TEXTS.filter((text) => deviceData.includes(text));
+  }
+
+  test('leaves no draft, queued message or address on the device', async () => {
+    mockInspections(createConfirmedInspection());
+    mockApi('POST /auth/sign-out');
+    setMessageDraft('thread', 'Typed message');
+    setListingDraft('draft-listing', createListingDraft());
+    addOutboxEntry({
+      id: 'message',
+      threadId: 'thread',
+      text: 'Queued message',
+      lang: 'en',
+      createdAt: '2027-01-11T00:00:00Z',
+    });
+    await launchApp(await createSignedInDevice(), '/profile');
+    await flushUpdates(2000);
+    expect(await findPrivateTexts()).toEqual(PRIVATE_TEXTS);
+
+    fireEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+    fireEvent.press(screen.getByRole('button', { name: 'Sign out' }));
+    await flushUpdates(10_000);
+
+    expect(await findPrivateTexts()).toEqual([]);
+  });
 });

@@ -9,6 +9,7 @@ import { sizes } from '@/constants/theme';
 import { useCountdown } from '@/hooks/use-countdown';
 import { getErrorMessage } from '@/i18n/error-message';
 import { showSnackbar } from '@/stores/snackbar-store';
+import { formatClockDuration } from '@/utils/clock-duration';
 
 const RESEND_DELAY_SECONDS = 30;
 
@@ -32,7 +33,7 @@ export function ResendCodeLink({
     <View style={styles.container}>
       {remainingSeconds > 0 ? (
         <Text color="gray600" align="center" style={styles.countdown}>
-          {t('code.resendIn', { time: `0:${String(remainingSeconds).padStart(2, '0')}` })}
+          {t('code.resendIn', { time: formatClockDuration(remainingSeconds) })}
         </Text>
       ) : (
         <TextLink

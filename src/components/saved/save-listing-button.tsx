@@ -18,11 +18,13 @@ type SaveListingButtonProps = {
 export function SaveListingButton({ listingId, ...buttonProps }: SaveListingButtonProps) {
   const { t } = useTranslation('saved');
   const isSaved = useIsListingSaved(listingId);
-  const setSaved = useSetListingSaved(listingId);
+  const setSaved = useSetListingSaved();
 
   function toggleSaved() {
     playSelectionHaptic();
-    setSaved.mutateAsync(!isSaved).catch((error) => showSnackbar(getErrorMessage(error)));
+    setSaved
+      .mutateAsync({ listingId, isSaved: !isSaved })
+      .catch((error) => showSnackbar(getErrorMessage(error)));
   }
 
   return (

@@ -1,3 +1,4 @@
+import { max } from 'date-fns';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 
 import { useAdapters } from '@/adapters/adapters-context';
@@ -11,18 +12,12 @@ export type DateFieldProps = Omit<PickerFieldProps, 'valueLabel' | 'onPress' | '
   value: string | null | undefined;
   onChange: (value: string) => void;
   minimumDate?: Date;
-  maximumDate?: Date;
 };
 
-export function DateField({
-  value,
-  onChange,
-  minimumDate,
-  maximumDate,
-  ...fieldProps
-}: DateFieldProps) {
+export function DateField({ value, onChange, minimumDate, ...fieldProps }: DateFieldProps) {
   const { DatePicker } = useAdapters();
   const picker = useDisclosure();
+  const selectedDate = value ? parseCalendarDate(value) : new Date();
 
   return (
     <>
@@ -34,10 +29,9 @@ export function DateField({
       />
       {picker.isOpen && (
         <DatePicker
-          mode="date"
-          value={value ? parseCalendarDate(value) : (minimumDate ?? new Date())}
+          // iOS shows `minimumDate` in place of an earlier value without reporting the change.
+          value={minimumDate ? max([selectedDate, minimumDate]) : selectedDate}
           minimumDate={minimumDate}
-          maximumDate={maximumDate}
           onCancel={picker.close}
           onConfirm={(date) => {
             picker.close();

@@ -4,7 +4,8 @@ import {
   type BottomSheetBackdropProps,
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
-import { useEffect, useRef, useState, type ReactNode } from 'react';
+import { usePathname } from 'expo-router';
+import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -52,6 +53,17 @@ function Handle() {
   return <View style={styles.handle} />;
 }
 
+/** A sheet renders above the navigator, so it would cover the screen that a notification opens. */
+function useCloseOnNavigation(onClose: () => void) {
+  const pathname = usePathname();
+  const [initialPathname] = useState(pathname);
+  const closeSheet = useEffectEvent(onClose);
+
+  useEffect(() => {
+    if (pathname !== initialPathname) closeSheet();
+  }, [pathname, initialPathname]);
+}
+
 function PresentedModal({
   isOpen,
   onClose,
@@ -62,6 +74,8 @@ function PresentedModal({
 }: SheetModalProps & { onDismiss: () => void }) {
   const insets = useSafeAreaInsets();
   const modalRef = useRef<BottomSheetModal>(null);
+
+  useCloseOnNavigation(() => isOpen && onClose());
 
   useEffect(() => {
     Keyboard.dismiss();

@@ -1,4 +1,5 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
+import { router } from 'expo-router';
 import { BackHandler } from 'react-native';
 
 import { Button } from '@/components/ui/button';
@@ -63,4 +64,13 @@ test('Android back closes only the top sheet', () => {
 
   expect(screen.queryByText('Victoria')).not.toBeOnTheScreen();
   expect(screen.getByText('Outer sheet')).toBeOnTheScreen();
+});
+
+test('navigation closes an open sheet', () => {
+  renderScreen(<NestedSheets />);
+  fireEvent.press(screen.getByRole('button', { name: 'Open' }));
+
+  act(() => router.push('/notifications'));
+
+  expect(screen.queryByText('Outer sheet', { includeHiddenElements: true })).toBeNull();
 });

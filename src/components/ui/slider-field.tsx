@@ -60,7 +60,9 @@ export function SliderField({
       </Row>
       <Slider
         {...sliderProps}
-        aria-label={label}
+        // The native slider does not translate `aria-` props.
+        accessibilityLabel={label}
+        accessibilityValue={{ text: valueLabel }}
         aria-valuemin={sliderProps.minimumValue}
         aria-valuemax={sliderProps.maximumValue}
         aria-valuenow={draggedValue ?? value}

@@ -11,5 +11,7 @@ export function Spinner({
   style?: StyleProp<ViewStyle>;
 }) {
   const { t } = useTranslation('ui');
-  return <ActivityIndicator aria-label={t('loading')} color={colors[color]} style={style} />;
+  return (
+    <ActivityIndicator accessibilityLabel={t('loading')} color={colors[color]} style={style} />
+  );
 }

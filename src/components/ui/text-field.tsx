@@ -93,9 +93,6 @@ const styles = StyleSheet.create({
     minWidth: 0,
     minHeight: sizes.touchTarget,
     padding: 0,
-    // The surrounding box draws the focus indicator.
-    outlineWidth: 0,
-    outlineStyle: 'solid',
     color: colors.gray900,
     fontFamily: fontFamilies.regular,
     fontSize: typography.bodyLarge.fontSize,

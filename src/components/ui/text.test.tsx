@@ -11,3 +11,9 @@ test.each([
 
   expect(screen.getByText(text)).toHaveStyle({ lineHeight: expected });
 });
+
+test('the line height of a tall script follows an overridden font size', () => {
+  render(<Text style={{ fontSize: 40 }}>का</Text>);
+
+  expect(screen.getByText('का')).toHaveStyle({ lineHeight: 64 });
+});

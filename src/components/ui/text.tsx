@@ -1,5 +1,5 @@
 import { Children, createContext, use, type ReactNode } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
+import { StyleSheet, Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
 
 import {
   colors,
@@ -29,8 +29,21 @@ function containsTallScript(children: ReactNode): boolean {
   );
 }
 
+function getTallScriptStyle(fontSize: number) {
+  return { lineHeight: Math.ceil(fontSize * TALL_SCRIPT_LINE_HEIGHT_RATIO), letterSpacing: 0 };
+}
+
 /** A nested `Text` inherits every property that it does not set. */
-export function Text({ variant, weight, color, align, style, children, ...props }: TextProps) {
+export function Text({
+  variant,
+  weight,
+  color,
+  align,
+  style,
+  children,
+  'aria-live': liveRegion,
+  ...props
+}: TextProps) {
   const isNested = use(IsNestedContext);
   const variantName = variant ?? (isNested ? undefined : 'body');
   const colorName = color ?? (isNested ? undefined : 'gray900');
@@ -38,6 +51,8 @@ export function Text({ variant, weight, color, align, style, children, ...props 
 
   return (
     <NativeText
+      // Unlike View, React Native's Text does not translate `aria-live`.
+      accessibilityLiveRegion={liveRegion === 'off' ? 'none' : liveRegion}
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[
@@ -47,10 +62,8 @@ export function Text({ variant, weight, color, align, style, children, ...props 
         align && { textAlign: align },
         style,
         variantStyle &&
-          containsTallScript(children) && {
-            lineHeight: Math.ceil(variantStyle.fontSize * TALL_SCRIPT_LINE_HEIGHT_RATIO),
-            letterSpacing: 0,
-          },
+          containsTallScript(children) &&
+          getTallScriptStyle(StyleSheet.flatten(style)?.fontSize ?? variantStyle.fontSize),
       ]}
     >
       <IsNestedContext value>{children}</IsNestedContext>

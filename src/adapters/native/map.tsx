@@ -1,24 +1,30 @@
-import { useEffect, useRef } from 'react';
+import { useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import MapView, {
   Circle,
   Marker,
   PROVIDER_GOOGLE,
   type LatLng,
+  type MapMarkerProps,
   type MapPressEvent,
   type Region,
 } from 'react-native-maps';
 import { useReducedMotion } from 'react-native-reanimated';
 
+import type { MapCamera, MapProps } from '@/adapters/map';
+import {
+  CampusMarkerView,
+  CircleLabelView,
+  PinMarkerView,
+  PriceMarkerView,
+} from '@/adapters/map-markers';
 import type { Coordinates } from '@/api/generated';
 import { colors, motion } from '@/constants/theme';
 import { getBoundsAround, type Bounds } from '@/utils/geometry';
 
-import type { MapCamera, MapProps } from './map';
-import { CampusMarkerView, CircleLabelView, PinMarkerView, PriceMarkerView } from './map-markers';
-
 const CENTER_ANCHOR = { x: 0.5, y: 0.5 };
 const BOTTOM_ANCHOR = { x: 0.5, y: 1 };
+const MARKER_DRAW_DURATION_MS = 1000;
 const MAP_STYLE = [{ featureType: 'poi.business', stylers: [{ visibility: 'off' }] }];
 
 function toLatLng({ lat, lng }: Coordinates): LatLng {
@@ -43,6 +49,22 @@ function toBounds({ latitude, longitude, latitudeDelta, longitudeDelta }: Region
   };
 }
 
+/**
+ * Google Maps redraws a tracked marker on every frame, which makes a map of prices stutter.
+ * This one is tracked only while it first draws, so different content needs a different key.
+ */
+function ViewMarker({ isMapReady, ...props }: MapMarkerProps & { isMapReady: boolean }) {
+  const [isDrawn, setIsDrawn] = useState(false);
+
+  useEffect(() => {
+    if (!isMapReady) return;
+    const timer = setTimeout(() => setIsDrawn(true), MARKER_DRAW_DURATION_MS);
+    return () => clearTimeout(timer);
+  }, [isMapReady]);
+
+  return <Marker {...props} tracksViewChanges={!isDrawn} />;
+}
+
 export function NativeMap({
   accessibilityLabel,
   camera,
@@ -59,13 +81,16 @@ export function NativeMap({
   style,
 }: MapProps) {
   const mapRef = useRef<MapView>(null);
+  const [isReady, setIsReady] = useState(false);
   const durationMs = useReducedMotion() ? 0 : motion.standardDurationMs;
   const { spanMeters, revision } = camera;
   const { lat, lng } = camera.center;
 
   useEffect(() => {
+    // The native map ignores a camera change until it is ready.
+    if (!isReady) return;
     mapRef.current?.animateToRegion(toRegion({ center: { lat, lng }, spanMeters }), durationMs);
-  }, [lat, lng, spanMeters, revision, durationMs]);
+  }, [isReady, lat, lng, spanMeters, revision, durationMs]);
 
   function handlePress({ nativeEvent }: MapPressEvent) {
     // Android also reports a marker press as a map press.
@@ -87,6 +112,7 @@ export function NativeMap({
         pitchEnabled={false}
         toolbarEnabled={false}
         moveOnMarkerPress={false}
+        onMapReady={() => setIsReady(true)}
         onPress={handlePress}
         onRegionChangeComplete={(region, { isGesture }) => {
           if (isGesture) onBoundsChange?.(toBounds(region));
@@ -103,22 +129,30 @@ export function NativeMap({
           />
         )}
         {circle?.label ? (
-          <Marker coordinate={toLatLng(circle.center)} anchor={CENTER_ANCHOR}>
+          <ViewMarker
+            key={circle.label}
+            isMapReady={isReady}
+            coordinate={toLatLng(circle.center)}
+            anchor={CENTER_ANCHOR}
+          >
             <CircleLabelView label={circle.label} />
-          </Marker>
+          </ViewMarker>
         ) : null}
         {campus && (
-          <Marker
+          <ViewMarker
+            key={campus.label}
+            isMapReady={isReady}
             coordinate={toLatLng(campus.coordinates)}
             anchor={CENTER_ANCHOR}
             accessibilityLabel={campus.label}
           >
             <CampusMarkerView label={campus.label} />
-          </Marker>
+          </ViewMarker>
         )}
         {priceMarkers.map((marker) => (
-          <Marker
-            key={marker.id}
+          <ViewMarker
+            key={`${marker.id}:${marker.label}:${marker.isSelected}`}
+            isMapReady={isReady}
             coordinate={toLatLng(marker.coordinates)}
             anchor={CENTER_ANCHOR}
             zIndex={marker.isSelected ? 2 : 1}
@@ -127,10 +161,11 @@ export function NativeMap({
             onPress={() => onPriceMarkerPress?.(marker.id)}
           >
             <PriceMarkerView label={marker.label} isSelected={marker.isSelected} />
-          </Marker>
+          </ViewMarker>
         ))}
         {pin && (
-          <Marker
+          <ViewMarker
+            isMapReady={isReady}
             coordinate={toLatLng(pin.coordinates)}
             anchor={BOTTOM_ANCHOR}
             accessibilityLabel={pin.label}
@@ -138,7 +173,7 @@ export function NativeMap({
             onDragEnd={(event) => onPinMove?.(toCoordinates(event.nativeEvent.coordinate))}
           >
             <PinMarkerView />
-          </Marker>
+          </ViewMarker>
         )}
       </MapView>
     </View>

@@ -1,13 +1,15 @@
-import { fireEvent, render, screen } from '@testing-library/react-native';
+import { act, fireEvent, render, screen } from '@testing-library/react-native';
 
 import type { MapProps } from '@/adapters/map';
-import { NativeMap } from '@/adapters/map-native';
+import { NativeMap } from '@/adapters/native/map';
+
+const mockAnimateToRegion = jest.fn();
 
 jest.mock('react-native-maps', () => {
   const { View } = jest.requireActual('react-native');
   const { useImperativeHandle } = jest.requireActual('react');
   function MapView({ ref, ...props }: { ref: unknown }) {
-    useImperativeHandle(ref, () => ({ animateToRegion: jest.fn() }));
+    useImperativeHandle(ref, () => ({ animateToRegion: mockAnimateToRegion }));
     return <View {...props} />;
   }
   return {
@@ -62,4 +64,19 @@ test('a marker press is not a map press', () => {
   fireEvent.press(renderMap({ onPress }), { nativeEvent: { action: 'marker-press' } });
 
   expect(onPress).not.toHaveBeenCalled();
+});
+
+test('the camera is applied when the map becomes ready', () => {
+  fireEvent(renderMap({}), 'mapReady');
+
+  expect(mockAnimateToRegion).toHaveBeenCalledTimes(1);
+});
+
+test('a drawn marker is no longer redrawn', () => {
+  jest.useFakeTimers();
+  fireEvent(renderMap({ pin: { coordinates: CENTER, label: 'Pin' } }), 'mapReady');
+
+  act(() => jest.runOnlyPendingTimers());
+
+  expect(screen.getByLabelText('Pin')).toHaveProp('tracksViewChanges', false);
 });
