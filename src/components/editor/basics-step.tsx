@@ -67,13 +67,6 @@ export function BasicsStep({ form, isAddressLocked }: BasicsStepProps) {
         placeholder={t('basics.titlePlaceholder')}
       />
       <SuburbField form={form} isAddressLocked={isAddressLocked} />
-      <FormChipGroup
-        control={control}
-        name="roomType"
-        label={t('basics.roomType')}
-        layout="fill"
-        options={ROOM_TYPES.map((value) => ({ value, label: t(`listing:roomType.${value}`) }))}
-      />
       <FormTextField
         control={control}
         name="rentWeekly"
@@ -82,6 +75,13 @@ export function BasicsStep({ form, isAddressLocked }: BasicsStepProps) {
         keyboardType="number-pad"
       />
       <BondField form={form} />
+      <FormChipGroup
+        control={control}
+        name="roomType"
+        label={t('basics.roomType')}
+        layout="fill"
+        options={ROOM_TYPES.map((value) => ({ value, label: t(`listing:roomType.${value}`) }))}
+      />
       <FormDateField
         control={control}
         name="availableFrom"

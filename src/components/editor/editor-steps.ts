@@ -12,9 +12,9 @@ export const EDITOR_STEPS: readonly EditorStep[] = [
     fields: [
       'title',
       'suburbId',
-      'roomType',
       'rentWeekly',
       'bondAmount',
+      'roomType',
       'availableFrom',
       'availableUntil',
       'minimumStayWeeks',
