@@ -1,7 +1,7 @@
 import { useController, type Control, type FieldPath, type FieldValues } from 'react-hook-form';
 import { StyleSheet, View } from 'react-native';
 
-import { Field } from '@/components/ui/field';
+import { Field, FieldError } from '@/components/ui/field';
 import type { Option } from '@/components/ui/option';
 import { SelectionIndicator } from '@/components/ui/selection-indicator';
 import { Column } from '@/components/ui/stack';
@@ -26,7 +26,9 @@ export function FormRadioList<Values extends FieldValues>({
   const { field, fieldState } = useController({ control, name });
 
   return (
-    <Field label={label} error={fieldState.error?.message}>
+    <Field label={label}>
+      {/* Above the options, because a long list would push it off a small screen. */}
+      <FieldError message={fieldState.error?.message} />
       <View role="radiogroup" aria-label={label}>
         {options.map((option) => (
           <Touchable
