@@ -6,6 +6,7 @@ import {
   CampusMarkerView,
   CircleLabelView,
   PinMarkerView,
+  PRICE_MARKER_Z_INDEXES,
   PriceMarkerView,
 } from '@/adapters/map-markers';
 import { Touchable } from '@/components/ui/touchable';
@@ -155,14 +156,14 @@ function SizedMap({
       {visibleMarkers.map((marker) => (
         <div
           key={marker.id}
-          style={{ ...positionAt(marker.point), zIndex: marker.isSelected ? 1 : 0 }}
+          style={{ ...positionAt(marker.point), zIndex: PRICE_MARKER_Z_INDEXES[marker.variant] }}
         >
           <Touchable
             testID="map-price-marker"
             aria-label={marker.accessibilityLabel}
             onPress={() => props.onPriceMarkerPress?.(marker.id)}
           >
-            <PriceMarkerView label={marker.label} isSelected={marker.isSelected} />
+            <PriceMarkerView label={marker.label} variant={marker.variant} />
           </Touchable>
         </div>
       ))}

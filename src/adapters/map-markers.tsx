@@ -4,9 +4,22 @@ import { StyleSheet, View } from 'react-native';
 
 import { Icon } from '@/components/ui/icon';
 import { Text } from '@/components/ui/text';
-import { colors, radii, shadows, spacing } from '@/constants/theme';
+import { colors, radii, shadows, sizes, spacing } from '@/constants/theme';
 
-export function PriceMarkerView({ label, isSelected }: { label: string; isSelected: boolean }) {
+import type { MapPriceMarker } from './map';
+
+export const PRICE_MARKER_Z_INDEXES = { dot: 1, label: 2, selected: 3 };
+
+export function PriceMarkerView({ label, variant }: Pick<MapPriceMarker, 'label' | 'variant'>) {
+  if (variant === 'dot') {
+    return (
+      <View style={styles.dotTarget}>
+        <View style={styles.dot} />
+      </View>
+    );
+  }
+
+  const isSelected = variant === 'selected';
   return (
     <View style={styles.shadowMargin}>
       <View style={[styles.price, isSelected && styles.selectedPrice]}>
@@ -67,6 +80,21 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
   },
   selectedPrice: { paddingHorizontal: 14, backgroundColor: colors.gray800 },
+  dotTarget: {
+    width: sizes.touchTarget,
+    height: sizes.touchTarget,
+    alignItems: 'center',
+    justifyContent: 'center',
+  },
+  dot: {
+    width: 20,
+    height: 14,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.gray500,
+    backgroundColor: colors.white,
+    boxShadow: shadows.floating,
+  },
   campus: { alignItems: 'center' },
   disc: {
     alignItems: 'center',

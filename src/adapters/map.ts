@@ -16,7 +16,8 @@ export type MapPriceMarker = {
   coordinates: Coordinates;
   label: string;
   accessibilityLabel: string;
-  isSelected: boolean;
+  /** A dot replaces a label that would overlap another. */
+  variant: 'dot' | 'label' | 'selected';
 };
 
 export type MapLabel = { coordinates: Coordinates; label: string };

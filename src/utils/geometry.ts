@@ -30,6 +30,10 @@ export function getDistanceMeters(origin: Coordinates, target: Coordinates): num
   return Math.hypot(east, north);
 }
 
+export function getWidthMeters({ south, west, north, east }: Bounds): number {
+  return (east - west) * getMetersPerLongitudeDegree((south + north) / 2);
+}
+
 /** Returns the square with sides of `spanMeters` around `center`. */
 export function getBoundsAround(center: Coordinates, spanMeters: number): Bounds {
   const halfSpan = spanMeters / 2;

@@ -16,6 +16,7 @@ import {
   CampusMarkerView,
   CircleLabelView,
   PinMarkerView,
+  PRICE_MARKER_Z_INDEXES,
   PriceMarkerView,
 } from '@/adapters/map-markers';
 import type { Coordinates } from '@/api/generated';
@@ -155,12 +156,12 @@ export function NativeMap({
             isMapReady={isReady}
             coordinate={toLatLng(marker.coordinates)}
             anchor={CENTER_ANCHOR}
-            zIndex={marker.isSelected ? 2 : 1}
+            zIndex={PRICE_MARKER_Z_INDEXES[marker.variant]}
             accessibilityLabel={marker.accessibilityLabel}
             stopPropagation
             onPress={() => onPriceMarkerPress?.(marker.id)}
           >
-            <PriceMarkerView label={marker.label} isSelected={marker.isSelected} />
+            <PriceMarkerView label={marker.label} variant={marker.variant} />
           </ViewMarker>
         ))}
         {pin && (

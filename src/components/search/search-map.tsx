@@ -1,23 +1,24 @@
 import LocateFixed from 'lucide-react-native/icons/locate-fixed';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAdapters } from '@/adapters/adapters-context';
-import type { MapCamera } from '@/adapters/map';
+import type { MapCamera, MapPriceMarker } from '@/adapters/map';
 import { IconButton } from '@/components/ui/icon-button';
 import { Spinner } from '@/components/ui/spinner';
 import { Tag } from '@/components/ui/tag';
 import { APPROXIMATE_AREA_RADIUS_METERS } from '@/constants/listing-options';
 import { shadows, spacing } from '@/constants/theme';
 import { useMapListings } from '@/queries/use-listing-search';
-import { getBoundsAround, type Bounds } from '@/utils/geometry';
+import { getBoundsAround, getWidthMeters, type Bounds } from '@/utils/geometry';
 import { formatMoney } from '@/utils/money';
 import { toSearchParameters, type SearchParameters } from '@/utils/search-filters';
 
 import { formatRoomCount } from './format-room-count';
 import { getInitialCamera, NEIGHBORHOOD_SPAN_METERS } from './map-camera';
 import { MAP_CARD_HEIGHT, MapListingCard } from './map-listing-card';
+import { findOverlappingIds } from './marker-overlap';
 import { NoResults } from './no-results';
 import { SearchError } from './search-error';
 import type { SearchProps } from './search-props';
@@ -32,9 +33,11 @@ type SearchMapProps = SearchProps & { onViewChange: (view: SearchView) => void }
 export function SearchMap({ onViewChange, ...searchProps }: SearchMapProps) {
   const { t } = useTranslation('search');
   const { Map } = useAdapters();
+  const { width } = useWindowDimensions();
   const { criteria, campus } = searchProps;
   const { isLocating, locateDevice } = useDeviceLocation(Boolean(campus));
   const [bounds, setBounds] = useState<Bounds | null>(null);
+  const [zoomedSpanMeters, setZoomedSpanMeters] = useState<number | null>(null);
   const [locatedCamera, setLocatedCamera] = useState<MapCamera | null>(null);
   const [selectedId, setSelectedId] = useState<string | null>(null);
 
@@ -51,6 +54,22 @@ export function SearchMap({ onViewChange, ...searchProps }: SearchMapProps) {
   );
   const listings = visibleQuery.data?.items ?? [];
   const selectedListing = listings.find((listing) => listing.id === selectedId);
+  const camera =
+    locatedCamera ?? getInitialCamera(criteria.suburb ?? campus, areaQuery.data?.items ?? []);
+  const overlappingIds = findOverlappingIds(
+    listings,
+    (zoomedSpanMeters ?? camera.spanMeters) / width,
+  );
+
+  function getMarkerVariant(id: string): MapPriceMarker['variant'] {
+    if (id === selectedId) return 'selected';
+    return overlappingIds.has(id) ? 'dot' : 'label';
+  }
+
+  function handleBoundsChange(visibleBounds: Bounds) {
+    setBounds(visibleBounds);
+    setZoomedSpanMeters(getWidthMeters(visibleBounds));
+  }
 
   async function centerOnDevice() {
     const center = (await locateDevice()) ?? campus;
@@ -60,6 +79,7 @@ export function SearchMap({ onViewChange, ...searchProps }: SearchMapProps) {
       spanMeters: NEIGHBORHOOD_SPAN_METERS,
       revision: (locatedCamera?.revision ?? 0) + 1,
     });
+    setZoomedSpanMeters(null);
     setBounds(getBoundsAround(center, NEIGHBORHOOD_SPAN_METERS * VISIBLE_SPAN_RATIO));
   }
 
@@ -72,9 +92,7 @@ export function SearchMap({ onViewChange, ...searchProps }: SearchMapProps) {
     <View style={styles.container}>
       <Map
         accessibilityLabel={t('map.label')}
-        camera={
-          locatedCamera ?? getInitialCamera(criteria.suburb ?? campus, areaQuery.data?.items ?? [])
-        }
+        camera={camera}
         campus={campus && { coordinates: campus, label: campus.shortName }}
         circle={
           selectedListing && {
@@ -87,11 +105,11 @@ export function SearchMap({ onViewChange, ...searchProps }: SearchMapProps) {
           coordinates: listing.approximateLocation,
           label: formatMoney(listing.rentWeekly),
           accessibilityLabel: `${formatMoney(listing.rentWeekly)}, ${listing.suburb}`,
-          isSelected: listing.id === selectedId,
+          variant: getMarkerVariant(listing.id),
         }))}
         onPriceMarkerPress={setSelectedId}
         onPress={() => setSelectedId(null)}
-        onBoundsChange={setBounds}
+        onBoundsChange={handleBoundsChange}
         bottomInset={selectedListing ? MAP_CARD_HEIGHT + spacing.lg : 0}
         style={StyleSheet.absoluteFill}
       />
