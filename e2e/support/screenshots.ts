@@ -37,3 +37,8 @@ export async function saveScreenshot(page: Page, name: string): Promise<void> {
     expect(isStable, 'two consecutive screenshots are equal').toBe(true);
   }).toPass({ intervals: [300], timeout: 20_000 });
 }
+
+export async function saveWhenVisible(page: Page, text: string | RegExp, name: string) {
+  await expect(page.getByText(text).filter({ visible: true }).last()).toBeVisible();
+  await saveScreenshot(page, name);
+}
