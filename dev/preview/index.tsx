@@ -3,6 +3,7 @@ import { TextInput } from 'react-native';
 
 import { AppRoot } from '@/app-root';
 
+import { FallbackFontWeights } from './fallback-font-weights';
 import { IllustrationDefinitions } from './illustration-definitions';
 import { previewAdapters } from './preview-adapters';
 import { suppressDragClicks } from './suppress-drag-clicks';
@@ -19,6 +20,7 @@ function Preview() {
   return (
     <>
       <style>{INPUT_STYLES}</style>
+      <FallbackFontWeights />
       <IllustrationDefinitions />
       <AppRoot adapters={previewAdapters} />
     </>

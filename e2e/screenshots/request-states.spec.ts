@@ -24,20 +24,39 @@ type Screen = {
 const SCREENS: Record<string, Screen> = {
   'search/list': { path: '/search', apiPath: '/listings', emptyText: 'No rooms here yet' },
   'listing/top': { path: '/listings/{listing}', apiPath: '/listings/{id}' },
-  'verification/steps': { login: 'unverifiedStudent', path: '/verification', apiPath: '/verify/id' },
+  'verification/steps': {
+    login: 'unverifiedStudent',
+    path: '/verification',
+    apiPath: '/verify/id',
+  },
   'chat/list': { path: '/chats', apiPath: '/threads', emptyText: 'No chats yet' },
   'chat/thread': { path: '/threads/{thread}', apiPath: '/threads/{id}/messages' },
   'chat/blocked': { path: '/settings/blocked', apiPath: '/blocks', emptyText: 'No one is blocked' },
   'bond/guide': { path: '/bond', apiPath: '/bond/rules' },
-  'bond/history': { path: '/bond/receipts', apiPath: '/bond/receipts', emptyText: 'No receipt checks yet' },
+  'bond/history': {
+    path: '/bond/receipts',
+    apiPath: '/bond/receipts',
+    emptyText: 'No receipt checks yet',
+  },
   'bond/result': { path: '/bond/receipts/{id}', apiPath: '/bond/receipts/{id}' },
   'bond/form': { path: '/bond/receipts/new', apiPath: '/bond/listings' },
   'bond/editor': { login: 'moderator', path: '/bond/rules/VIC', apiPath: '/bond/rules' },
   'notifications/list': { path: '/notifications', apiPath: '/notifications' },
-  'notifications/settings': { path: '/settings/notifications', apiPath: '/me/notification-settings' },
+  'notifications/settings': {
+    path: '/settings/notifications',
+    apiPath: '/me/notification-settings',
+  },
   'inspections/list': { path: '/inspections', apiPath: '/inspections' },
-  'inspections/slots': { login: 'host', path: '/listings/{listing}/slots', apiPath: '/host/listings/{id}/slots' },
-  'inspections/request': { path: '/listings/{listing}', apiPath: '/listings/{id}/slots', triggerText: 'Request inspection' },
+  'inspections/slots': {
+    login: 'host',
+    path: '/listings/{listing}/slots',
+    apiPath: '/host/listings/{id}/slots',
+  },
+  'inspections/request': {
+    path: '/listings/{listing}',
+    apiPath: '/listings/{id}/slots',
+    triggerText: 'Request inspection',
+  },
   'saved/rooms': { path: '/saved', apiPath: '/saved/listings' },
   'saved/alerts': { path: '/saved', apiPath: '/saved/searches', triggerText: 'Alerts' },
   'roommates/browse': { path: '/roommates', apiPath: '/roommates' },
@@ -45,11 +64,34 @@ const SCREENS: Record<string, Screen> = {
   'roommates/member': { path: '/members/{id}', apiPath: '/members/{id}' },
   'roommates/group': { path: '/groups/{id}', apiPath: '/groups/{id}' },
   'dashboard/listings': { login: 'host', path: '/dashboard', apiPath: '/host/listings' },
-  'editor/form': { login: 'host', path: '/listings/{listing}/edit', apiPath: '/host/listings/{id}' },
-  'moderation/queue': { login: 'moderator', path: '/queue', apiPath: '/moderation/queue', emptyText: 'The queue is clear' },
-  'moderation/audit': { login: 'moderator', path: '/moderation/audit', apiPath: '/moderation/decisions', emptyText: 'No decisions yet' },
-  'moderation/suspended': { login: 'moderator', path: '/moderation/suspended', apiPath: '/moderation/suspensions', emptyText: 'No one is suspended' },
-  'moderation/evidence': { login: 'moderator', path: '/moderation/report/{id}', apiPath: '/moderation/queue/{kind}/{id}' },
+  'editor/form': {
+    login: 'host',
+    path: '/listings/{listing}/edit',
+    apiPath: '/host/listings/{id}',
+  },
+  'moderation/queue': {
+    login: 'moderator',
+    path: '/queue',
+    apiPath: '/moderation/queue',
+    emptyText: 'The queue is clear',
+  },
+  'moderation/audit': {
+    login: 'moderator',
+    path: '/moderation/audit',
+    apiPath: '/moderation/decisions',
+    emptyText: 'No decisions yet',
+  },
+  'moderation/suspended': {
+    login: 'moderator',
+    path: '/moderation/suspended',
+    apiPath: '/moderation/suspensions',
+    emptyText: 'No one is suspended',
+  },
+  'moderation/evidence': {
+    login: 'moderator',
+    path: '/moderation/report/{id}',
+    apiPath: '/moderation/queue/{kind}/{id}',
+  },
 };
 
 /** `{listing}` and `{thread}` become seeded IDs. `{id}` is never sent to the server. */
@@ -71,7 +113,10 @@ for (const [name, screen] of Object.entries(SCREENS)) {
     let isLoading = true;
     const page = await openApp(getTestLogin(login), await resolvePath(path), {
       apiStates: { [apiPath]: 'offline' },
-      beforeLoad: (newPage) => newPage.route(matchApiPath(apiPath), (route) => isLoading ? pendingRoutes.push(route) : route.fallback()),
+      beforeLoad: (newPage) =>
+        newPage.route(matchApiPath(apiPath), (route) =>
+          isLoading ? pendingRoutes.push(route) : route.fallback(),
+        ),
     });
     const retryButton = page.getByRole('button', { name: 'Try again' }).first();
     if (triggerText) await page.getByText(triggerText, { exact: true }).click();

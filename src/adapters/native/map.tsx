@@ -152,7 +152,7 @@ export function NativeMap({
         )}
         {priceMarkers.map((marker) => (
           <ViewMarker
-            key={`${marker.id}:${marker.label}:${marker.isSelected}`}
+            key={`${marker.id}:${marker.label}:${marker.variant}`}
             isMapReady={isReady}
             coordinate={toLatLng(marker.coordinates)}
             anchor={CENTER_ANCHOR}

@@ -68,9 +68,10 @@ function NextSteps({ check, rule }: { check: ReceiptCheck; rule: BondRule }) {
           <RuleNotes notes={rule.notes} />
         </Column>
       )}
-      <Column gap="sm">
+      <Column gap="lg">
+<Column gap="sm">
         <SectionHeading title={t('confirmation.title')} />
-        <Text color="gray600">{t('confirmation.message', { body: rule.lodgeBody })}</Text>
+        <Text color="gray600">{t('confirmation.message', { body: rule.lodgeBody })}</Text></Column>
         <Button
           role="link"
           label={t('confirmation.action')}

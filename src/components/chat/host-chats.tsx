@@ -58,6 +58,7 @@ export function HostChats() {
         <Chip
           label={isListingSelected ? selectedTitle : t('list.allRooms')}
           trailingIcon={ChevronDown}
+          numberOfLines={1}
           onPress={listingSheet.open}
           style={styles.listingChip}
         />

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 
-import { spacing } from '@/constants/theme';
+import { sizes, spacing } from '@/constants/theme';
 
 import { Chip } from './chip';
 import { Field, type FieldProps } from './field';
@@ -80,6 +80,6 @@ export function MultiChipGroup<Value>({ value, onChange, ...props }: MultiChipGr
 
 const styles = StyleSheet.create({
   list: { flexDirection: 'row', flexWrap: 'wrap', gap: spacing.sm },
-  fill: { flexGrow: 1, paddingHorizontal: 10 },
+  fill: { flexGrow: 1, minWidth: sizes.touchTarget, paddingHorizontal: spacing.sm },
   grid: { flexGrow: 1, flexBasis: '40%', paddingHorizontal: spacing.sm },
 });

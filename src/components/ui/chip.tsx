@@ -34,6 +34,7 @@ type ChipProps = Omit<TouchableProps, 'children' | 'onPress'> & {
   icon?: IconComponent;
   trailingIcon?: IconComponent;
   isOnDark?: boolean;
+  numberOfLines?: number;
 };
 
 export function Chip({
@@ -43,6 +44,7 @@ export function Chip({
   icon,
   trailingIcon,
   isOnDark = false,
+  numberOfLines,
   style,
   ...props
 }: ChipProps) {
@@ -71,6 +73,7 @@ export function Chip({
         weight={isSelected ? 'bold' : 'medium'}
         color={palette.label}
         align="center"
+        numberOfLines={numberOfLines}
         style={styles.label}
       >
         {label}

@@ -38,7 +38,7 @@ export function EmptyState({
           {title}
         </Text>
         {message ? (
-          <Text variant={isCompact ? 'body' : 'bodyLarge'} color="gray600" align="center">
+          <Text variant={isCompact ? 'body' : 'bodyLarge'} color="gray600" align="center" lineBreakStrategyIOS="standard" textBreakStrategy="balanced">
             {message}
           </Text>
         ) : null}
@@ -55,6 +55,6 @@ export function EmptyState({
 const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.gutter },
   content: { alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.xl },
-  labels: { gap: spacing.sm, maxWidth: 300 },
+  labels: { gap: spacing.sm, maxWidth: 340 },
   action: { minWidth: 150, marginTop: spacing.sm, paddingHorizontal: spacing.xxl },
 });

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { getErrorMessage } from '@/i18n/error-message';
-import { isNetworkError } from '@/utils/api-error';
+import { hasErrorCode, isNetworkError } from '@/utils/api-error';
 
 import { EmptyState, type EmptyStateProps } from './empty-state';
 
@@ -17,6 +17,9 @@ type ErrorStateProps = Pick<EmptyStateProps, 'layout' | 'message' | 'children'> 
 export function ErrorState({ error, title, message, onRetry, ...props }: ErrorStateProps) {
   const { t } = useTranslation('ui');
   const [isRetrying, setIsRetrying] = useState(false);
+  const isOffline = isNetworkError(error);
+  // The message of `internal_error` would repeat the default title.
+  const hasSpecificCause = Boolean(error) && !hasErrorCode(error, 'internal_error');
 
   function handleRetry() {
     setIsRetrying(true);
@@ -26,9 +29,9 @@ export function ErrorState({ error, title, message, onRetry, ...props }: ErrorSt
   return (
     <EmptyState
       {...props}
-      illustration={isNetworkError(error) ? 'offline' : 'server-error'}
-      title={title ?? t('errorTitle')}
-      message={message ?? (error ? getErrorMessage(error) : t('errorMessage'))}
+      illustration={isOffline ? 'offline' : 'server-error'}
+      title={title ?? t(isOffline ? 'offlineTitle' : 'errorTitle')}
+      message={message ?? (hasSpecificCause ? getErrorMessage(error) : t('errorMessage'))}
       action={{ label: t('retry'), icon: RotateCw, isLoading: isRetrying, onPress: handleRetry }}
     />
   );

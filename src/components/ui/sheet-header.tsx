@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { colors, spacing } from '@/constants/theme';
+import { colors, radii, spacing } from '@/constants/theme';
 
 import { IconButton } from './icon-button';
 import { Text } from './text';
@@ -53,6 +53,9 @@ const styles = StyleSheet.create({
     gap: spacing.md,
     paddingHorizontal: spacing.gutter,
     paddingBottom: spacing.sm,
+    // Square corners would cover the end of the sheet's own curve.
+    borderTopLeftRadius: radii.field,
+    borderTopRightRadius: radii.field,
     backgroundColor: colors.white,
   },
   title: { flex: 1 },
