@@ -69,9 +69,10 @@ function NextSteps({ check, rule }: { check: ReceiptCheck; rule: BondRule }) {
         </Column>
       )}
       <Column gap="lg">
-<Column gap="sm">
-        <SectionHeading title={t('confirmation.title')} />
-        <Text color="gray600">{t('confirmation.message', { body: rule.lodgeBody })}</Text></Column>
+        <Column gap="sm">
+          <SectionHeading title={t('confirmation.title')} />
+          <Text color="gray600">{t('confirmation.message', { body: rule.lodgeBody })}</Text>
+        </Column>
         <Button
           role="link"
           label={t('confirmation.action')}

@@ -38,7 +38,13 @@ export function EmptyState({
           {title}
         </Text>
         {message ? (
-          <Text variant={isCompact ? 'body' : 'bodyLarge'} color="gray600" align="center" lineBreakStrategyIOS="standard" textBreakStrategy="balanced">
+          <Text
+            variant={isCompact ? 'body' : 'bodyLarge'}
+            color="gray600"
+            align="center"
+            lineBreakStrategyIOS="standard"
+            textBreakStrategy="balanced"
+          >
             {message}
           </Text>
         ) : null}
