@@ -42,15 +42,51 @@ func TestDeletionLeavesNoRowOrBlobThatIdentifiesTheUser(t *testing.T) {
 	user.SendTexts(user.OpenListingThread(otherListing).ID, "Hi, I am Zuzana Kovacs")
 	server.CreateInspection(otherListing, user, model.InspectionConfirmed)
 	server.CreateInspection(&model.Listing{ID: ownListing.ID}, other, model.InspectionConfirmed)
+	user.SaveRoommateProfile(nil).RequireSuccess()
+	groupID := server.CreateGroup(user, server.CreateRoommate(nil))
+	user.SendTexts(groupID, "Zuzana here")
+	user.Invite(server.CreateRoommate(nil), groupID)
+	server.CreateRoommate(nil).StartGroup(user)
+	runReceiptCheck(user, newListingReceiptRequest(user, otherListing))
+	user.CreateReport(model.ReportTargetUser, server.CreateVerifiedHost().ID)
+	user.SetNotificationCategory(api.NotificationCategoryMessages, false)
+	user.Post("/verify/email", testserver.Object{"email": "zuzana@student.unsw.edu.au"}).RequireSuccess()
 	server.CreateBlock(user, server.CreateVerifiedStudent())
 
 	user.Delete("/me").RequireSuccess()
 	server.WaitForJobs()
 
-	for _, identifier := range []string{user.ID.String(), user.Phone, "Zuzana", testserver.ListingAddressLine} {
+	for _, identifier := range []string{user.ID.String(), user.Phone, "Zuzana", "zuzana", testserver.ListingAddressLine} {
 		assert.Empty(t, listTablesContaining(server, identifier), identifier)
 	}
 	assert.Empty(t, server.ListBlobKeys())
+}
+
+func TestDeletionOfAReportedUserKeepsOnlyTheReport(t *testing.T) {
+	server := testserver.New(t)
+	user := server.CreateVerifiedStudent(testserver.WithDisplayName("Zuzana Kovacs"))
+	server.CreateVerifiedStudent().CreateReport(model.ReportTargetUser, user.ID)
+	server.CreateModerator().DecideOldestItem(model.ActionSuspendUser, model.ReasonScam, testserver.Object{"note": "Zuzana asked for a deposit"})
+
+	server.SignIn(user.User).Delete("/me").RequireSuccess()
+
+	assert.Equal(t, []string{"reports"}, listTablesContaining(server, user.ID.String()))
+	assert.Equal(t, []string{"reports"}, listTablesContaining(server, "Zuzana"))
+	assert.Empty(t, listTablesContaining(server, user.Phone))
+}
+
+func TestDeletionOfAModeratorLeavesTheirDecisionsAnonymous(t *testing.T) {
+	server := testserver.New(t)
+	moderator := server.CreateModerator(testserver.WithDisplayName("Zuzana Kovacs"))
+	server.CreateUnverifiedStudent().SubmitID(nil)
+	moderator.DecideOldestItem(model.ActionApprove, model.ReasonChecksPassed)
+	editNSWBondRule(moderator, func(content *api.BondRuleContent) { content.MaxWeeks = 3 }).RequireSuccess()
+
+	moderator.Delete("/me").RequireSuccess()
+
+	assert.Empty(t, listTablesContaining(server, moderator.ID.String()))
+	assert.Empty(t, listTablesContaining(server, "Zuzana"))
+	assert.Len(t, server.CreateModerator().ListAuditTrail(), 1)
 }
 
 func TestDeletionRevokesTokensAndSockets(t *testing.T) {

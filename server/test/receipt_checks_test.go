@@ -156,7 +156,7 @@ func TestReceiptCheckWithLostJobDoesNotStayPending(t *testing.T) {
 	require.NoError(t, server.DB.Exec("UPDATE receipt_checks SET result = 'pending', findings = '[]'").Error)
 
 	server.Clock.Advance(11 * time.Minute)
-	server.RunScheduledJob(bond.ExpireChecksJob)
+	server.RunScheduledJob(bond.ExpiryJobName)
 
 	actual := testserver.Decode[api.ReceiptCheck](student.Get(getReceiptPath(check.ID)))
 	assert.Equal(t, []api.ReceiptFinding{{Code: api.ReceiptFindingCodeCheckFailed, Result: api.ReceiptResultWarn}}, actual.Findings)

@@ -26,6 +26,22 @@ func TestNULInAnyTextIsAFieldError(t *testing.T) {
 	client.Get("/suburbs?query=%00").AssertFieldError("query", apperror.FieldInvalid)
 }
 
+// GORM omits a zero primary key from its conditions, so a row with that ID would stand for every row.
+func TestNilUUIDIsAFieldError(t *testing.T) {
+	client := testserver.New(t).CreateUnverifiedStudent()
+	receiptRequest := newReceiptRequest(client, matchingReceipt)
+	receiptRequest.ID = uuid.Nil
+
+	client.Post("/bond/receipts", receiptRequest).AssertFieldError("id", apperror.FieldInvalid)
+	client.Put(testserver.GetHostListingPath(uuid.Nil), testserver.Object{}).AssertFieldError("id", apperror.FieldInvalid)
+}
+
+func TestDateInYearZeroIsAFieldError(t *testing.T) {
+	client := testserver.New(t).CreateUnverifiedStudent()
+
+	client.Get("/roommates?moveIn=0000-01-01").AssertFieldError("moveIn", apperror.FieldInvalid)
+}
+
 func TestJSONBodyOver64KBIsRefused(t *testing.T) {
 	client := testserver.New(t).CreateUnverifiedStudent()
 

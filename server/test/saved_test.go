@@ -1,6 +1,7 @@
 package test
 
 import (
+	"sync"
 	"testing"
 
 	"github.com/google/uuid"
@@ -131,4 +132,17 @@ func TestTwentyFirstSavedSearchIsRefused(t *testing.T) {
 	}
 
 	seeker.Put("/saved/searches/"+uuid.NewString(), testserver.Object{}).AssertProblem(apperror.SavedLimitReached)
+}
+
+func TestParallelSavedSearchesCannotExceedTheLimit(t *testing.T) {
+	server := testserver.New(t)
+	user := server.CreateUnverifiedStudent()
+
+	var requests sync.WaitGroup
+	for range 30 {
+		requests.Go(func() { user.Put("/saved/searches/"+uuid.NewString(), testserver.Object{}) })
+	}
+	requests.Wait()
+
+	assert.Equal(t, 20, server.CountRows("saved_searches", "user_id = ?", user.ID))
 }

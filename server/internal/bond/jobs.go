@@ -18,8 +18,8 @@ import (
 	"verandah/server/internal/notification"
 )
 
-// ExpireChecksJob names the scheduled job that ends the checks whose own job was lost.
-const ExpireChecksJob = "expire_receipt_checks"
+// ExpiryJobName names the scheduled job that ends the checks whose own job was lost.
+const ExpiryJobName = "expire_receipt_checks"
 
 const (
 	maxAttemptCount    = 2
@@ -41,7 +41,7 @@ func (checkReceiptArgs) InsertOpts() river.InsertOpts {
 // RegisterJobs registers the package's background work.
 func (s *Service) RegisterJobs(registry *job.Registry) {
 	job.Register(registry, checkJobTimeout, s.runCheck)
-	registry.Schedule(ExpireChecksJob, "* * * * *", s.expireChecks)
+	registry.Schedule(ExpiryJobName, "* * * * *", s.expireChecks)
 }
 
 func (s *Service) runCheck(ctx context.Context, checkJob *river.Job[checkReceiptArgs]) error {

@@ -25,6 +25,9 @@ type Listing struct {
 // SaveListing saves a listing that userID can see. Saving it again changes nothing.
 func (s *Service) SaveListing(ctx context.Context, userID, listingID uuid.UUID) error {
 	return s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if _, err := access.LockUser(tx, userID); err != nil {
+			return err
+		}
 		if _, err := access.GetVisibleListing(tx, userID, listingID); err != nil {
 			return err
 		}

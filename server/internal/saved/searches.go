@@ -27,6 +27,9 @@ func (s *Service) SaveSearch(ctx context.Context, userID, searchID uuid.UUID, fi
 		return stored, err
 	}
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
+		if _, err := access.LockUser(tx, userID); err != nil {
+			return err
+		}
 		search := model.SavedSearch{ID: searchID, UserID: userID, SearchFilter: filter}
 		if err := tx.Clauses(clause.OnConflict{DoNothing: true}).Create(&search).Error; err != nil {
 			return err

@@ -24,7 +24,7 @@ func (s *Service) RegisterJobs(registry *job.Registry) {
 	job.Register(registry, time.Minute, s.sendAlerts)
 }
 
-// checkLimit returns an error if userID has more than maxCount rows in rows.
+// checkLimit returns an error if userID has more than maxCount rows in rows. The caller has locked the user.
 func checkLimit(rows *gorm.DB, userID uuid.UUID, maxCount int) error {
 	var rowCount int64
 	if err := rows.Where("user_id = ?", userID).Count(&rowCount).Error; err != nil {
