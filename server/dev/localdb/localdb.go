@@ -49,7 +49,7 @@ func OpenDevelopment(ctx context.Context) (Database, error) {
 	if err != nil {
 		return Database{}, err
 	}
-	return database, migrate(ctx, database)
+	return database, migrateDatabase(ctx, database)
 }
 
 // CreateTemporary returns a new, migrated database. It copies a template that is built once for each schema.
@@ -95,7 +95,7 @@ func ensureTemplate(ctx context.Context, template Database) error {
 		if err := createIfMissing(ctx, connection, staging); err != nil {
 			return err
 		}
-		if err := migrate(ctx, staging); err != nil {
+		if err := migrateDatabase(ctx, staging); err != nil {
 			return errors.Join(err, staging.Drop(ctx))
 		}
 		_, err := connection.Exec(ctx, "ALTER DATABASE "+staging.quoteName()+" RENAME TO "+template.quoteName())
@@ -117,7 +117,7 @@ func hasDatabase(ctx context.Context, connection *pgx.Conn, database Database) (
 	return isPresent, err
 }
 
-func migrate(ctx context.Context, database Database) error {
+func migrateDatabase(ctx context.Context, database Database) error {
 	pool, err := sql.Open("pgx", database.URL)
 	if err != nil {
 		return err

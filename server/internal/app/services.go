@@ -80,11 +80,8 @@ func registerJobs(services httpapi.Services, registry *job.Registry) {
 	services.Media.RegisterJobs(registry)
 	services.Reports.RegisterJobs(registry)
 	services.Bond.RegisterJobs(registry)
-	services.Chat.RegisterJobs(registry)
 	services.Inspections.RegisterJobs(registry)
 	services.Listings.RegisterJobs(registry)
 	services.Verification.RegisterJobs(registry)
-	services.Roommates.RegisterJobs(registry)
 	services.Saved.RegisterJobs(registry)
-	services.Moderation.RegisterJobs(registry)
 }

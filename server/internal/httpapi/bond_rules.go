@@ -8,7 +8,6 @@ import (
 	"verandah/server/internal/model"
 )
 
-// ListBondRules handles GET /bond/rules.
 func (h *Handler) ListBondRules(ctx context.Context, _ api.ListBondRulesRequestObject) (api.ListBondRulesResponseObject, error) {
 	rules, err := h.Bond.ListRules(ctx)
 	if err != nil {
@@ -17,7 +16,6 @@ func (h *Handler) ListBondRules(ctx context.Context, _ api.ListBondRulesRequestO
 	return api.ListBondRules200JSONResponse{Items: mapSlice(rules, newBondRuleResponse)}, nil
 }
 
-// UpdateBondRule handles PUT /bond/rules/{state}.
 func (h *Handler) UpdateBondRule(ctx context.Context, request api.UpdateBondRuleRequestObject) (api.UpdateBondRuleResponseObject, error) {
 	rule, err := h.Bond.UpdateRule(ctx, auth.UserFromContext(ctx).ID, model.BondRule{
 		State:         model.State(request.State),
@@ -34,7 +32,6 @@ func (h *Handler) UpdateBondRule(ctx context.Context, request api.UpdateBondRule
 	return api.UpdateBondRule200JSONResponse(newBondRuleResponse(rule)), nil
 }
 
-// ListBondRuleChanges handles GET /bond/rules/{state}/changes.
 func (h *Handler) ListBondRuleChanges(ctx context.Context, request api.ListBondRuleChangesRequestObject) (api.ListBondRuleChangesResponseObject, error) {
 	changes, err := h.Bond.ListRuleChanges(ctx, model.State(request.State))
 	if err != nil {

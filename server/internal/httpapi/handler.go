@@ -4,7 +4,6 @@ package httpapi
 import (
 	"gorm.io/gorm"
 
-	"verandah/server/api"
 	"verandah/server/internal/account"
 	"verandah/server/internal/auth"
 	"verandah/server/internal/bond"
@@ -39,7 +38,6 @@ type Services struct {
 
 // Handler implements api.StrictServerInterface, in one file for each resource.
 type Handler struct {
-	api.StrictServerInterface
 	Services
 	db *gorm.DB
 }

@@ -7,8 +7,6 @@ import (
 	"strconv"
 	"time"
 
-	"github.com/google/uuid"
-
 	"verandah/server/api"
 	"verandah/server/internal/auth"
 	"verandah/server/internal/media"
@@ -19,9 +17,6 @@ import (
 const maxMultipartOverheadBytes = 64 << 10
 
 func (h *Handler) UploadMedia(ctx context.Context, request api.UploadMediaRequestObject) (api.UploadMediaResponseObject, error) {
-	if request.Params.ID == uuid.Nil {
-		return nil, newInvalidFieldError("id")
-	}
 	purpose := model.MediaPurpose(request.Params.Purpose)
 	if err := media.CheckByteCount(purpose, getHTTPRequest(ctx).ContentLength-maxMultipartOverheadBytes); err != nil {
 		return nil, err

@@ -9,7 +9,6 @@ import (
 	"verandah/server/internal/model"
 )
 
-// ListReceiptListings handles GET /bond/listings.
 func (h *Handler) ListReceiptListings(ctx context.Context, _ api.ListReceiptListingsRequestObject) (api.ListReceiptListingsResponseObject, error) {
 	listings, err := h.Bond.ListContactedListings(ctx, auth.UserFromContext(ctx).ID)
 	if err != nil {
@@ -18,7 +17,6 @@ func (h *Handler) ListReceiptListings(ctx context.Context, _ api.ListReceiptList
 	return api.ListReceiptListings200JSONResponse{Items: mapSlice(listings, newReceiptListingResponse)}, nil
 }
 
-// CreateReceiptCheck handles POST /bond/receipts.
 func (h *Handler) CreateReceiptCheck(ctx context.Context, request api.CreateReceiptCheckRequestObject) (api.CreateReceiptCheckResponseObject, error) {
 	check, err := h.Bond.CreateCheck(ctx, auth.UserFromContext(ctx).ID, bond.CheckRequest{
 		ID:         request.Body.ID,
@@ -34,7 +32,6 @@ func (h *Handler) CreateReceiptCheck(ctx context.Context, request api.CreateRece
 	return api.CreateReceiptCheck200JSONResponse(newReceiptCheckResponse(check)), nil
 }
 
-// ListReceiptChecks handles GET /bond/receipts.
 func (h *Handler) ListReceiptChecks(ctx context.Context, request api.ListReceiptChecksRequestObject) (api.ListReceiptChecksResponseObject, error) {
 	page, err := h.Bond.ListChecks(ctx, auth.UserFromContext(ctx).ID, newPageRequest(request.Params.Cursor, request.Params.Limit))
 	if err != nil {
@@ -43,7 +40,6 @@ func (h *Handler) ListReceiptChecks(ctx context.Context, request api.ListReceipt
 	return api.ListReceiptChecks200JSONResponse{Items: mapSlice(page.Items, newReceiptCheckResponse), NextCursor: page.NextCursor}, nil
 }
 
-// GetReceiptCheck handles GET /bond/receipts/{id}.
 func (h *Handler) GetReceiptCheck(ctx context.Context, request api.GetReceiptCheckRequestObject) (api.GetReceiptCheckResponseObject, error) {
 	check, err := h.Bond.GetCheck(ctx, auth.UserFromContext(ctx).ID, request.ID)
 	if err != nil {
@@ -52,7 +48,6 @@ func (h *Handler) GetReceiptCheck(ctx context.Context, request api.GetReceiptChe
 	return api.GetReceiptCheck200JSONResponse(newReceiptCheckResponse(check)), nil
 }
 
-// DeleteReceiptCheck handles DELETE /bond/receipts/{id}.
 func (h *Handler) DeleteReceiptCheck(ctx context.Context, request api.DeleteReceiptCheckRequestObject) (api.DeleteReceiptCheckResponseObject, error) {
 	if err := h.Bond.DeleteCheck(ctx, auth.UserFromContext(ctx).ID, request.ID); err != nil {
 		return nil, err

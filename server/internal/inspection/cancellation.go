@@ -85,5 +85,5 @@ func (s *Service) cancelAndNotify(tx *gorm.DB, detail *Detail, request cancellat
 		return err
 	}
 	recipientIDs := slices.DeleteFunc(detail.getPartyIDs(), func(userID uuid.UUID) bool { return userID == request.silentUserID })
-	return s.notify(tx, detail, "inspection_cancelled", recipientIDs...)
+	return s.notifyParties(tx, detail, "inspection_cancelled", recipientIDs...)
 }

@@ -30,9 +30,9 @@ func getNextReminderTime(startsAt, now time.Time) *time.Time {
 func (s *Service) advanceInspections(ctx context.Context) error {
 	db, now := s.DB.WithContext(ctx), s.Clock.Now()
 	return errors.Join(
-		processDue(db, gorm.Expr("inspections.status IN ('requested', 'accepted') AND slots.starts_at <= ?", now), s.expire),
-		processDue(db, gorm.Expr("inspections.status = 'confirmed' AND slots.ends_at <= ?", now.Add(-completionDelay)), s.complete),
-		processDue(db, gorm.Expr("inspections.next_reminder_at <= ? AND slots.starts_at > ?", now, now), s.remind),
+		processDue(db, gorm.Expr("inspections.status IN ('requested', 'accepted') AND slots.starts_at <= ?", now), s.expireRequest),
+		processDue(db, gorm.Expr("inspections.status = 'confirmed' AND slots.ends_at <= ?", now.Add(-completionDelay)), s.completeInspection),
+		processDue(db, gorm.Expr("inspections.next_reminder_at <= ? AND slots.starts_at > ?", now, now), s.sendReminder),
 	)
 }
 
@@ -43,9 +43,9 @@ func processDue(db *gorm.DB, isDue clause.Expr, work func(*gorm.DB, *Detail) err
 		return fmt.Errorf("read due inspections: %w", err)
 	}
 
-	var errs []error
+	var failures []error
 	for _, candidate := range candidates {
-		errs = append(errs, db.Transaction(func(tx *gorm.DB) error {
+		failures = append(failures, db.Transaction(func(tx *gorm.DB) error {
 			if err := lockListing(tx, candidate.ListingID); err != nil {
 				return err
 			}
@@ -56,11 +56,11 @@ func processDue(db *gorm.DB, isDue clause.Expr, work func(*gorm.DB, *Detail) err
 			return work(tx, &details[0])
 		}))
 	}
-	return errors.Join(errs...)
+	return errors.Join(failures...)
 }
 
-// expire notifies the host only of an inspection that they had accepted.
-func (s *Service) expire(tx *gorm.DB, detail *Detail) error {
+// expireRequest notifies the host only of an inspection that they had accepted.
+func (s *Service) expireRequest(tx *gorm.DB, detail *Detail) error {
 	request := cancellation{reason: model.InspectionExpired}
 	if detail.Status == model.InspectionRequested {
 		request.silentUserID = detail.HostID
@@ -68,18 +68,18 @@ func (s *Service) expire(tx *gorm.DB, detail *Detail) error {
 	return s.cancelAndNotify(tx, detail, request)
 }
 
-func (s *Service) complete(tx *gorm.DB, detail *Detail) error {
+func (s *Service) completeInspection(tx *gorm.DB, detail *Detail) error {
 	return s.updateStatus(tx, detail, model.InspectionCompleted, "")
 }
 
-// remind tells both parties of a confirmed inspection, and asks the seeker to confirm an accepted one.
-func (s *Service) remind(tx *gorm.DB, detail *Detail) error {
+// sendReminder tells both parties of a confirmed inspection, and asks the seeker to confirm an accepted one.
+func (s *Service) sendReminder(tx *gorm.DB, detail *Detail) error {
 	nextReminderTime := getNextReminderTime(detail.StartsAt, s.Clock.Now())
 	if err := tx.Model(&model.Inspection{}).Where("id = ?", detail.ID).Update("next_reminder_at", nextReminderTime).Error; err != nil {
 		return fmt.Errorf("schedule reminder of inspectionId %s: %w", detail.ID, err)
 	}
 	if detail.Status == model.InspectionAccepted {
-		return s.notify(tx, detail, "inspection_unconfirmed", detail.SeekerID)
+		return s.notifyParties(tx, detail, "inspection_unconfirmed", detail.SeekerID)
 	}
-	return s.notify(tx, detail, "inspection_reminder", detail.getPartyIDs()...)
+	return s.notifyParties(tx, detail, "inspection_reminder", detail.getPartyIDs()...)
 }

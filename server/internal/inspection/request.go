@@ -86,7 +86,7 @@ func (s *Service) insertRequest(tx *gorm.DB, inspection *model.Inspection) (*Det
 	if err != nil {
 		return nil, err
 	}
-	if err := s.notify(tx, detail, "inspection_requested", detail.HostID); err != nil {
+	if err := s.notifyParties(tx, detail, "inspection_requested", detail.HostID); err != nil {
 		return nil, err
 	}
 	return detail, event.PublishChange(tx, resourceName, detail.getPartyIDs()...)

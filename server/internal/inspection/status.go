@@ -52,8 +52,8 @@ func (s *Service) updateStatus(tx *gorm.DB, detail *Detail, status model.Inspect
 	return event.PublishChange(tx, resourceName, detail.getPartyIDs()...)
 }
 
-// notify sends a notice that names the suburb and the local time. Its actor is the recipient's other party.
-func (s *Service) notify(tx *gorm.DB, detail *Detail, noticeType string, recipientIDs ...uuid.UUID) error {
+// notifyParties sends a notice that names the suburb and the local time. Its actor is the recipient's other party.
+func (s *Service) notifyParties(tx *gorm.DB, detail *Detail, noticeType string, recipientIDs ...uuid.UUID) error {
 	target := notification.Target{Type: notification.TargetInspections}
 	if noticeType == "inspection_requested" {
 		target = notification.Target{Type: notification.TargetSlots, ID: detail.ListingID}

@@ -19,7 +19,7 @@ func (s *Service) AcceptInspection(ctx context.Context, hostID, inspectionID uui
 		if err := s.updateStatus(tx, detail, model.InspectionAccepted, ""); err != nil {
 			return err
 		}
-		if err := s.notify(tx, detail, "inspection_accepted", detail.SeekerID); err != nil {
+		if err := s.notifyParties(tx, detail, "inspection_accepted", detail.SeekerID); err != nil {
 			return err
 		}
 
@@ -28,7 +28,7 @@ func (s *Service) AcceptInspection(ctx context.Context, hostID, inspectionID uui
 			return err
 		}
 		for _, otherRequest := range otherRequests {
-			if err := s.decline(tx, &otherRequest, model.InspectionSlotTaken); err != nil {
+			if err := s.declineRequest(tx, &otherRequest, model.InspectionSlotTaken); err != nil {
 				return err
 			}
 		}
@@ -42,7 +42,7 @@ func (s *Service) DeclineInspection(ctx context.Context, hostID, inspectionID uu
 		if err := requireParty(hostID, detail.HostID, "host"); err != nil {
 			return err
 		}
-		return s.decline(tx, detail, model.InspectionByHost)
+		return s.declineRequest(tx, detail, model.InspectionByHost)
 	})
 }
 
@@ -55,7 +55,7 @@ func (s *Service) ConfirmInspection(ctx context.Context, seekerID, inspectionID 
 		if err := s.updateStatus(tx, detail, model.InspectionConfirmed, ""); err != nil {
 			return err
 		}
-		return s.notify(tx, detail, "inspection_confirmed", detail.HostID)
+		return s.notifyParties(tx, detail, "inspection_confirmed", detail.HostID)
 	})
 }
 
@@ -69,15 +69,15 @@ func (s *Service) CancelInspection(ctx context.Context, userID, inspectionID uui
 		if err := s.updateStatus(tx, detail, model.InspectionCancelled, reason); err != nil {
 			return err
 		}
-		return s.notify(tx, detail, "inspection_cancelled", detail.getOtherPartyID(userID))
+		return s.notifyParties(tx, detail, "inspection_cancelled", detail.getOtherPartyID(userID))
 	})
 }
 
-func (s *Service) decline(tx *gorm.DB, detail *Detail, reason model.InspectionReason) error {
+func (s *Service) declineRequest(tx *gorm.DB, detail *Detail, reason model.InspectionReason) error {
 	if err := s.updateStatus(tx, detail, model.InspectionDeclined, reason); err != nil {
 		return err
 	}
-	return s.notify(tx, detail, "inspection_declined", detail.SeekerID)
+	return s.notifyParties(tx, detail, "inspection_declined", detail.SeekerID)
 }
 
 // changeInspection applies change to one of userID's inspections whose slot has not started, and returns the result.

@@ -155,12 +155,12 @@ func attachUsers(db *gorm.DB, roommates []Roommate) ([]Roommate, error) {
 	for index, roommate := range roommates {
 		userIDs[index] = roommate.Profile.UserID
 	}
-	var users []*model.User
-	if err := db.Find(&users, "id IN ?", userIDs).Error; err != nil {
-		return nil, fmt.Errorf("read the users of %d roommate profiles: %w", len(userIDs), err)
+	usersByID, err := database.FindByIDs(db, userIDs, func(user *model.User) uuid.UUID { return user.ID })
+	if err != nil {
+		return nil, err
 	}
-	for _, user := range users {
-		roommates[slices.Index(userIDs, user.ID)].User = user
+	for index, userID := range userIDs {
+		roommates[index].User = usersByID[userID]
 	}
 	return slices.DeleteFunc(roommates, func(roommate Roommate) bool { return roommate.User == nil }), nil
 }

@@ -38,7 +38,7 @@ type ReceivedInvitation struct {
 func (s *Service) CreateInvitation(ctx context.Context, inviterID uuid.UUID, request InvitationRequest) (Group, error) {
 	var invitation model.Invitation
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) (err error) {
-		if err := lockUser(tx, inviterID); err != nil {
+		if _, err := access.LockUser(tx, inviterID); err != nil {
 			return err
 		}
 		lookup := tx.Find(&invitation, "id = ?", request.ID)

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"verandah/server/internal/access"
 	"verandah/server/internal/apperror"
 	"verandah/server/internal/database"
 	"verandah/server/internal/model"
@@ -40,7 +41,7 @@ func (s *Service) closeInvitation(ctx context.Context, callerID, invitationID uu
 	notFoundError := apperror.InvitationNotFound.Errorf("invitationId %s does not exist or is hidden from the caller", invitationID)
 
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
-		if err := lockUser(tx, callerID); err != nil {
+		if _, err := access.LockUser(tx, callerID); err != nil {
 			return err
 		}
 		if err := tx.Take(&invitation, "id = ?", invitationID).Error; err != nil {

@@ -71,7 +71,7 @@ func (s *Service) createGroup(tx *gorm.DB, founderID uuid.UUID) (uuid.UUID, erro
 	return group.ID, s.addMember(tx, group.ID, founderID)
 }
 
-// addMember needs the lock of lockUser, so that concurrent joins cannot exceed maxGroupsPerUser.
+// addMember needs the lock of access.LockUser, so that concurrent joins cannot exceed maxGroupsPerUser.
 func (s *Service) addMember(tx *gorm.DB, groupID, userID uuid.UUID) error {
 	var groupCount int64
 	if err := tx.Model(&model.GroupMember{}).Where("user_id = ?", userID).Count(&groupCount).Error; err != nil {
@@ -109,14 +109,6 @@ func (s *Service) removeMember(tx *gorm.DB, groupID, userID uuid.UUID) error {
 	// The notice names nobody, because the user may be deleting their account.
 	otherMemberIDs := slices.DeleteFunc(group.memberIDs, func(memberID uuid.UUID) bool { return memberID == userID })
 	return s.Notifications.SendToUsers(tx, otherMemberIDs, notification.Notice{Type: "group_member_left", Target: group.getTarget()})
-}
-
-// lockUser precedes lockGroup, which is also the order of account deletion.
-func lockUser(tx *gorm.DB, userID uuid.UUID) error {
-	if err := tx.Clauses(database.ForUpdate).Take(&model.User{}, "id = ?", userID).Error; err != nil {
-		return database.ReplaceNotFound(err, newMemberNotFoundError(userID))
-	}
-	return nil
 }
 
 // lockGroup returns a group without members if groupID does not exist.

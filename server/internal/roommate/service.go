@@ -6,7 +6,6 @@ import (
 
 	"verandah/server/internal/chat"
 	"verandah/server/internal/clock"
-	"verandah/server/internal/job"
 	"verandah/server/internal/notification"
 	"verandah/server/internal/ratelimit"
 )
@@ -25,6 +24,3 @@ type Service struct {
 	Chat          *chat.Service
 	Notifications *notification.Service
 }
-
-// RegisterJobs registers the package's background work.
-func (s *Service) RegisterJobs(_ *job.Registry) {}

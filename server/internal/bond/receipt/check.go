@@ -52,13 +52,13 @@ func CheckFile(ctx context.Context, content []byte, expectation Expectation) (Ou
 			break
 		}
 	}
-	return assess(mergePasses(passes), expectation), nil
+	return assessFacts(mergePasses(passes), expectation), nil
 }
 
 // isConclusive reports whether no further pass could change the result. OCR can skip a line without
 // any loss of confidence, so only a text layer is trusted about a missing bond number.
 func isConclusive(pass extraction.Pass, stated facts, expectation Expectation) bool {
-	switch assess(stated, expectation).Result {
+	switch assessFacts(stated, expectation).Result {
 	case model.ReceiptPass:
 		return true
 	case model.ReceiptFail:

@@ -34,7 +34,7 @@ func NewWarning(code string) Outcome {
 	return Outcome{Result: model.ReceiptWarn, Findings: []model.ReceiptFinding{{Code: code, Result: model.ReceiptWarn}}}
 }
 
-func assess(stated facts, expectation Expectation) Outcome {
+func assessFacts(stated facts, expectation Expectation) Outcome {
 	if !stated.mentionsBond && stated.bodyState == "" && stated.bondCents == 0 {
 		if !stated.hasText {
 			return NewWarning(FindingNoText)

@@ -38,7 +38,7 @@ func TestResultFollowsFromFindings(t *testing.T) {
 		"no text":                {"", model.ReceiptWarn, []string{FindingNoText}},
 	} {
 		t.Run(name, func(t *testing.T) {
-			actual := assess(parseText(testCase.text, nswExpectation), nswExpectation)
+			actual := assessFacts(parseText(testCase.text, nswExpectation), nswExpectation)
 
 			assert.Equal(t, testCase.expectedResult, actual.Result)
 			assert.Equal(t, testCase.expectedCodes, getFindingCodes(actual))
