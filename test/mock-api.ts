@@ -15,7 +15,7 @@ const REGISTRATION_METHODS = {
 /** A method and an OpenAPI path, such as `GET /listings/{id}`. */
 type Endpoint = `${keyof typeof REGISTRATION_METHODS} /${string}`;
 
-export type ApiRequest = { path: string; query: Record<string, string>; body: unknown };
+type ApiRequest = { path: string; query: Record<string, string>; body: unknown };
 
 type Reply = [status: number, body?: unknown];
 

@@ -2,7 +2,7 @@ import { useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { deleteCurrentUserPhoto, setCurrentUserPhoto } from '@/api/generated';
 import { getErrorMessage } from '@/i18n/error-message';
-import { meKeys } from '@/queries/keys/me';
+import { cacheCurrentUser } from '@/queries/use-current-user';
 import { useMediaUpload } from '@/queries/use-media-upload';
 import type { LocalFile } from '@/types/local-file';
 
@@ -12,11 +12,7 @@ export function useAvatarUpload() {
   const setPhoto = useMutation({
     mutationFn: async (key: string | null) =>
       (await (key ? setCurrentUserPhoto({ body: { key } }) : deleteCurrentUserPhoto())).data,
-    async onSuccess(user) {
-      // A refetch that started before the change would overwrite it.
-      await queryClient.cancelQueries({ queryKey: meKeys.current });
-      queryClient.setQueryData(meKeys.current, user);
-    },
+    onSuccess: (user) => cacheCurrentUser(queryClient, user),
   });
   const { uploads, start, cancel } = useMediaUpload({
     purpose: 'avatar',

@@ -10,7 +10,7 @@ export const CHECKLIST_ITEMS = [
   'bond',
 ] as const;
 
-export type ChecklistItem = (typeof CHECKLIST_ITEMS)[number];
+type ChecklistItem = (typeof CHECKLIST_ITEMS)[number];
 
 type ChecklistState = {
   /** Keyed by inspection ID. */

@@ -1,6 +1,6 @@
 import { create } from 'zustand';
 
-export type SnackbarAction = { label: string; onPress: () => void };
+type SnackbarAction = { label: string; onPress: () => void };
 
 type SnackbarState = {
   snackbar: { message: string; action?: SnackbarAction } | null;

@@ -5,7 +5,7 @@ const METERS_PER_LATITUDE_DEGREE = 111_320;
 export type Bounds = { south: number; west: number; north: number; east: number };
 
 /** A displacement on the local tangent plane, which is accurate at city scale. */
-export type MeterOffset = { east: number; north: number };
+type MeterOffset = { east: number; north: number };
 
 function getMetersPerLongitudeDegree(latitude: number): number {
   return METERS_PER_LATITUDE_DEGREE * Math.cos((latitude * Math.PI) / 180);

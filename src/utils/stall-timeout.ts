@@ -5,7 +5,7 @@ import { ApiError } from '@/utils/api-error';
 
 const TICK_INTERVAL_MS = 1000;
 
-export type TransferOptions = {
+type TransferOptions = {
   signal: AbortSignal;
   /** Receives the sent fraction, from 0 to 1. */
   onProgress: (progress: number) => void;

@@ -3,12 +3,13 @@ import { router } from 'expo-router';
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { zDisplayName, zGender, zUserUpdate } from '@/api/generated/zod.gen';
-import { AvatarEditor } from '@/components/roommates/avatar-editor';
+import { zDisplayName, zUserUpdate } from '@/api/generated/zod.gen';
+import { AboutFields } from '@/components/account/about-fields';
+import { AvatarEditor } from '@/components/account/avatar-editor';
 import { Button } from '@/components/ui/button';
 import { FieldError } from '@/components/ui/field';
 import { FormBody } from '@/components/ui/form-body';
-import { FormChipGroup, FormTextField } from '@/components/ui/form-fields';
+import { FormTextField } from '@/components/ui/form-fields';
 import { FormScreen } from '@/components/ui/form-screen';
 import { Column } from '@/components/ui/stack';
 import { TextLink } from '@/components/ui/text-link';
@@ -68,19 +69,8 @@ export function EditProfileScreen() {
             />
           )}
         </Column>
-        <FormChipGroup
-          control={form.control}
-          name="gender"
-          label={t('edit.gender')}
-          options={zGender.options.map((value) => ({ value, label: t(`gender.${value}`) }))}
-        />
-        <FormTextField
-          control={form.control}
-          name="bio"
-          label={t('edit.bio')}
-          hint={t('edit.bioHint')}
-          multiline
-        />
+        <AboutFields control={form.control} genderName="gender" bioName="bio" />
+
         <FieldError message={errors.root?.server?.message} />
       </FormBody>
     </FormScreen>

@@ -11,7 +11,7 @@ type MatchCode = (typeof MATCH_CODES)[number];
 
 export type MatchText = { code: MatchCode; label: string; value: string };
 
-export type ProblemText = {
+type ProblemText = {
   code: Exclude<ReceiptFindingCode, MatchCode>;
   isFailure: boolean;
   title: string;

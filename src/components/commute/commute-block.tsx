@@ -6,6 +6,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Commute } from '@/api/generated';
+import { formatCommute } from '@/components/commute/commute-label';
 import { Icon } from '@/components/ui/icon';
 import { IconDisc } from '@/components/ui/icon-disc';
 import { SkeletonBlock, SkeletonGroup } from '@/components/ui/skeleton';
@@ -51,9 +52,7 @@ function useSummary(
   const isWalk = commute.legs.every((leg) => leg.mode === 'walk');
   return {
     icon: getMainModeIcon(commute.legs),
-    title: t(commute.source === 'estimate' ? 'aboutMinutes' : 'minutes', {
-      minutes: commute.minutes,
-    }),
+    title: formatCommute(commute.minutes, commute.source),
     destination,
     caption: t(isWalk ? 'onFoot' : 'byPublicTransport'),
   };

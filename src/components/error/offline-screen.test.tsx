@@ -8,6 +8,7 @@ import { usePullToRefresh } from '@/hooks/use-pull-to-refresh';
 import { useUpdateCurrentUser } from '@/queries/use-current-user';
 import { createUser } from '@/test/fixtures/user';
 import { createPage, mockApi, mockApiNetworkError } from '@/test/mock-api';
+import { mockBackButton } from '@/test/mock-back-button';
 import { flushUpdates, renderScreen } from '@/test/render-screen';
 
 const OFFLINE_TITLE = 'You’re offline';
@@ -152,4 +153,15 @@ test('data loads when the device reports no connection but the API responds', as
   renderScreen(<QueryScreen />);
 
   expect(await screen.findByText('Health: ok')).toBeOnTheScreen();
+});
+
+test('Android back closes the screen', async () => {
+  const pressBack = mockBackButton();
+  mockApiNetworkError('GET /healthz');
+  renderScreen(<QueryScreen />);
+  await screen.findByText(OFFLINE_TITLE);
+
+  pressBack();
+
+  expect(screen.queryByText(OFFLINE_TITLE)).toBeNull();
 });

@@ -1,8 +1,9 @@
 import { StatusBar } from 'expo-status-bar';
 import RotateCw from 'lucide-react-native/icons/rotate-cw';
 import X from 'lucide-react-native/icons/x';
+import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, StyleSheet, View } from 'react-native';
+import { BackHandler, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAdapters } from '@/adapters/adapters-context';
@@ -16,67 +17,79 @@ import { Text } from '@/components/ui/text';
 import { colors, radii, spacing } from '@/constants/theme';
 import { cancelFailedRequests, retryFailedRequests, useOfflineStore } from '@/stores/offline-store';
 
+/**
+ * An overlay and not a `Modal`, which iOS never presents while a photo viewer or a system picker
+ * is open. The failed requests would then wait for a screen that the user cannot see.
+ */
 export function OfflineScreen() {
   const { t } = useTranslation();
   const { LottieView } = useAdapters();
   const insets = useSafeAreaInsets();
   const { isOpen, isRetrying, hasRetryFailed } = useOfflineStore();
 
+  useEffect(() => {
+    if (!isOpen) return;
+    Keyboard.dismiss();
+    const subscription = BackHandler.addEventListener('hardwareBackPress', () => {
+      cancelFailedRequests();
+      return true;
+    });
+    return () => subscription.remove();
+  }, [isOpen]);
+
   if (!isOpen) return null;
   return (
-    <Modal
+    <View
+      role="dialog"
+      aria-modal
       aria-label={t('offline.title')}
-      animationType="fade"
-      navigationBarTranslucent
-      statusBarTranslucent
-      onRequestClose={cancelFailedRequests}
+      onAccessibilityEscape={cancelFailedRequests}
+      style={[styles.screen, { paddingTop: Math.max(insets.top + spacing.sm, spacing.lg) }]}
     >
       <StatusBar style="dark" />
-      <View style={[styles.screen, { paddingTop: Math.max(insets.top + spacing.sm, spacing.lg) }]}>
-        <IconButton
-          icon={X}
-          label={t('close', { ns: 'ui' })}
-          onPress={cancelFailedRequests}
-          style={styles.close}
-        />
-        <ScrollView contentContainerStyle={styles.content}>
-          <View aria-hidden>
-            <LottieView
-              source={offlineAnimation}
-              width={offlineAnimation.w}
-              height={offlineAnimation.h}
-              stillFrame={<Illustration name="offline" />}
-            />
-          </View>
-          <Text role="heading" variant="title" align="center">
-            {t('offline.title')}
-          </Text>
-          <Text
-            aria-live="polite"
-            variant="bodyLarge"
-            color="gray600"
-            align="center"
-            style={styles.message}
-          >
-            {t(hasRetryFailed ? 'offline.retryFailed' : 'offline.message')}
-          </Text>
-        </ScrollView>
-        <Footer>
-          <Button
-            label={t('offline.retry')}
-            icon={RotateCw}
-            isLoading={isRetrying}
-            onPress={retryFailedRequests}
+      <IconButton
+        icon={X}
+        label={t('close', { ns: 'ui' })}
+        onPress={cancelFailedRequests}
+        style={styles.close}
+      />
+      <ScrollView contentContainerStyle={styles.content}>
+        <View aria-hidden>
+          <LottieView
+            source={offlineAnimation}
+            width={offlineAnimation.w}
+            height={offlineAnimation.h}
+            stillFrame={<Illustration name="offline" />}
           />
-          <StoredInspectionsButton />
-        </Footer>
-      </View>
-    </Modal>
+        </View>
+        <Text role="heading" variant="title" align="center">
+          {t('offline.title')}
+        </Text>
+        <Text
+          aria-live="polite"
+          variant="bodyLarge"
+          color="gray600"
+          align="center"
+          style={styles.message}
+        >
+          {t(hasRetryFailed ? 'offline.retryFailed' : 'offline.message')}
+        </Text>
+      </ScrollView>
+      <Footer>
+        <Button
+          label={t('offline.retry')}
+          icon={RotateCw}
+          isLoading={isRetrying}
+          onPress={retryFailedRequests}
+        />
+        <StoredInspectionsButton />
+      </Footer>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
-  screen: { flex: 1, backgroundColor: colors.white },
+  screen: { ...StyleSheet.absoluteFill, backgroundColor: colors.white },
   close: { alignSelf: 'flex-end', marginHorizontal: spacing.gutter, borderRadius: radii.pill },
   content: {
     flexGrow: 1,

@@ -1,23 +1,21 @@
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import type { Inspection } from '@/api/generated';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Thumbnail } from '@/components/ui/thumbnail';
+import { useIsNarrowWindow } from '@/hooks/use-window-size';
 import { useCurrentUser } from '@/queries/use-current-user';
 import { getMediaSource } from '@/utils/media-source';
 
 import { InspectionStatusBadge } from './inspection-status-badge';
 import { InspectionTime } from './inspection-time';
 
-const NARROW_WINDOW_WIDTH = 360;
-
 export function InspectionSummary({ inspection }: { inspection: Inspection }) {
   const { t } = useTranslation('listing');
   const { listing, host } = inspection;
   const isHost = useCurrentUser().id === host.id;
-  const isNarrow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrow = useIsNarrowWindow();
   const details = isHost
     ? listing.title
     : `${listing.suburb} · ${t('weeklyRent', { amount: listing.rentWeekly })}`;

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { Card } from '@/components/ui/card';
 import { Illustration } from '@/components/ui/illustration';
@@ -9,6 +9,7 @@ import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { VerifiedMark } from '@/components/ui/verified-mark';
 import { gradients, radii } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/use-window-size';
 import { useHostRequests } from '@/queries/use-inspections';
 
 import { HostActions } from './inspection-actions';
@@ -16,13 +17,11 @@ import { InspectionStatusBadge } from './inspection-status-badge';
 import { InspectionTime } from './inspection-time';
 import { openSlotManager } from './open-slot-manager';
 
-const MIN_WIDTH_FOR_ILLUSTRATION = 360;
-
 /** The host's unanswered request with the earliest slot. */
 export function PriorityRequestCard() {
   const { t } = useTranslation('listing');
   const [inspection] = useHostRequests();
-  const hasIllustration = useWindowDimensions().width >= MIN_WIDTH_FOR_ILLUSTRATION;
+  const hasIllustration = !useIsNarrowWindow();
 
   if (!inspection) return null;
   const { seeker, listing } = inspection;

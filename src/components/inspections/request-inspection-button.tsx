@@ -1,6 +1,5 @@
-import { useFocusEffect } from 'expo-router';
 import CalendarClock from 'lucide-react-native/icons/calendar-clock';
-import { useCallback, useState } from 'react';
+import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Listing } from '@/api/generated';
@@ -27,9 +26,6 @@ export function RequestInspectionButton({ listing }: { listing: Listing }) {
   // Each opening starts a new request, without the last one's result.
   const [requestKey, setRequestKey] = useState(0);
   const closeSheet = () => setOpenSheet(undefined);
-
-  // Sheets render above the navigator, so they would cover the next screen.
-  useFocusEffect(useCallback(() => () => setOpenSheet(undefined), []));
 
   function openRequestSheet() {
     setRequestKey(requestKey + 1);

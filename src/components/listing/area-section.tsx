@@ -11,6 +11,7 @@ import { SectionHeading } from '@/components/ui/section-heading';
 import { Column } from '@/components/ui/stack';
 import { APPROXIMATE_AREA_RADIUS_METERS } from '@/constants/listing-options';
 import { radii } from '@/constants/theme';
+import { formatLocality } from '@/utils/inspections';
 
 const AREA_SPAN_METERS = 1250;
 const ADDRESS_SPAN_METERS = 400;
@@ -34,7 +35,7 @@ function ExactAddress({ address, isOwner }: { address: ListingAddress; isOwner: 
         tone="success"
         icon={MapPin}
         title={address.addressLine}
-        message={`${address.suburb} ${address.state} ${address.postcode}`}
+        message={formatLocality(address)}
       />
       {isOwner && (
         <IconText icon={LockKeyhole} variant="caption">

@@ -4,18 +4,10 @@ import { Trans, useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { ListingSummary } from '@/api/generated';
+import { formatCommute } from '@/components/commute/commute-label';
 import { IconText } from '@/components/ui/icon-text';
 import { Text } from '@/components/ui/text';
 import { colors, gradients, spacing } from '@/constants/theme';
-
-export function useCommuteLabel({ commuteMinutes, commuteSource }: ListingSummary): string {
-  const { t } = useTranslation('commute');
-
-  if (commuteMinutes === null) return t('unavailable.title');
-  return t(commuteSource === 'timetable' ? 'minutes' : 'aboutMinutes', {
-    minutes: commuteMinutes,
-  });
-}
 
 export function CommuteStrip({
   listing,
@@ -25,7 +17,7 @@ export function CommuteStrip({
   campusName: string;
 }) {
   const { t } = useTranslation('listing');
-  const commuteLabel = useCommuteLabel(listing);
+  const commuteLabel = formatCommute(listing.commuteMinutes, listing.commuteSource);
 
   if (listing.commuteMinutes === null) {
     return (

@@ -3,7 +3,7 @@ import { useState } from 'react';
 import type { Listing, ListingTranslation } from '@/api/generated';
 import { useListingTranslation } from '@/queries/use-listing';
 
-export type ListingText = Omit<ListingTranslation, 'status'>;
+type ListingText = Omit<ListingTranslation, 'status'>;
 
 export type TranslationState =
   'none' | 'loading' | 'translated' | 'showingOriginal' | 'unavailable';

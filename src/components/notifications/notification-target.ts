@@ -3,7 +3,7 @@ import { router } from 'expo-router';
 import type { NotificationTargetType, Role } from '@/api/generated';
 import { ROLE_TABS, type TabName } from '@/constants/role-tabs';
 
-export type NotificationTarget = { targetType: NotificationTargetType; targetId?: string | null };
+type NotificationTarget = { targetType: NotificationTargetType; targetId?: string | null };
 
 type Destination = { path: string; isTab?: boolean };
 

@@ -1,7 +1,7 @@
 import { useMutation } from '@tanstack/react-query';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions } from 'react-native';
+import { StyleSheet } from 'react-native';
 
 import { ResendCodeLink } from '@/components/onboarding/resend-code-link';
 import { Button } from '@/components/ui/button';
@@ -12,11 +12,11 @@ import { Text } from '@/components/ui/text';
 import { TextField } from '@/components/ui/text-field';
 import { TextLink } from '@/components/ui/text-link';
 import { fontFamilies, spacing } from '@/constants/theme';
+import { useIsShortWindow } from '@/hooks/use-window-size';
 import { getErrorMessage } from '@/i18n/error-message';
 import { extractDigits } from '@/utils/digits';
 
 const CODE_LENGTH = 6;
-const MIN_ILLUSTRATED_WINDOW_HEIGHT = 700;
 
 type CodeEntryProps = {
   /** The number or address that received the code. */
@@ -40,7 +40,7 @@ export function CodeEntry({
   onResend,
 }: CodeEntryProps) {
   const { t } = useTranslation('onboarding');
-  const hasIllustration = useWindowDimensions().height >= MIN_ILLUSTRATED_WINDOW_HEIGHT;
+  const hasIllustration = !useIsShortWindow();
   const [code, setCode] = useState('');
   const [isIncomplete, setIsIncomplete] = useState(false);
   const submission = useMutation({

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { useTranslation } from 'react-i18next';
-import { StyleSheet, useWindowDimensions, View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { KeyboardAwareScrollView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -12,17 +12,17 @@ import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { colors, gradients, radii, sizes, spacing } from '@/constants/theme';
 import { useStatusBarStyle } from '@/hooks/use-status-bar-style';
+import { useIsNarrowWindow } from '@/hooks/use-window-size';
 import { getCurrentLanguage } from '@/i18n/i18n';
 import { setDeviceLanguage } from '@/stores/device-store';
 
 /** Keeps the field's error and the button above the keyboard. */
 const KEYBOARD_CLEARANCE = 124;
-const NARROW_WINDOW_WIDTH = 360;
 
 export function WelcomeScreen() {
   const { t } = useTranslation('onboarding');
   const insets = useSafeAreaInsets();
-  const isNarrowWindow = useWindowDimensions().width < NARROW_WINDOW_WIDTH;
+  const isNarrowWindow = useIsNarrowWindow();
   useStatusBarStyle('light');
 
   return (

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { zGender } from '@/api/generated/zod.gen';
@@ -10,6 +9,7 @@ import { DateField } from '@/components/ui/date-field';
 import { FilterPanel } from '@/components/ui/filter-panel';
 import { SliderField } from '@/components/ui/slider-field';
 import { Column } from '@/components/ui/stack';
+import { useFilterDraft } from '@/hooks/use-filter-draft';
 import { useCurrentUser } from '@/queries/use-current-user';
 
 import { EMPTY_FILTERS, type RoommateFilters } from './roommate-filters';
@@ -74,7 +74,6 @@ type RoommateFilterSheetProps = {
   onApply: (filters: RoommateFilters) => void;
 };
 
-/** Edits stay in a draft, which does not render the results, until the sheet closes by any control. */
 export function RoommateFilterSheet({
   isOpen,
   onClose,
@@ -83,17 +82,10 @@ export function RoommateFilterSheet({
 }: RoommateFilterSheetProps) {
   const { t } = useTranslation(['roommates', 'search', 'account']);
   const { campusId } = useCurrentUser();
-  const [draft, setDraft] = useState<RoommateFilters | null>(null);
-  const filters = draft ?? appliedFilters;
+  const { filters, setDraft, applyDraft } = useFilterDraft(appliedFilters, onApply, onClose);
 
   function updateDraft(changes: Partial<RoommateFilters>) {
     setDraft({ ...filters, ...changes });
-  }
-
-  function applyDraft() {
-    if (draft) onApply(draft);
-    setDraft(null);
-    onClose();
   }
 
   return (

@@ -1,15 +1,10 @@
 import { Controller, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
-import { zGender } from '@/api/generated/zod.gen';
+import { AboutFields } from '@/components/account/about-fields';
 import { MultiSuburbPicker } from '@/components/places/suburb-picker';
 import { Card } from '@/components/ui/card';
-import {
-  FormChipGroup,
-  FormDateField,
-  FormMultiChipGroup,
-  FormTextField,
-} from '@/components/ui/form-fields';
+import { FormDateField, FormMultiChipGroup, FormTextField } from '@/components/ui/form-fields';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { SwitchRow } from '@/components/ui/switch-row';
 import { useRequireVerification } from '@/hooks/use-require-verification';
@@ -24,7 +19,7 @@ type RoommateProfileFieldsProps = {
 };
 
 export function RoommateProfileFields({ control }: RoommateProfileFieldsProps) {
-  const { t } = useTranslation(['roommates', 'account']);
+  const { t } = useTranslation('roommates');
   const { campusId, idStatus } = useCurrentUser();
   const requireVerification = useRequireVerification();
 
@@ -77,19 +72,8 @@ export function RoommateProfileFields({ control }: RoommateProfileFieldsProps) {
       />
       <SectionHeading title={t('editor.personSection')} />
       <AvatarEditor />
-      <FormTextField
-        control={control}
-        name="bio"
-        label={t('account:edit.bio')}
-        hint={t('account:edit.bioHint')}
-        multiline
-      />
-      <FormChipGroup
-        control={control}
-        name="gender"
-        label={t('account:edit.gender')}
-        options={zGender.options.map((value) => ({ value, label: t(`account:gender.${value}`) }))}
-      />
+
+      <AboutFields control={control} genderName="gender" bioName="bio" />
       <FormMultiChipGroup
         control={control}
         name="languages"

@@ -1,17 +1,18 @@
 import type { TFunction } from 'i18next';
 
 import type { Amenity, Listing } from '@/api/generated';
+import { formatCommute } from '@/components/commute/commute-label';
 import { AMENITY_ICONS } from '@/constants/listing-options';
 import { formatCalendarDate } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
 
 export const MAX_COMPARED_COUNT = 3;
 
-type Translate = TFunction<['saved', 'listing', 'commute']>;
+type Translate = TFunction<['saved', 'listing']>;
 
 export type ComparisonCell = { value: string | boolean; isBest?: boolean };
 
-export type ComparisonRow = { label: string; cells: ComparisonCell[] };
+type ComparisonRow = { label: string; cells: ComparisonCell[] };
 
 /** Returns null if bills are extra and the host gave no estimate. */
 function getWeeklyCost({ rentWeekly, billsIncluded, billsWeeklyEstimate }: Listing): number | null {
@@ -23,12 +24,6 @@ function formatWeeklyCost(t: Translate, listing: Listing): string {
   const amount = getWeeklyCost(listing);
   if (amount === null) return t('compare.rentPlusBills', { amount: listing.rentWeekly });
   return listing.billsIncluded ? formatMoney(amount) : t('compare.aboutAmount', { amount });
-}
-
-function formatCommute(t: Translate, { commute }: Listing): string {
-  if (!commute) return t('commute:unavailable.title');
-  const key = commute.source === 'timetable' ? 'commute:minutes' : 'commute:aboutMinutes';
-  return t(key, { minutes: commute.minutes });
 }
 
 /** Marks the lowest value, but only if every value is known and they differ. */
@@ -55,7 +50,7 @@ export function buildComparisonRows(
 
   const commuteRow = buildRow(
     t('compare.commute', { campus: campusName }),
-    (listing) => formatCommute(t, listing),
+    ({ commute }) => formatCommute(commute?.minutes, commute?.source),
     (listing) => listing.commute?.minutes ?? null,
   );
   const offeredAmenities = (Object.keys(AMENITY_ICONS) as Amenity[]).filter((amenity) =>

@@ -61,7 +61,7 @@ function Cell({ value, isBest, suburb }: ComparisonCell & { suburb: string | und
 }
 
 export function ComparisonTable({ listings, campus }: ComparisonTableProps) {
-  const { t } = useTranslation(['saved', 'listing', 'commute']);
+  const { t } = useTranslation(['saved', 'listing']);
 
   return (
     <>

@@ -1,8 +1,8 @@
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import { Button } from '@/components/ui/button';
 import { FilterPanel } from '@/components/ui/filter-panel';
+import { useFilterDraft } from '@/hooks/use-filter-draft';
 import { useListingCount } from '@/queries/use-listing-search';
 import { EMPTY_FILTERS, toSearchParameters, type SearchCriteria } from '@/utils/search-filters';
 
@@ -27,17 +27,13 @@ function ApplyButton({ criteria, onPress }: { criteria: SearchCriteria; onPress:
   return <Button label={label} onPress={onPress} />;
 }
 
-/** Edits stay in a draft, which does not render the results, until the sheet closes by any control. */
 export function FilterSheet({ isOpen, onClose, criteria, onApply }: FilterSheetProps) {
   const { t } = useTranslation('search');
-  const [draft, setDraft] = useState<SearchCriteria | null>(null);
-  const displayedCriteria = draft ?? criteria;
-
-  function applyDraft() {
-    if (draft) onApply(draft);
-    setDraft(null);
-    onClose();
-  }
+  const {
+    filters: displayedCriteria,
+    setDraft,
+    applyDraft,
+  } = useFilterDraft(criteria, onApply, onClose);
 
   return (
     <FilterPanel

@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import type { Campus, ListingSummary } from '@/api/generated';
-import { useCommuteLabel } from '@/components/listing/commute-strip';
+import { formatCommute } from '@/components/commute/commute-label';
 import { ListingStatusTag } from '@/components/listing/listing-status-tag';
 import { openListing } from '@/components/listing/open-listing';
 import { WeeklyRent } from '@/components/listing/weekly-rent';
@@ -25,7 +25,7 @@ export function MapListingCard({
   campus: Campus | undefined;
 }) {
   const { t } = useTranslation('listing');
-  const commuteLabel = useCommuteLabel(listing);
+  const commuteLabel = formatCommute(listing.commuteMinutes, listing.commuteSource);
   const [coverKey] = listing.photos;
   const roomTypeLabel = t(`roomType.${listing.roomType}`);
 

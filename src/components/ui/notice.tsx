@@ -14,7 +14,7 @@ const TONES = {
   danger: { background: 'red50', border: 'red300', title: 'red700', message: 'red700' },
 } as const;
 
-export type NoticeTone = keyof typeof TONES;
+type NoticeTone = keyof typeof TONES;
 
 type NoticeProps = ViewProps & {
   tone?: NoticeTone;

@@ -1,14 +1,12 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { router } from 'expo-router';
-import { BackHandler } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { SelectField } from '@/components/ui/select-field';
 import { Sheet } from '@/components/ui/sheet';
 import { useDisclosure } from '@/hooks/use-disclosure';
+import { mockBackButton } from '@/test/mock-back-button';
 import { renderScreen } from '@/test/render-screen';
-
-type BackListener = Parameters<typeof BackHandler.addEventListener>[1];
 
 function NestedSheets() {
   const sheet = useDisclosure();
@@ -26,22 +24,6 @@ function NestedSheets() {
       </Sheet>
     </>
   );
-}
-
-/** Returns a function that presses Android's back button, which calls the newest listener first. */
-function mockBackButton() {
-  const listeners = new Set<BackListener>();
-  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, listener) => {
-    listeners.add(listener);
-    return { remove: () => void listeners.delete(listener) };
-  });
-  return () =>
-    act(
-      () =>
-        void [...listeners]
-          .reverse()
-          .some((listener) => listener({ type: 'hardwareBackPress', timeStamp: 0 })),
-    );
 }
 
 test('a closed sheet can open again', () => {

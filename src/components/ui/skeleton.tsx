@@ -73,7 +73,7 @@ export function SkeletonRow() {
   );
 }
 
-export function SkeletonCard() {
+function SkeletonCard() {
   return (
     <Card>
       <SkeletonRow />

@@ -16,7 +16,7 @@ const MAX_FONT_SCALE = 2;
 
 const IsNestedContext = createContext(false);
 
-export type TextProps = NativeTextProps & {
+type TextProps = NativeTextProps & {
   variant?: TextVariant;
   weight?: FontWeight;
   color?: ColorName;

@@ -1,6 +1,5 @@
 import { router, useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
-import { useWindowDimensions } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { ErrorState } from '@/components/ui/error-state';
@@ -9,16 +8,15 @@ import { PanelScreen } from '@/components/ui/panel-screen';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { SkeletonList } from '@/components/ui/skeleton';
 import { VerificationSteps } from '@/components/verification/verification-steps';
+import { useIsNarrowWindow } from '@/hooks/use-window-size';
 import { useCurrentUser } from '@/queries/use-current-user';
 import { useIdVerification } from '@/queries/use-id-verification';
 import { navigateBack } from '@/utils/navigate-back';
 
-const MIN_ILLUSTRATED_WINDOW_WIDTH = 360;
-
 export function VerificationScreen() {
   const { t } = useTranslation('verification');
   const canGoBack = useNavigation().canGoBack();
-  const hasIllustration = useWindowDimensions().width >= MIN_ILLUSTRATED_WINDOW_WIDTH;
+  const hasIllustration = !useIsNarrowWindow();
   const user = useCurrentUser();
   const query = useIdVerification();
   const isVerified = user.idStatus === 'verified';

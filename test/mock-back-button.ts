@@ -1,0 +1,20 @@
+import { act } from '@testing-library/react-native';
+import { BackHandler } from 'react-native';
+
+type BackListener = Parameters<typeof BackHandler.addEventListener>[1];
+
+/** Returns a function that presses Android's back button, which calls the newest listener first. */
+export function mockBackButton() {
+  const listeners = new Set<BackListener>();
+  jest.spyOn(BackHandler, 'addEventListener').mockImplementation((_eventName, listener) => {
+    listeners.add(listener);
+    return { remove: () => void listeners.delete(listener) };
+  });
+  return () =>
+    act(
+      () =>
+        void [...listeners]
+          .reverse()
+          .some((listener) => listener({ type: 'hardwareBackPress', timeStamp: 0 })),
+    );
+}
