@@ -58,10 +58,6 @@ var sampleThreads = []sampleThread{
 	}},
 }
 
-func init() {
-	registerStep(30, (*seeder).seedListingThreads)
-}
-
 func (s *seeder) seedListingThreads(ctx context.Context) error {
 	for _, sample := range sampleThreads {
 		listing, isFound := s.listings[sample.listingTitle]

@@ -38,10 +38,6 @@ var sampleInspections = []sampleInspection{
 	{"Jiwoo Kim", "Sunny room with a study desk", 7, model.InspectionRequested},
 }
 
-func init() {
-	registerStep(40, (*seeder).seedInspections)
-}
-
 func (s *seeder) seedInspections(ctx context.Context) error {
 	slotsByTitle := map[string][]model.InspectionSlot{}
 	for title, listing := range s.listings {

@@ -40,10 +40,6 @@ var (
 	}
 )
 
-func init() {
-	registerStep(20, (*seeder).seedListings)
-}
-
 func (s *seeder) seedListings(ctx context.Context) error {
 	file, err := dataFiles.Open("data/listings.csv")
 	if err != nil {

@@ -20,13 +20,6 @@ const (
 	reportedHostName     = "Alex Reid"
 )
 
-func init() {
-	registerStep(60, (*seeder).seedReports)
-	registerStep(60, (*seeder).seedSuspension)
-	registerStep(60, (*seeder).seedPendingVideo)
-	registerStep(60, (*seeder).seedHeldListing)
-}
-
 func (s *seeder) seedReports(ctx context.Context) error {
 	var flaggedMessage model.Message
 	if err := s.db.Take(&flaggedMessage, "sender_id = ? AND scam_flags <> '{}'", s.users[reportedHostName].ID).Error; err != nil {

@@ -9,10 +9,6 @@ import (
 	"verandah/server/internal/notification"
 )
 
-func init() {
-	registerStep(91, (*seeder).seedNotifications)
-}
-
 func (s *seeder) seedNotifications(context.Context) error {
 	const day = 24 * time.Hour
 	for _, sample := range []struct {

@@ -19,8 +19,6 @@ var (
 	matchingReceipt []byte
 )
 
-func init() { registerStep(70, (*seeder).seedReceiptChecks) }
-
 func (s *seeder) seedReceiptChecks(ctx context.Context) error {
 	userID := s.users["Linh Tran"].ID
 	for _, content := range [][]byte{excessiveReceipt, matchingReceipt} {

@@ -50,11 +50,6 @@ var sampleGroupMessages = []sampleMessage{
 	{"Camila Santos", "Até amanhã", 65 * time.Minute},
 }
 
-func init() {
-	registerStep(40, (*seeder).seedRoommateProfiles)
-	registerStep(41, (*seeder).seedGroups)
-}
-
 func (s *seeder) seedRoommateProfiles(ctx context.Context) error {
 	for _, sample := range sampleProfiles {
 		user := s.users[sample.displayName]

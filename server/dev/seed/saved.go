@@ -8,10 +8,6 @@ import (
 	"verandah/server/internal/model"
 )
 
-func init() {
-	registerStep(90, (*seeder).seedSaved)
-}
-
 func (s *seeder) seedSaved(ctx context.Context) error {
 	student := s.users[verifiedStudentName]
 	for _, title := range []string{"Quiet room in a women's flat", "Coastal room with a sunny deck", "Sunny room with a study desk"} {

@@ -4,7 +4,6 @@ package seed
 import (
 	"context"
 	"fmt"
-	"slices"
 
 	"gorm.io/gorm"
 
@@ -22,18 +21,6 @@ type seeder struct {
 	listings map[string]*model.Listing
 }
 
-type step struct {
-	order int
-	run   func(*seeder, context.Context) error
-}
-
-var steps []step
-
-// registerStep adds one feature's sample data. Steps run in ascending order.
-func registerStep(order int, run func(*seeder, context.Context) error) {
-	steps = append(steps, step{order: order, run: run})
-}
-
 // SeedOnce adds the sample data unless the database already has users.
 func SeedOnce(ctx context.Context, db *gorm.DB, application *app.App) error {
 	// An interrupt must not leave half of the data, which the next start would take for all of it.
@@ -44,9 +31,25 @@ func SeedOnce(ctx context.Context, db *gorm.DB, application *app.App) error {
 	if err := s.db.Model(&model.User{}).Count(&userCount).Error; err != nil || userCount > 0 {
 		return err
 	}
-	for _, step := range slices.SortedStableFunc(slices.Values(steps), func(first, second step) int { return first.order - second.order }) {
-		if err := step.run(s, ctx); err != nil {
-			return fmt.Errorf("step with order %d: %w", step.order, err)
+	// A step may use what the earlier ones created.
+	for index, runStep := range []func(context.Context) error{
+		s.seedUsers,
+		s.seedListings,
+		s.seedListingThreads,
+		s.seedIDSubmissions,
+		s.seedInspections,
+		s.seedRoommateProfiles,
+		s.seedGroups,
+		s.seedReports,
+		s.seedSuspension,
+		s.seedPendingVideo,
+		s.seedHeldListing,
+		s.seedReceiptChecks,
+		s.seedSaved,
+		s.seedNotifications,
+	} {
+		if err := runStep(ctx); err != nil {
+			return fmt.Errorf("step with index %d: %w", index, err)
 		}
 	}
 	return nil

@@ -52,10 +52,6 @@ var sampleUsers = []sampleUser{
 	{"Ayu Lestari", "+12025550118", model.RoleStudent, "id", model.GenderFemale, "UQ St Lucia", ""},
 }
 
-func init() {
-	registerStep(10, (*seeder).seedUsers)
-}
-
 func (s *seeder) seedUsers(context.Context) error {
 	for _, sample := range sampleUsers {
 		user := &model.User{

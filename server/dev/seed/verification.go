@@ -16,10 +16,6 @@ import (
 //go:embed identity/*.jpg
 var identityImages embed.FS
 
-func init() {
-	registerStep(30, (*seeder).seedIDSubmissions)
-}
-
 // seedIDSubmissions adds two students: one with a pending submission and one with a rejected submission.
 func (s *seeder) seedIDSubmissions(ctx context.Context) error {
 	if _, err := s.createIDApplicant(ctx, "Dewi Putri", "+12025550181", "document.jpg"); err != nil {
