@@ -11,8 +11,8 @@ import (
 	"verandah/server/test/testserver"
 )
 
-// waitForLockWait returns when statementCount statements on the test's database are waiting for locks.
-func waitForLockWait(server *testserver.Server, statementCount int) {
+// waitForLockWaits returns when statementCount statements on the test's database are waiting for locks.
+func waitForLockWaits(server *testserver.Server, statementCount int) {
 	server.WaitUntil(func() bool {
 		return server.CountRows("pg_stat_activity", "datname = current_database() AND wait_event_type = 'Lock'") >= statementCount
 	})
@@ -28,9 +28,9 @@ func TestBlockDuringTheHostsAccountDeletionDoesNotDeadlock(t *testing.T) {
 	server.Transact(func(tx *gorm.DB) error {
 		err := tx.Exec("SELECT FROM listings FOR UPDATE").Error
 		requests.Go(func() { deletion = booking.Host.Delete("/me") })
-		waitForLockWait(server, 1)
+		waitForLockWaits(server, 1)
 		requests.Go(func() { block = booking.Seeker.Put("/blocks/"+booking.Host.ID.String(), nil) })
-		waitForLockWait(server, 2)
+		waitForLockWaits(server, 2)
 		return err
 	})
 	requests.Wait()
@@ -48,10 +48,51 @@ func TestViewOfAListingThatIsBeingDeletedIsNotFound(t *testing.T) {
 	server.Transact(func(tx *gorm.DB) error {
 		err := tx.Delete(&model.User{ID: listing.HostID}).Error
 		requests.Go(func() { view = viewer.Get("/listings/" + listing.ID.String()) })
-		waitForLockWait(server, 1)
+		waitForLockWaits(server, 1)
 		return err
 	})
 	requests.Wait()
 
 	view.AssertProblem(apperror.NotFound)
+}
+
+// raceAccountDeletion stops user's deletion where it deletes their photos, and starts sendRequest at that point.
+func raceAccountDeletion(user *testserver.Client, sendRequest func() *testserver.Response) (deletion, response *testserver.Response) {
+	server := user.Server
+	var requests sync.WaitGroup
+	server.Transact(func(tx *gorm.DB) error {
+		err := tx.Exec("SELECT FROM media WHERE owner_id = ? FOR KEY SHARE", user.ID).Error
+		requests.Go(func() { deletion = user.Delete("/me") })
+		waitForLockWaits(server, 1)
+		requests.Go(func() { response = sendRequest() })
+		waitForLockWaits(server, 2)
+		return err
+	})
+	requests.Wait()
+	return deletion, response
+}
+
+func TestReportDuringTheHostsAccountDeletionDoesNotDeadlock(t *testing.T) {
+	server := testserver.New(t)
+	host, reporter := server.CreateVerifiedHost(), server.CreateVerifiedStudent()
+	listing := server.CreateLiveListing(host)
+
+	deletion, report := raceAccountDeletion(host, func() *testserver.Response { return reporter.PostReport(model.ReportTargetListing, listing.ID) })
+
+	deletion.RequireSuccess()
+	report.AssertProblem(apperror.ReportTargetNotFound)
+}
+
+func TestSuspensionDuringTheHostsAccountDeletionDoesNotDeadlock(t *testing.T) {
+	server := testserver.New(t)
+	host, moderator := server.CreateVerifiedHost(), server.CreateModerator()
+	server.CreateVerifiedStudent().CreateReport(model.ReportTargetListing, server.CreateLiveListing(host).ID)
+	evidence := moderator.GetOldestEvidence()
+
+	deletion, decision := raceAccountDeletion(host, func() *testserver.Response {
+		return moderator.PostDecision(evidence, model.ActionSuspendUser, model.ReasonScam)
+	})
+
+	deletion.RequireSuccess()
+	decision.AssertProblem(apperror.NotFound)
 }

@@ -68,8 +68,8 @@ func newServices(dependencies Dependencies, db *gorm.DB, jobs *job.Queue) httpap
 		Auth: services.Auth, Media: services.Media, Chat: services.Chat, Inspections: services.Inspections, Listings: services.Listings, Roommates: services.Roommates,
 	}
 	services.Moderation = &moderation.Service{
-		DB: db, Clock: dependencies.Clock,
-		Media: services.Media, Notifications: services.Notifications, Reports: services.Reports, Verification: services.Verification, Listings: services.Listings, Accounts: services.Accounts,
+		DB:            db,
+		Notifications: services.Notifications, Reports: services.Reports, Verification: services.Verification, Listings: services.Listings, Accounts: services.Accounts,
 	}
 	return services
 }

@@ -7,6 +7,7 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
+	"verandah/server/internal/access"
 	"verandah/server/internal/apperror"
 	"verandah/server/internal/database"
 	"verandah/server/internal/input"
@@ -40,6 +41,11 @@ func (s *Service) DecideItem(ctx context.Context, kind model.ModerationKind, ite
 			return nil, err
 		}
 
+		if item.SubjectID != nil {
+			if _, err := access.LockUser(tx, *item.SubjectID); err != nil {
+				return nil, err
+			}
+		}
 		switch kind {
 		case model.ModerationIdentity:
 			return item, s.decideIdentity(tx, item, decision)

@@ -125,35 +125,28 @@ func selectItems(db *gorm.DB, moderatorID uuid.UUID, kind model.ModerationKind) 
 }
 
 func loadSubjectsAndListings(db *gorm.DB, items []Item) error {
-	var subjectIDs, listingIDs []*uuid.UUID
+	var subjectIDs, listingIDs []uuid.UUID
 	for _, item := range items {
-		subjectIDs, listingIDs = append(subjectIDs, item.SubjectID), append(listingIDs, item.ListingID)
+		subjectIDs, listingIDs = append(subjectIDs, getIDOrNil(item.SubjectID)), append(listingIDs, getIDOrNil(item.ListingID))
 	}
-	subjects, err := findByID(db, subjectIDs, func(user *model.User) uuid.UUID { return user.ID })
+	subjectsByID, err := database.FindByIDs(db, subjectIDs, func(user *model.User) uuid.UUID { return user.ID })
 	if err != nil {
-		return fmt.Errorf("read subjects of queue items: %w", err)
+		return err
 	}
-	listings, err := findByID(db, listingIDs, func(listing *model.Listing) uuid.UUID { return listing.ID })
+	listingsByID, err := database.FindByIDs(db, listingIDs, func(listing *model.Listing) uuid.UUID { return listing.ID })
 	if err != nil {
-		return fmt.Errorf("read listings of queue items: %w", err)
+		return err
 	}
 	for index := range items {
-		items[index].Subject, items[index].Listing = subjects[index], listings[index]
+		items[index].Subject, items[index].Listing = subjectsByID[subjectIDs[index]], listingsByID[listingIDs[index]]
 	}
 	return nil
 }
 
-// findByID returns one row for each element of ids, and nil where the ID is nil or names no row.
-func findByID[Row any](db *gorm.DB, ids []*uuid.UUID, getID func(*Row) uuid.UUID) ([]*Row, error) {
-	var found []*Row
-	if err := db.Find(&found, "id IN ?", ids).Error; err != nil {
-		return nil, err
+// getIDOrNil returns uuid.Nil, which names no row, for an absent ID.
+func getIDOrNil(id *uuid.UUID) uuid.UUID {
+	if id == nil {
+		return uuid.Nil
 	}
-	rows := make([]*Row, len(ids))
-	for index, id := range ids {
-		if foundIndex := slices.IndexFunc(found, func(row *Row) bool { return id != nil && getID(row) == *id }); foundIndex >= 0 {
-			rows[index] = found[foundIndex]
-		}
-	}
-	return rows, nil
+	return *id
 }

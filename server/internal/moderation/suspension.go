@@ -6,7 +6,6 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"verandah/server/internal/apperror"
 	"verandah/server/internal/database"
 	"verandah/server/internal/model"
 )
@@ -37,9 +36,6 @@ func (s *Service) LiftSuspension(ctx context.Context, userID uuid.UUID, decision
 		return err
 	}
 	return s.recordDecision(ctx, decision, func(tx *gorm.DB) (*Item, error) {
-		if err := tx.Take(&model.User{}, "id = ?", userID).Error; err != nil {
-			return nil, database.ReplaceNotFound(err, apperror.NotFound.Errorf("userId %s does not exist", userID))
-		}
 		if err := s.Accounts.LiftSuspension(tx, userID); err != nil {
 			return nil, err
 		}

@@ -8,7 +8,9 @@ import (
 
 	"github.com/google/uuid"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
+	"verandah/server/internal/access"
 	"verandah/server/internal/apperror"
 	"verandah/server/internal/database"
 	"verandah/server/internal/input"
@@ -30,8 +32,8 @@ func (s *Service) CreateReport(ctx context.Context, reporterID uuid.UUID, reques
 	var report model.Report
 	err := s.DB.WithContext(ctx).Transaction(func(tx *gorm.DB) error {
 		// The lock makes a concurrent retry wait and then find the stored report.
-		if err := tx.Clauses(database.ForUpdate).Take(&model.User{}, "id = ?", reporterID).Error; err != nil {
-			return fmt.Errorf("lock reporterId %s: %w", reporterID, err)
+		if _, err := access.LockUser(tx, reporterID); err != nil {
+			return err
 		}
 		err := tx.Take(&report, "id = ? AND reporter_id = ?", request.ID, reporterID).Error
 		if errors.Is(err, gorm.ErrRecordNotFound) {
@@ -51,6 +53,10 @@ func (s *Service) insertReport(tx *gorm.DB, reporterID uuid.UUID, request Reques
 		return model.Report{}, err
 	}
 	reported, err := findTarget(tx, reporterID, request)
+	if err == nil {
+		// The report's foreign key takes this lock too, but only after the evidence's media, which deletion locks second.
+		err = tx.Clauses(clause.Locking{Strength: "KEY SHARE"}).Take(&model.User{}, "id = ?", reported.user.ID).Error
+	}
 	if err != nil {
 		notFound := apperror.ReportTargetNotFound.Errorf("targetId %s names no %s that the caller can see", request.TargetID, request.TargetType)
 		return model.Report{}, database.ReplaceNotFound(err, notFound)
