@@ -6,6 +6,9 @@ const SLATE = '#252B37';
 const LIME = '#BEF264';
 const APPLICATION_ID = 'au.verandah.app';
 
+// The Maps SDK ends the app if it has no key, and draws an empty map if it has an invalid one.
+const INVALID_MAPS_KEY = 'unset';
+
 const englishTexts = permissionTexts.en.ios;
 
 const config: ExpoConfig = {
@@ -78,8 +81,8 @@ const config: ExpoConfig = {
     [
       'react-native-maps',
       {
-        androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY,
-        iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_API_KEY,
+        androidGoogleMapsApiKey: process.env.GOOGLE_MAPS_ANDROID_API_KEY || INVALID_MAPS_KEY,
+        iosGoogleMapsApiKey: process.env.GOOGLE_MAPS_IOS_API_KEY || INVALID_MAPS_KEY,
       },
     ],
   ],

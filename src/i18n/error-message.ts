@@ -23,3 +23,8 @@ export function getErrorMessage(error: unknown): string {
   const cause = error.code === 'validation_failed' && fieldError ? fieldError : error;
   return getErrorCodeMessage(cause.code, cause.parameters);
 }
+
+/** Returns undefined unless the mutation's last attempt failed. */
+export function getMutationErrorMessage({ error }: { error: unknown }): string | undefined {
+  return error ? getErrorMessage(error) : undefined;
+}

@@ -14,31 +14,31 @@ export function useAvatarUpload() {
       (await (key ? setCurrentUserPhoto({ body: { key } }) : deleteCurrentUserPhoto())).data,
     onSuccess: (user) => cacheCurrentUser(queryClient, user),
   });
-  const { uploads, start, cancel } = useMediaUpload({
+  const { uploads, startUploads, cancelUpload } = useMediaUpload({
     purpose: 'avatar',
     onUploaded: (media) => setPhoto.mutate(media.key),
   });
   const [upload] = uploads;
 
-  function cancelUpload() {
-    if (upload) cancel(upload.id);
+  function resetUpload() {
+    if (upload) cancelUpload(upload.id);
     setPhoto.reset();
   }
 
   function replacePhoto(files: LocalFile[]) {
-    cancelUpload();
-    start(files.slice(0, 1));
+    resetUpload();
+    startUploads(files.slice(0, 1));
   }
 
   function removePhoto() {
-    cancelUpload();
+    resetUpload();
     setPhoto.mutate(null);
   }
 
   return {
     replacePhoto,
     removePhoto,
-    cancelUpload,
+    cancelUpload: resetUpload,
     /** From 0 to 1 during an upload, and null otherwise. */
     progress: upload?.status === 'uploading' ? upload.progress : null,
     isSaving: setPhoto.isPending,

@@ -2,13 +2,13 @@ import { useQuery } from '@tanstack/react-query';
 
 import { listCampuses, type Campus } from '@/api/generated';
 
-import { placeKeys } from './keys/places';
+import { geographyKeys } from './keys/geography';
 
 const STALE_TIME_MS = 60 * 60 * 1000;
 
 export function useCampuses() {
   return useQuery({
-    queryKey: placeKeys.campuses,
+    queryKey: geographyKeys.campuses,
     queryFn: async ({ signal }) => (await listCampuses({ signal })).data.items,
     staleTime: STALE_TIME_MS,
     meta: { isPersisted: true },

@@ -30,7 +30,7 @@ const STATUS_REQUESTS = {
   confirmAvailability: confirmHostListingAvailability,
 };
 
-export type ListingStatusChange = keyof typeof STATUS_REQUESTS;
+type ListingStatusChange = keyof typeof STATUS_REQUESTS;
 
 function isAwaitingChecks(listing: HostListing | undefined): boolean {
   return listing?.status === 'pending' && !listing.isInReview;

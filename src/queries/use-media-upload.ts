@@ -103,7 +103,7 @@ export function useMediaUpload({ purpose, onUploaded }: MediaUploadOptions) {
     queueRef.current = queueRef.current.then(() => runUpload(upload, controller.signal));
   }
 
-  function start(files: readonly LocalFile[]) {
+  function startUploads(files: readonly LocalFile[]) {
     const newUploads = files.map((file): MediaUpload => ({
       id: createUuid(),
       file,
@@ -114,17 +114,17 @@ export function useMediaUpload({ purpose, onUploaded }: MediaUploadOptions) {
     newUploads.forEach(enqueueUpload);
   }
 
-  function cancel(id: string) {
+  function cancelUpload(id: string) {
     controllers.get(id)?.abort();
     removeUpload(id);
   }
 
-  function retry(id: string) {
+  function retryUpload(id: string) {
     const upload = uploads.find((candidate) => candidate.id === id);
     if (!upload || controllers.has(id)) return;
     updateUpload(id, { status: 'uploading', progress: 0, errorMessage: undefined });
     enqueueUpload(upload);
   }
 
-  return { uploads, start, cancel, retry };
+  return { uploads, startUploads, cancelUpload, retryUpload };
 }

@@ -2,11 +2,11 @@ import { keepPreviousData, useQuery } from '@tanstack/react-query';
 
 import { listSuburbs, type ListSuburbsData } from '@/api/generated';
 
-import { placeKeys } from './keys/places';
+import { geographyKeys } from './keys/geography';
 
 export function useSuburbs(parameters: ListSuburbsData['query'], isEnabled: boolean) {
   return useQuery({
-    queryKey: placeKeys.suburbs(parameters),
+    queryKey: geographyKeys.suburbs(parameters),
     queryFn: async ({ signal }) => (await listSuburbs({ query: parameters, signal })).data.items,
     enabled: isEnabled,
     staleTime: Infinity,

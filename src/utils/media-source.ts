@@ -7,3 +7,7 @@ export type MediaVariant = 'card' | 'full' | 'poster';
 export function getMediaSource(key: string, variant: MediaVariant): { uri: string } {
   return { uri: `${API_URL}/media/${key}?variant=${variant}` };
 }
+
+export function getThumbnailSource(key: string | null | undefined): { uri: string } | null {
+  return key ? getMediaSource(key, 'card') : null;
+}

@@ -3,10 +3,10 @@ import Trash from 'lucide-react-native/icons/trash';
 import { useTranslation } from 'react-i18next';
 
 import { MediaPickerSheets } from '@/components/media/media-picker-sheets';
-import { Avatar } from '@/components/ui/avatar';
 import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { FieldError } from '@/components/ui/field';
+import { MemberAvatar } from '@/components/ui/member-avatar';
 import { ProgressBar } from '@/components/ui/progress-bar';
 import { Column, Row } from '@/components/ui/stack';
 import { TextLink } from '@/components/ui/text-link';
@@ -14,7 +14,6 @@ import { useDisclosure } from '@/hooks/use-disclosure';
 import { useMediaPicker } from '@/hooks/use-media-picker';
 import { useAvatarUpload } from '@/queries/use-avatar-upload';
 import { useCurrentUser } from '@/queries/use-current-user';
-import { getMediaSource } from '@/utils/media-source';
 
 /** The signed-in user's photo, with controls that change it at once. */
 export function AvatarEditor() {
@@ -38,11 +37,7 @@ export function AvatarEditor() {
   return (
     <Column gap="sm">
       <Row gap="lg">
-        <Avatar
-          name={displayName}
-          source={photoKey ? getMediaSource(photoKey, 'card') : null}
-          size={72}
-        />
+        <MemberAvatar member={{ displayName, photoKey }} size={72} />
         {avatar.progress === null ? (
           <Column isFlexible align="flex-start">
             <Button

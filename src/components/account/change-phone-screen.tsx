@@ -8,7 +8,7 @@ import { FormBody } from '@/components/ui/form-body';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { Text } from '@/components/ui/text';
 import { useHardwareBack } from '@/hooks/use-hardware-back';
-import { getErrorMessage } from '@/i18n/error-message';
+import { getMutationErrorMessage } from '@/i18n/error-message';
 import { useChangePhone, useRequestPhoneChangeCode } from '@/queries/use-account';
 import { showSnackbar } from '@/stores/snackbar-store';
 import { navigateBack } from '@/utils/navigate-back';
@@ -71,7 +71,7 @@ export function ChangePhoneScreen() {
           value={phoneInput}
           onChange={setPhoneInput}
           onSubmit={requestCode}
-          error={codeRequest.isError ? getErrorMessage(codeRequest.error) : undefined}
+          error={getMutationErrorMessage(codeRequest)}
         />
       </FormBody>
     </StackScreen>

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { Checkbox } from '@/components/ui/checkbox';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Text } from '@/components/ui/text';
-import { getErrorMessage } from '@/i18n/error-message';
+import { getMutationErrorMessage } from '@/i18n/error-message';
 import { useDeleteAccount } from '@/queries/use-account';
 import { showSnackbar } from '@/stores/snackbar-store';
 
@@ -40,7 +40,7 @@ export function DeleteAccountSheet({ isOpen, onClose }: { isOpen: boolean; onClo
       confirmLabel={t('deletion.confirm')}
       isDestructive
       isLoading={deleteAccount.isPending}
-      error={deleteAccount.isError ? getErrorMessage(deleteAccount.error) : undefined}
+      error={getMutationErrorMessage(deleteAccount)}
       onConfirm={confirmDeletion}
     >
       <Text color="gray600">{t('privacy.deletion.text')}</Text>

@@ -6,8 +6,8 @@ import GraduationCap from 'lucide-react-native/icons/graduation-cap';
 import { useTranslation } from 'react-i18next';
 
 import type { User, UserUpdate } from '@/api/generated';
+import { CampusSheet } from '@/components/geography/campus-sheet';
 import { LanguageSheet } from '@/components/onboarding/language-picker';
-import { CampusSheet } from '@/components/places/campus-sheet';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { MenuCard, MenuRow } from '@/components/ui/menu';
 import { LANGUAGE_NAMES } from '@/constants/languages';

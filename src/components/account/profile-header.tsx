@@ -1,12 +1,11 @@
 import { useTranslation } from 'react-i18next';
 
 import type { User } from '@/api/generated';
-import { Avatar } from '@/components/ui/avatar';
+import { MemberAvatar } from '@/components/ui/member-avatar';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { VerifiedMark } from '@/components/ui/verified-mark';
 import { useCampus } from '@/queries/use-campuses';
-import { getMediaSource } from '@/utils/media-source';
 
 export function ProfileHeader({ user }: { user: User }) {
   const { t } = useTranslation('account');
@@ -14,11 +13,7 @@ export function ProfileHeader({ user }: { user: User }) {
 
   return (
     <Row gap="lg">
-      <Avatar
-        name={user.displayName}
-        source={user.photoKey ? getMediaSource(user.photoKey, 'card') : null}
-        size={64}
-      />
+      <MemberAvatar member={user} size={64} />
       <Column gap="xxs" isFlexible>
         <Row gap="sm">
           <Text

@@ -33,14 +33,14 @@ function BondGuideContent({ state }: { state: State }) {
   if (rulesQuery.isLoadingError)
     return <ErrorState error={rulesQuery.error} onRetry={rulesQuery.refetch} />;
 
-  async function refresh() {
+  async function refetchGuide() {
     const [rulesResult] = await Promise.all([rulesQuery.refetch(), checksQuery.refetch()]);
     return rulesResult;
   }
 
   return (
     <ScrollBody
-      onRefresh={refresh}
+      onRefresh={refetchGuide}
       isFooterRaised
       footer={
         <Button

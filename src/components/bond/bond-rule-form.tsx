@@ -65,7 +65,7 @@ export function BondRuleForm({ rule }: { rule: BondRule }) {
   const { control } = form;
   const { errors, isDirty, isSubmitting } = form.formState;
 
-  const submit = form.handleSubmit(async (content) => {
+  const submitForm = form.handleSubmit(async (content) => {
     try {
       await update.mutateAsync(content);
       showSnackbar(t('editor.saved', { state: rule.state }));
@@ -86,7 +86,7 @@ export function BondRuleForm({ rule }: { rule: BondRule }) {
               label={t('editor.save')}
               disabled={!isDirty}
               isLoading={isSubmitting}
-              onPress={submit}
+              onPress={submitForm}
             />
           </>
         }

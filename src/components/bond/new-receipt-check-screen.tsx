@@ -61,7 +61,7 @@ function ReceiptForm({ listings }: { listings: ReceiptListing[] }) {
     }),
   }));
 
-  const submit = form.handleSubmit(async (values) => {
+  const submitForm = form.handleSubmit(async (values) => {
     try {
       // A file has one check, so its key also makes a retry idempotent.
       const { id } = await creation.mutateAsync({ ...values, id: values.fileKey });
@@ -81,7 +81,7 @@ function ReceiptForm({ listings }: { listings: ReceiptListing[] }) {
               label={t('form.submit')}
               disabled={isUploading}
               isLoading={formState.isSubmitting}
-              onPress={submit}
+              onPress={submitForm}
             />
           </>
         }

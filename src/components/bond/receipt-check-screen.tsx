@@ -21,7 +21,7 @@ import { Column } from '@/components/ui/stack';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { Text } from '@/components/ui/text';
 import { useDisclosure } from '@/hooks/use-disclosure';
-import { getErrorMessage } from '@/i18n/error-message';
+import { getMutationErrorMessage } from '@/i18n/error-message';
 import { useBondRules } from '@/queries/use-bond-rules';
 import { useDeleteReceiptCheck, useReceiptCheck } from '@/queries/use-receipt-checks';
 import { showSnackbar } from '@/stores/snackbar-store';
@@ -50,7 +50,7 @@ function DeleteCheckButton({ id }: { id: string }) {
         confirmLabel={t('deletion.confirm')}
         isDestructive
         isLoading={deletion.isPending}
-        error={deletion.error ? getErrorMessage(deletion.error) : undefined}
+        error={getMutationErrorMessage(deletion)}
         onConfirm={() => deletion.mutate(undefined, { onSuccess: handleDeleted })}
       />
     </>

@@ -62,14 +62,14 @@ export function ReceiptFileField({ control, onUploadingChange }: ReceiptFileFiel
   const { t } = useTranslation('bond');
   const { field, fieldState } = useController({ control, name: 'fileKey' });
   const [uploadedFile, setUploadedFile] = useState<LocalFile>();
-  const { uploads, start, cancel, retry } = useMediaUpload({
+  const { uploads, startUploads, cancelUpload, retryUpload } = useMediaUpload({
     purpose: 'receipt',
     onUploaded: (media, file) => {
       setUploadedFile(file);
       field.onChange(media.key);
     },
   });
-  const picker = useMediaPicker({ id: 'receipt', kind: 'photoOrPdf', onPick: start });
+  const picker = useMediaPicker({ id: 'receipt', kind: 'photoOrPdf', onPick: startUploads });
   const [upload] = uploads;
   const isUploading = upload?.status === 'uploading';
 
@@ -78,7 +78,7 @@ export function ReceiptFileField({ control, onUploadingChange }: ReceiptFileFiel
   function renderContent() {
     if (field.value && uploadedFile)
       return <UploadedFileCard file={uploadedFile} onRemove={() => field.onChange('')} />;
-    if (upload) return <UploadCard upload={upload} onCancel={cancel} onRetry={retry} />;
+    if (upload) return <UploadCard upload={upload} onCancel={cancelUpload} onRetry={retryUpload} />;
     return (
       <Row gap="sm" align="stretch">
         {SOURCES.map(({ source, icon }) => (

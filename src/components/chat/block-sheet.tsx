@@ -2,7 +2,7 @@ import { useTranslation } from 'react-i18next';
 
 import type { PublicUser } from '@/api/generated';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
-import { getErrorMessage } from '@/i18n/error-message';
+import { getMutationErrorMessage } from '@/i18n/error-message';
 import { useSetUserBlocked } from '@/queries/use-blocks';
 import { showSnackbar } from '@/stores/snackbar-store';
 
@@ -38,7 +38,7 @@ export function BlockSheet({ isOpen, onClose, user, onBlocked }: BlockSheetProps
       confirmLabel={t('block.confirm')}
       isDestructive
       isLoading={setBlocked.isPending}
-      error={setBlocked.error ? getErrorMessage(setBlocked.error) : undefined}
+      error={getMutationErrorMessage(setBlocked)}
       onConfirm={() =>
         setBlocked.mutate({ userId: user.id, isBlocked: true }, { onSuccess: handleSuccess })
       }

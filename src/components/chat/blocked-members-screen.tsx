@@ -5,18 +5,17 @@ import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
+import { MemberAvatar } from '@/components/ui/member-avatar';
 import { PagedList } from '@/components/ui/paged-list';
 import { SkeletonList } from '@/components/ui/skeleton';
 import { Column, Row } from '@/components/ui/stack';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { Text } from '@/components/ui/text';
 import { useDisclosure } from '@/hooks/use-disclosure';
-import { getErrorMessage } from '@/i18n/error-message';
+import { getMutationErrorMessage } from '@/i18n/error-message';
 import { useBlockedUsers, useSetUserBlocked } from '@/queries/use-blocks';
 import { showSnackbar } from '@/stores/snackbar-store';
 import { formatInstant } from '@/utils/dates';
-
-import { MemberAvatar } from './thread-avatar';
 
 function BlockedMemberRow({ user, blockedAt }: BlockedUser) {
   const { t } = useTranslation('chat');
@@ -54,7 +53,7 @@ function BlockedMemberRow({ user, blockedAt }: BlockedUser) {
         message={t('block.unblockMessage')}
         confirmLabel={t('block.unblock')}
         isLoading={setBlocked.isPending}
-        error={setBlocked.error ? getErrorMessage(setBlocked.error) : undefined}
+        error={getMutationErrorMessage(setBlocked)}
         onConfirm={() =>
           setBlocked.mutate({ userId: user.id, isBlocked: false }, { onSuccess: handleSuccess })
         }

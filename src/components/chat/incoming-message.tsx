@@ -12,7 +12,7 @@ import { formatInstant } from '@/utils/dates';
 import { MessageBubble } from './message-bubble';
 import { MessageWarning } from './message-warning';
 import { getSenderName, getTranslatedText } from './thread-labels';
-import type { OpenThreadSheet } from './thread-sheets';
+import type { OpenThreadSheet } from './use-thread-sheets';
 
 type IncomingMessageProps = {
   message: Message;

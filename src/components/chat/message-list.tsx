@@ -20,7 +20,7 @@ import { useOutboxEntries } from '@/queries/use-outbox';
 import { createMessageListItems, type MessageListItem } from './message-list-items';
 import { MessageListSkeleton } from './message-list-skeleton';
 import { MessageRow } from './message-row';
-import type { OpenThreadSheet } from './thread-sheets';
+import type { OpenThreadSheet } from './use-thread-sheets';
 
 const CHAT_POSITIONING = { startRenderingFromBottom: true, autoscrollToBottomThreshold: 0.3 };
 

@@ -9,7 +9,7 @@ import { IncomingMessage } from './incoming-message';
 import { getMessageTime, isStoredMessage, type MessageListItem } from './message-list-items';
 import { SentMessage, UnsentMessage } from './outgoing-message';
 import { formatDayLabel } from './thread-labels';
-import type { OpenThreadSheet } from './thread-sheets';
+import type { OpenThreadSheet } from './use-thread-sheets';
 
 type MessageRowProps = MessageListItem & {
   userId: string;

@@ -12,7 +12,7 @@ import { isTransientFailure, type OutboxEntry } from '@/stores/outbox-store';
 import { formatInstant } from '@/utils/dates';
 
 import { MessageBubble } from './message-bubble';
-import type { OpenThreadSheet } from './thread-sheets';
+import type { OpenThreadSheet } from './use-thread-sheets';
 
 export function SentMessage({
   message,

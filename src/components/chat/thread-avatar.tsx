@@ -1,17 +1,10 @@
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
-import type { PublicUser, Thread } from '@/api/generated';
-import { Avatar } from '@/components/ui/avatar';
+import type { Thread } from '@/api/generated';
+import { MemberAvatar } from '@/components/ui/member-avatar';
 import { Thumbnail } from '@/components/ui/thumbnail';
 import { colors } from '@/constants/theme';
-import { getMediaSource } from '@/utils/media-source';
-
-type MemberAvatarProps = { member?: PublicUser; size: number; style?: StyleProp<ViewStyle> };
-
-export function MemberAvatar({ member, ...props }: MemberAvatarProps) {
-  const source = member?.photoKey ? getMediaSource(member.photoKey, 'card') : null;
-  return <Avatar name={member?.displayName ?? ''} source={source} {...props} />;
-}
+import { getThumbnailSource } from '@/utils/media-source';
 
 type ThreadAvatarProps = { thread: Thread; size: number; isListingShown?: boolean };
 
@@ -22,7 +15,7 @@ export function ThreadAvatar({ thread, size, isListingShown = false }: ThreadAva
   if (isListingShown && thread.type === 'listing') {
     return (
       <View style={{ width: size, height: size }}>
-        <Thumbnail source={photoKey ? getMediaSource(photoKey, 'card') : null} size={size - 4} />
+        <Thumbnail source={getThumbnailSource(photoKey)} size={size - 4} />
         <MemberAvatar member={firstMember} size={size * 0.54} style={styles.overlay} />
       </View>
     );

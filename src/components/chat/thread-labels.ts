@@ -42,11 +42,11 @@ export function getPreviewText({ type, lastMessage }: Thread, userId: string): s
   if (!lastMessage) return t('list.noMessages');
   if (lastMessage.kind === 'deleted') return t('message.deleted');
 
-  const sharedRoomText = lastMessage.kind === 'listing' ? t('message.sharedRoom') : undefined;
+  const sharedListingText = lastMessage.kind === 'listing' ? t('message.sharedRoom') : undefined;
   if (lastMessage.senderId === userId) {
-    return t('list.ownPreview', { text: sharedRoomText ?? lastMessage.text });
+    return t('list.ownPreview', { text: sharedListingText ?? lastMessage.text });
   }
-  const text = sharedRoomText ?? getTranslatedText(lastMessage) ?? lastMessage.text;
+  const text = sharedListingText ?? getTranslatedText(lastMessage) ?? lastMessage.text;
   return type === 'group' ? t('list.senderPreview', { name: lastMessage.senderName, text }) : text;
 }
 

@@ -6,6 +6,7 @@ import { KeyboardAvoidingView } from 'react-native-keyboard-controller';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import type { Thread } from '@/api/generated';
+import { useThreadSheets } from '@/components/chat/use-thread-sheets';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
 import { IconButton } from '@/components/ui/icon-button';
@@ -18,7 +19,7 @@ import { Composer } from './composer';
 import { ListingSummary } from './listing-summary';
 import { MessageList } from './message-list';
 import { MessageListSkeleton } from './message-list-skeleton';
-import { ThreadSheets, useThreadSheets } from './thread-sheets';
+import { ThreadSheets } from './thread-sheets';
 import { ThreadTitle } from './thread-title';
 
 function ThreadContent({ thread }: { thread: Thread }) {

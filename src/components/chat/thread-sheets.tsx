@@ -6,10 +6,10 @@ import Flag from 'lucide-react-native/icons/flag';
 import Trash from 'lucide-react-native/icons/trash';
 import UserRound from 'lucide-react-native/icons/user-round';
 import Users from 'lucide-react-native/icons/users';
-import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { PublicUser, Thread } from '@/api/generated';
+import type { MessageSheet, useThreadSheets } from '@/components/chat/use-thread-sheets';
 import { ReportSheet } from '@/components/report/report-sheet';
 import { ActionSheet, type SheetAction } from '@/components/ui/action-sheet';
 import { removeOutboxEntry } from '@/stores/outbox-store';
@@ -17,41 +17,6 @@ import { showSnackbar } from '@/stores/snackbar-store';
 import { navigateBack } from '@/utils/navigate-back';
 
 import { BlockSheet } from './block-sheet';
-
-type MessageSheet = {
-  name: 'message';
-  id: string;
-  text: string;
-  state: 'received' | 'sent' | 'failed';
-};
-
-type ThreadSheet =
-  | { name: 'menu' }
-  | MessageSheet
-  | { name: 'report'; targetType: 'user' | 'message'; targetId: string }
-  | { name: 'block'; user: Pick<PublicUser, 'id' | 'displayName'> };
-
-export type OpenThreadSheet = (sheet: ThreadSheet) => void;
-
-/** Keeps each sheet's last subject after it closes, so that its exit animation has content. */
-export function useThreadSheets() {
-  const [openName, setOpenName] = useState<ThreadSheet['name']>();
-  const [subjects, setSubjects] = useState<{ [Sheet in ThreadSheet as Sheet['name']]?: Sheet }>({});
-
-  const openSheet: OpenThreadSheet = useCallback((sheet) => {
-    setSubjects((previousSubjects) => ({ ...previousSubjects, [sheet.name]: sheet }));
-    setOpenName(sheet.name);
-  }, []);
-
-  function getDisclosure(name: ThreadSheet['name']) {
-    return {
-      isOpen: openName === name,
-      onClose: () => setOpenName((currentName) => (currentName === name ? undefined : currentName)),
-    };
-  }
-
-  return { subjects, openSheet, getDisclosure };
-}
 
 type ThreadSheetsProps = { thread: Thread; sheets: ReturnType<typeof useThreadSheets> };
 

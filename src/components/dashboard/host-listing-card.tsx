@@ -26,7 +26,7 @@ import { Thumbnail } from '@/components/ui/thumbnail';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, sizes, spacing } from '@/constants/theme';
 import { hasUnsavedChanges } from '@/stores/listing-draft-store';
-import { getMediaSource } from '@/utils/media-source';
+import { getThumbnailSource } from '@/utils/media-source';
 
 function VideoBadge({ listing: { verifiedBadge, videoStatus } }: { listing: HostListing }) {
   const { t } = useTranslation(['editor', 'listing']);
@@ -85,7 +85,7 @@ export function HostListingCard({ item, onOpenMenu }: HostListingCardProps) {
         onPress={() => (published ? openListing(id) : openEditor(id))}
         style={styles.summary}
       >
-        <Thumbnail source={photos[0] ? getMediaSource(photos[0], 'card') : null} size={76} />
+        <Thumbnail source={getThumbnailSource(photos[0])} size={76} />
         <Column gap="xxs" isFlexible>
           <Text variant="bodyLarge" weight="bold" numberOfLines={2}>
             {title}

@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import type { Suburb } from '@/api/generated';
 import { getBondCap } from '@/components/editor/listing-schema';
 import type { ListingForm } from '@/components/editor/use-listing-form';
-import { SuburbPicker } from '@/components/places/suburb-picker';
+import { SuburbPicker } from '@/components/geography/suburb-picker';
 import { FormChipGroup, FormDateField, FormTextField } from '@/components/ui/form-fields';
 import { ROOM_TYPES } from '@/constants/listing-options';
 import { useBondRules } from '@/queries/use-bond-rules';

@@ -1,6 +1,6 @@
 import type { ListingField } from '@/types/listing-form';
 
-export type EditorStep = {
+type EditorStep = {
   name: 'basics' | 'inclusions' | 'photos' | 'address';
   /** In screen order. */
   fields: readonly ListingField[];

@@ -11,7 +11,7 @@ import { parseWholeNumber } from '@/utils/whole-number-schema';
 
 const { shape } = zListingContent;
 
-export type BondCap = { maxBondAmount: number; maxWeeks: number; state: string };
+type BondCap = { maxBondAmount: number; maxWeeks: number; state: string };
 
 /** Returns undefined until the suburb, a valid rent and the rules are known. */
 export function getBondCap(values: ListingFormValues, bondRules?: BondRules): BondCap | undefined {

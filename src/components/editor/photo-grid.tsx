@@ -37,7 +37,7 @@ export function PhotoGrid({ form, media }: { form: ListingForm; media: ListingMe
   };
 
   const photos = field.value;
-  const { uploads, cancel, retry } = media.photoUpload;
+  const { uploads, cancelUpload, retryUpload } = media.photoUpload;
   const uploadErrors = new Set(uploads.flatMap((upload) => upload.errorMessage ?? []));
   const selectedIndex = photos.indexOf(selectedKey);
   const otherPhotos = photos.filter((key) => key !== selectedKey);
@@ -81,8 +81,8 @@ export function PhotoGrid({ form, media }: { form: ListingForm; media: ListingMe
           <UploadTile
             key={upload.id}
             upload={upload}
-            onCancel={cancel}
-            onRetry={retry}
+            onCancel={cancelUpload}
+            onRetry={retryUpload}
             style={tileStyle}
           />
         ))}

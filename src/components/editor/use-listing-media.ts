@@ -41,14 +41,14 @@ export function useListingMedia(id: string, form: ListingForm, onUploaded: () =>
     kind: 'photo',
     selectionLimit: Math.max(1, remainingPhotoCount),
     onPick(files) {
-      photoUpload.start(files.slice(0, remainingPhotoCount));
+      photoUpload.startUploads(files.slice(0, remainingPhotoCount));
       setHasExceededLimit(files.length > remainingPhotoCount);
     },
   });
   const videoPicker = useMediaPicker({
     id: `listing-video:${id}`,
     kind: 'video',
-    onPick: (files) => videoUpload.start(files.slice(0, 1)),
+    onPick: (files) => videoUpload.startUploads(files.slice(0, 1)),
   });
 
   return {

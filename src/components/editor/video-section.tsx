@@ -71,7 +71,7 @@ export function VideoSection({ form, media, listing }: VideoSectionProps) {
   const { t } = useTranslation('editor');
   const videoKey = useWatch({ control: form.control, name: 'videoKey' });
   const removalSheet = useDisclosure();
-  const { uploads, cancel, retry } = media.videoUpload;
+  const { uploads, cancelUpload, retryUpload } = media.videoUpload;
 
   function removeVideo() {
     removalSheet.close();
@@ -83,7 +83,7 @@ export function VideoSection({ form, media, listing }: VideoSectionProps) {
     <Column gap="sm">
       <SectionHeading size="small" title={t('video.title')} detail={t('video.limits')} />
       {uploads.map((upload) => (
-        <UploadCard key={upload.id} upload={upload} onCancel={cancel} onRetry={retry} />
+        <UploadCard key={upload.id} upload={upload} onCancel={cancelUpload} onRetry={retryUpload} />
       ))}
       {videoKey && (
         <>

@@ -11,7 +11,7 @@ import { SectionHeading } from '@/components/ui/section-heading';
 import { SegmentedControl } from '@/components/ui/segmented-control';
 import { Sheet } from '@/components/ui/sheet';
 import { Column } from '@/components/ui/stack';
-import { getErrorMessage } from '@/i18n/error-message';
+import { getMutationErrorMessage } from '@/i18n/error-message';
 import { useCreateSlots } from '@/queries/use-slots';
 import { showSnackbar } from '@/stores/snackbar-store';
 import {
@@ -77,7 +77,7 @@ export function AddSlotsSheet({ schedule, isOpen, onClose }: AddSlotsSheetProps)
       isFooterRaised
       footer={
         <>
-          <FieldError message={mutation.error ? getErrorMessage(mutation.error) : undefined} />
+          <FieldError message={getMutationErrorMessage(mutation)} />
           <Button
             label={
               validStarts.length > 0

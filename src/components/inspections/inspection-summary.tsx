@@ -6,7 +6,7 @@ import { Text } from '@/components/ui/text';
 import { Thumbnail } from '@/components/ui/thumbnail';
 import { useIsNarrowWindow } from '@/hooks/use-window-size';
 import { useCurrentUser } from '@/queries/use-current-user';
-import { getMediaSource } from '@/utils/media-source';
+import { getThumbnailSource } from '@/utils/media-source';
 
 import { InspectionStatusBadge } from './inspection-status-badge';
 import { InspectionTime } from './inspection-time';
@@ -22,10 +22,7 @@ export function InspectionSummary({ inspection }: { inspection: Inspection }) {
 
   return (
     <Row gap="md" align="flex-start">
-      <Thumbnail
-        size={isNarrow ? 48 : 76}
-        source={listing.photoKey ? getMediaSource(listing.photoKey, 'card') : null}
-      />
+      <Thumbnail size={isNarrow ? 48 : 76} source={getThumbnailSource(listing.photoKey)} />
       <Column gap="xxs" isFlexible>
         <InspectionStatusBadge inspection={inspection} />
         <InspectionTime inspection={inspection} />

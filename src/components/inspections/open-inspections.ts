@@ -1,5 +1,5 @@
-import { openDestination } from '@/components/notifications/notification-target';
+import { openTab } from '@/utils/open-tab';
 
 export function openInspections(): void {
-  openDestination({ path: '/inspections', isTab: true });
+  openTab('/inspections');
 }

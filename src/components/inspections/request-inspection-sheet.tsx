@@ -18,7 +18,7 @@ import { SkeletonBlock, SkeletonGroup } from '@/components/ui/skeleton';
 import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { radii } from '@/constants/theme';
-import { getErrorMessage } from '@/i18n/error-message';
+import { getMutationErrorMessage } from '@/i18n/error-message';
 import { useRequestInspection } from '@/queries/use-inspections';
 import { useOpenSlots } from '@/queries/use-slots';
 import { formatInstant } from '@/utils/dates';
@@ -92,7 +92,7 @@ export function RequestInspectionSheet({ listing, isOpen, onClose }: RequestInsp
     }
     return (
       <>
-        <FieldError message={mutation.error ? getErrorMessage(mutation.error) : undefined} />
+        <FieldError message={getMutationErrorMessage(mutation)} />
         <Button
           label={
             slot

@@ -5,14 +5,13 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Inspection } from '@/api/generated';
-import { Avatar } from '@/components/ui/avatar';
 import { IconButton } from '@/components/ui/icon-button';
 import { IconText } from '@/components/ui/icon-text';
+import { MemberAvatar } from '@/components/ui/member-avatar';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { useOpenThread } from '@/queries/use-threads';
-import { getMediaSource } from '@/utils/media-source';
 
 /** The seeker's name and badges, as the host sees them. */
 export function SeekerRow({ inspection }: { inspection: Inspection }) {
@@ -22,11 +21,7 @@ export function SeekerRow({ inspection }: { inspection: Inspection }) {
 
   return (
     <Row gap="md">
-      <Avatar
-        name={seeker.displayName}
-        source={seeker.photoKey ? getMediaSource(seeker.photoKey, 'card') : null}
-        size={44}
-      />
+      <MemberAvatar member={seeker} size={44} />
       <Column gap="xxs" isFlexible>
         <Text variant="bodyLarge" weight="bold" numberOfLines={2}>
           {seeker.displayName}

@@ -12,7 +12,7 @@ import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { useDisclosure } from '@/hooks/use-disclosure';
-import { getErrorMessage } from '@/i18n/error-message';
+import { getMutationErrorMessage } from '@/i18n/error-message';
 import { useRemoveSlot } from '@/queries/use-slots';
 import { formatInstant } from '@/utils/dates';
 import { formatStart, hasStarted } from '@/utils/inspections';
@@ -75,7 +75,7 @@ export function SlotCard({ slot, timeZone, inspections }: SlotCardProps) {
         cancelLabel={t('keep')}
         isDestructive
         isLoading={removal.isPending}
-        error={removal.error ? getErrorMessage(removal.error) : undefined}
+        error={getMutationErrorMessage(removal)}
         onConfirm={() => removal.mutate(slot.id, { onSuccess: removalSheet.close })}
       />
     </Card>

@@ -2,7 +2,7 @@ import { router } from 'expo-router';
 
 import type { Commute } from '@/api/generated';
 import { CommuteBlock } from '@/components/commute/commute-block';
-import { CampusSheet } from '@/components/places/campus-sheet';
+import { CampusSheet } from '@/components/geography/campus-sheet';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { useCampus } from '@/queries/use-campuses';
 

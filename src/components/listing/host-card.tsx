@@ -8,10 +8,10 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Listing } from '@/api/generated';
-import { Avatar } from '@/components/ui/avatar';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
 import { IconDisc } from '@/components/ui/icon-disc';
+import { MemberAvatar } from '@/components/ui/member-avatar';
 import { Sheet } from '@/components/ui/sheet';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
@@ -19,7 +19,6 @@ import { TextLink } from '@/components/ui/text-link';
 import { VerifiedMark } from '@/components/ui/verified-mark';
 import { spacing } from '@/constants/theme';
 import { useDisclosure } from '@/hooks/use-disclosure';
-import { getMediaSource } from '@/utils/media-source';
 
 const FACT_ICONS = {
   idVerified: IdCard,
@@ -52,10 +51,7 @@ export function HostCard({ listing }: { listing: Listing }) {
   return (
     <Column>
       <Card onPress={() => router.push(`/members/${host.id}`)} style={styles.card}>
-        <Avatar
-          name={host.displayName}
-          source={host.photoKey ? getMediaSource(host.photoKey, 'card') : null}
-        />
+        <MemberAvatar member={host} />
         <Column isFlexible>
           <Row gap="xs">
             <Text variant="bodyLarge" weight="bold" style={styles.name}>

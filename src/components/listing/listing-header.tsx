@@ -13,7 +13,7 @@ import { useStatusBarStyle } from '@/hooks/use-status-bar-style';
 import { useCurrentUser } from '@/queries/use-current-user';
 import { navigateBack } from '@/utils/navigate-back';
 
-import { ShareToTeamButton } from './share-to-team-button';
+import { ShareToGroupButton } from './share-to-group-button';
 
 type ListingHeaderProps = {
   listing: Listing;
@@ -56,7 +56,7 @@ export function ListingHeader({ listing, title, isSolid }: ListingHeaderProps) {
           </>
         )}
       </View>
-      {isShareable && <ShareToTeamButton listingId={listing.id} variant={buttonVariant} />}
+      {isShareable && <ShareToGroupButton listingId={listing.id} variant={buttonVariant} />}
       {listing.host.id !== user.id && (
         <SaveListingButton listingId={listing.id} variant={buttonVariant} />
       )}

@@ -9,7 +9,7 @@ import { Text } from '@/components/ui/text';
 import { Thumbnail } from '@/components/ui/thumbnail';
 import { Touchable } from '@/components/ui/touchable';
 import { spacing } from '@/constants/theme';
-import { getMediaSource } from '@/utils/media-source';
+import { getThumbnailSource } from '@/utils/media-source';
 
 type ListingRowProps = {
   listing: Pick<ListingPreview, 'title' | 'suburb' | 'rentWeekly' | 'photoKey'>;
@@ -24,7 +24,7 @@ export function ListingRow({ listing, subtitle, onPress, style }: ListingRowProp
 
   const content = (
     <>
-      <Thumbnail source={listing.photoKey ? getMediaSource(listing.photoKey, 'card') : null} />
+      <Thumbnail source={getThumbnailSource(listing.photoKey)} />
       <Column isFlexible>
         <Text variant="bodyLarge" weight="bold" numberOfLines={1}>
           {listing.title}

@@ -20,15 +20,20 @@ async function startUploads(purpose: UploadPurpose, files: LocalFile[]) {
   const uploadedNames: string[] = [];
 
   function Uploader() {
-    const { uploads, start, cancel, retry } = useMediaUpload({
+    const { uploads, startUploads, cancelUpload, retryUpload } = useMediaUpload({
       purpose,
       onUploaded: (_media, file) => uploadedNames.push(file.name),
     });
     return (
       <>
-        <Button label="Start" onPress={() => start(files)} />
+        <Button label="Start" onPress={() => startUploads(files)} />
         {uploads.map((upload) => (
-          <UploadCard key={upload.id} upload={upload} onCancel={cancel} onRetry={retry} />
+          <UploadCard
+            key={upload.id}
+            upload={upload}
+            onCancel={cancelUpload}
+            onRetry={retryUpload}
+          />
         ))}
       </>
     );

@@ -5,10 +5,10 @@ import { useTranslation } from 'react-i18next';
 
 import type { DecisionOption } from '@/api/generated';
 import { zDecisionRequest } from '@/api/generated/zod.gen';
-import { FormRadioList } from '@/components/report/form-radio-list';
 import { Button } from '@/components/ui/button';
 import { FieldError } from '@/components/ui/field';
 import { FormTextField } from '@/components/ui/form-fields';
+import { FormRadioList } from '@/components/ui/form-radio-list';
 import { Sheet } from '@/components/ui/sheet';
 import { Text } from '@/components/ui/text';
 import type { DecisionMutation } from '@/queries/use-moderation';

@@ -2,9 +2,10 @@ import { Image } from 'expo-image';
 import ImageOff from 'lucide-react-native/icons/image-off';
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { ScrollView, StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
 import { MediaModal } from '@/components/listing/media-modal';
+import { ZoomView } from '@/components/moderation/zoom-view';
 import { Icon } from '@/components/ui/icon';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
@@ -12,8 +13,6 @@ import { Touchable } from '@/components/ui/touchable';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { usePrivateMediaSource } from '@/hooks/use-private-media-source';
-
-const MAX_ZOOM_SCALE = 4;
 
 type EvidencePhotoProps = {
   mediaKey: string;
@@ -63,7 +62,7 @@ export function EvidencePhoto({ mediaKey, label, isCompared = false, style }: Ev
       )}
       {viewer.isOpen && (
         <MediaModal title={label} onClose={viewer.close}>
-          <ScrollView maximumZoomScale={MAX_ZOOM_SCALE} contentContainerStyle={styles.fullPhoto}>
+          <ZoomView>
             <Image
               source={fullSource}
               cachePolicy="none"
@@ -72,7 +71,7 @@ export function EvidencePhoto({ mediaKey, label, isCompared = false, style }: Ev
               accessibilityLabel={label}
               style={styles.fullPhoto}
             />
-          </ScrollView>
+          </ZoomView>
         </MediaModal>
       )}
     </Column>

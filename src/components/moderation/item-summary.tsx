@@ -14,7 +14,7 @@ import { Text } from '@/components/ui/text';
 import { Thumbnail } from '@/components/ui/thumbnail';
 import { formatClockDuration } from '@/utils/clock-duration';
 import { formatRelativeTime } from '@/utils/dates';
-import { getMediaSource } from '@/utils/media-source';
+import { getThumbnailSource } from '@/utils/media-source';
 
 const NAMESPACES = ['moderation', 'verification'] as const;
 const KIND_BADGES = {
@@ -43,7 +43,7 @@ export function ItemSummary({ item, trailing }: ItemSummaryProps) {
   const { t } = useTranslation(NAMESPACES);
   const { kind, listing, report, subject } = item;
   const photoKey = listing ? listing.photoKey : subject?.photoKey;
-  const source = photoKey ? getMediaSource(photoKey, 'card') : null;
+  const source = getThumbnailSource(photoKey);
 
   return (
     <Column gap="md">

@@ -2,9 +2,9 @@ import BadgeCheck from 'lucide-react-native/icons/badge-check';
 import { useTranslation } from 'react-i18next';
 
 import type { ModerationEvidence } from '@/api/generated';
-import { MemberAvatar } from '@/components/chat/thread-avatar';
 import { Badge } from '@/components/ui/badge';
 import { Card } from '@/components/ui/card';
+import { MemberAvatar } from '@/components/ui/member-avatar';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';

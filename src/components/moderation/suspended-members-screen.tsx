@@ -2,9 +2,9 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 
 import type { Suspension } from '@/api/generated';
-import { MemberAvatar } from '@/components/chat/thread-avatar';
 import { Button } from '@/components/ui/button';
 import { Card } from '@/components/ui/card';
+import { MemberAvatar } from '@/components/ui/member-avatar';
 import { Column, Row } from '@/components/ui/stack';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { Text } from '@/components/ui/text';

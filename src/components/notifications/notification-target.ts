@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 
 import type { NotificationTargetType, Role } from '@/api/generated';
 import { ROLE_TABS, type TabName } from '@/constants/role-tabs';
+import { openTab } from '@/utils/open-tab';
 
 type NotificationTarget = { targetType: NotificationTargetType; targetId?: string | null };
 
@@ -43,7 +44,6 @@ export function getTargetDestination(
 }
 
 export function openDestination({ path, isTab }: Destination) {
-  // Navigating to a tab from a stacked screen would push a second tab navigator.
-  if (isTab && router.canDismiss()) router.dismissAll();
-  router.navigate(path);
+  if (isTab) openTab(path);
+  else router.navigate(path);
 }

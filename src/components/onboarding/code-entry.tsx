@@ -13,7 +13,7 @@ import { TextField } from '@/components/ui/text-field';
 import { TextLink } from '@/components/ui/text-link';
 import { fontFamilies, spacing } from '@/constants/theme';
 import { useIsShortWindow } from '@/hooks/use-window-size';
-import { getErrorMessage } from '@/i18n/error-message';
+import { getMutationErrorMessage } from '@/i18n/error-message';
 import { extractDigits } from '@/utils/digits';
 
 const CODE_LENGTH = 6;
@@ -67,7 +67,7 @@ export function CodeEntry({
     changeCode('');
   }
 
-  const submissionError = submission.isError ? getErrorMessage(submission.error) : undefined;
+  const submissionError = getMutationErrorMessage(submission);
 
   return (
     <FormBody

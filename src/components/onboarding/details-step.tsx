@@ -1,8 +1,8 @@
 import { useController, useFormState } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
+import { CampusPicker } from '@/components/geography/campus-picker';
 import type { OnboardingForm } from '@/components/onboarding/onboarding-form';
-import { CampusPicker } from '@/components/places/campus-picker';
 import { Button } from '@/components/ui/button';
 import { FieldError } from '@/components/ui/field';
 import { FormBody } from '@/components/ui/form-body';

@@ -8,7 +8,7 @@ import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
-import { getErrorCodeMessage, getErrorMessage } from '@/i18n/error-message';
+import { getErrorCodeMessage, getMutationErrorMessage } from '@/i18n/error-message';
 import { useRequestSignInCode } from '@/queries/use-session';
 import { useSessionStore } from '@/stores/session-store';
 import { createEmptyPhoneInput, toInternationalPhone, type PhoneInput } from '@/utils/phone';
@@ -34,7 +34,7 @@ export function SignInForm() {
     });
   }
 
-  const requestError = codeRequest.isError ? getErrorMessage(codeRequest.error) : undefined;
+  const requestError = getMutationErrorMessage(codeRequest);
 
   return (
     <Column gap="md">

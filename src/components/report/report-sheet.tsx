@@ -9,14 +9,13 @@ import { zReportReason, zReportRequest } from '@/api/generated/zod.gen';
 import { Button } from '@/components/ui/button';
 import { FieldError } from '@/components/ui/field';
 import { FormTextField } from '@/components/ui/form-fields';
+import { FormRadioList } from '@/components/ui/form-radio-list';
 import { IconText } from '@/components/ui/icon-text';
 import { Sheet } from '@/components/ui/sheet';
 import { useCreateReport } from '@/queries/use-create-report';
 import { showSnackbar } from '@/stores/snackbar-store';
 import { applyFieldErrors } from '@/utils/form-errors';
 import { createUuid } from '@/utils/uuid';
-
-import { FormRadioList } from './form-radio-list';
 
 const reportFormSchema = zReportRequest.pick({ reason: true, note: true });
 

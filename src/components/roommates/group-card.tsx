@@ -4,9 +4,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Group } from '@/api/generated';
-import { MemberAvatar } from '@/components/chat/thread-avatar';
 import { Card } from '@/components/ui/card';
 import { Icon } from '@/components/ui/icon';
+import { MemberAvatar } from '@/components/ui/member-avatar';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { colors, spacing } from '@/constants/theme';

@@ -3,12 +3,12 @@ import Users from 'lucide-react-native/icons/users';
 import { useTranslation } from 'react-i18next';
 
 import type { Group } from '@/api/generated';
-import { openDestination } from '@/components/notifications/notification-target';
 import { Button } from '@/components/ui/button';
 import { Notice } from '@/components/ui/notice';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { Column } from '@/components/ui/stack';
 import { useCurrentUser } from '@/queries/use-current-user';
+import { openTab } from '@/utils/open-tab';
 
 import { GroupSummary } from './group-summary';
 import { LeaveGroupButton } from './leave-group-button';
@@ -51,7 +51,7 @@ export function GroupDetails({ group }: { group: Group }) {
             label={t('group.findMembers')}
             icon={UserPlus}
             variant="outline"
-            onPress={() => openDestination({ path: '/roommates', isTab: true })}
+            onPress={() => openTab('/roommates')}
           />
         )}
         <LeaveGroupButton groupId={group.id} />

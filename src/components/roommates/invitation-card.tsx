@@ -8,7 +8,7 @@ import { Card } from '@/components/ui/card';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { useRequireVerification } from '@/hooks/use-require-verification';
-import { getErrorMessage } from '@/i18n/error-message';
+import { getErrorMessage, getMutationErrorMessage } from '@/i18n/error-message';
 import { useAcceptInvitation, useDeclineInvitation } from '@/queries/use-groups';
 import { showSnackbar } from '@/stores/snackbar-store';
 
@@ -62,7 +62,7 @@ export function InvitationCard({ invitation }: { invitation: ReceivedInvitation 
         confirmLabel={t('invitation.declineConfirm')}
         isDestructive
         isLoading={decline.isPending}
-        error={decline.error ? getErrorMessage(decline.error) : undefined}
+        error={getMutationErrorMessage(decline)}
         onConfirm={() => decline.mutate(id, { onSuccess: declineSheet.close })}
       />
     </Card>

@@ -8,7 +8,7 @@ import type { Group, PublicUser } from '@/api/generated';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { OptionCard } from '@/components/ui/option-card';
 import { Column } from '@/components/ui/stack';
-import { getErrorMessage } from '@/i18n/error-message';
+import { getMutationErrorMessage } from '@/i18n/error-message';
 import { useCurrentUser } from '@/queries/use-current-user';
 import { useCreateInvitation, useGroups } from '@/queries/use-groups';
 import { showSnackbar } from '@/stores/snackbar-store';
@@ -62,7 +62,7 @@ export function InviteSheet({ isOpen, onClose, invitee }: InviteSheetProps) {
       message={t('invite.message')}
       confirmLabel={t('invite.send')}
       isLoading={invite.isPending}
-      error={invite.error ? getErrorMessage(invite.error) : undefined}
+      error={getMutationErrorMessage(invite)}
       onConfirm={() =>
         invite.mutate(
           { id: invitationId, inviteeId: invitee.id, groupId },

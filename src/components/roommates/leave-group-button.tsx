@@ -1,14 +1,14 @@
 import LogOut from 'lucide-react-native/icons/log-out';
 import { useTranslation } from 'react-i18next';
 
-import { openDestination } from '@/components/notifications/notification-target';
 import { Button } from '@/components/ui/button';
 import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { useDisclosure } from '@/hooks/use-disclosure';
-import { getErrorMessage } from '@/i18n/error-message';
+import { getMutationErrorMessage } from '@/i18n/error-message';
 import { useCurrentUser } from '@/queries/use-current-user';
 import { useLeaveGroup } from '@/queries/use-groups';
 import { showSnackbar } from '@/stores/snackbar-store';
+import { openTab } from '@/utils/open-tab';
 
 export function LeaveGroupButton({ groupId }: { groupId: string }) {
   const { t } = useTranslation('roommates');
@@ -20,7 +20,7 @@ export function LeaveGroupButton({ groupId }: { groupId: string }) {
     sheet.close();
     showSnackbar(t('group.left'));
     // The previous screen may be the group's thread, which is now closed.
-    openDestination({ path: role === 'student' ? '/roommates' : '/chats', isTab: true });
+    openTab(role === 'student' ? '/roommates' : '/chats');
   }
 
   return (
@@ -34,7 +34,7 @@ export function LeaveGroupButton({ groupId }: { groupId: string }) {
         confirmLabel={t('group.leaveConfirm')}
         isDestructive
         isLoading={leave.isPending}
-        error={leave.error ? getErrorMessage(leave.error) : undefined}
+        error={getMutationErrorMessage(leave)}
         onConfirm={() => leave.mutate(groupId, { onSuccess: handleSuccess })}
       />
     </>

@@ -5,8 +5,8 @@ import Phone from 'lucide-react-native/icons/phone';
 import { useTranslation } from 'react-i18next';
 
 import type { Member } from '@/api/generated';
-import { MemberAvatar } from '@/components/chat/thread-avatar';
 import { Badge } from '@/components/ui/badge';
+import { MemberAvatar } from '@/components/ui/member-avatar';
 import { Notice } from '@/components/ui/notice';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';

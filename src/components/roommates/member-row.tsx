@@ -2,8 +2,8 @@ import { router } from 'expo-router';
 import ChevronRight from 'lucide-react-native/icons/chevron-right';
 
 import type { PublicUser } from '@/api/generated';
-import { MemberAvatar } from '@/components/chat/thread-avatar';
 import { Icon } from '@/components/ui/icon';
+import { MemberAvatar } from '@/components/ui/member-avatar';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';

@@ -5,7 +5,7 @@ import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { Column, Row } from '@/components/ui/stack';
 import { TextLink } from '@/components/ui/text-link';
 import { useDisclosure } from '@/hooks/use-disclosure';
-import { getErrorMessage } from '@/i18n/error-message';
+import { getMutationErrorMessage } from '@/i18n/error-message';
 import { useWithdrawInvitation } from '@/queries/use-groups';
 import { formatRelativeTime } from '@/utils/dates';
 
@@ -35,7 +35,7 @@ export function PendingInvitationRow({ invitation }: { invitation: GroupInvitati
         confirmLabel={t('group.withdrawConfirm')}
         isDestructive
         isLoading={withdraw.isPending}
-        error={withdraw.error ? getErrorMessage(withdraw.error) : undefined}
+        error={getMutationErrorMessage(withdraw)}
         onConfirm={() => withdraw.mutate(invitation.id, { onSuccess: sheet.close })}
       />
     </Row>

@@ -6,9 +6,9 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet } from 'react-native';
 
 import type { Roommate } from '@/api/generated';
-import { MemberAvatar } from '@/components/chat/thread-avatar';
 import { Card } from '@/components/ui/card';
 import { IconText } from '@/components/ui/icon-text';
+import { MemberAvatar } from '@/components/ui/member-avatar';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';

@@ -2,7 +2,8 @@ import { Controller, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 
 import { AboutFields } from '@/components/account/about-fields';
-import { MultiSuburbPicker } from '@/components/places/suburb-picker';
+import { AvatarEditor } from '@/components/account/avatar-editor';
+import { MultiSuburbPicker } from '@/components/geography/suburb-picker';
 import { Card } from '@/components/ui/card';
 import { FormDateField, FormMultiChipGroup, FormTextField } from '@/components/ui/form-fields';
 import { SectionHeading } from '@/components/ui/section-heading';
@@ -10,7 +11,6 @@ import { SwitchRow } from '@/components/ui/switch-row';
 import { useRequireVerification } from '@/hooks/use-require-verification';
 import { useCurrentUser } from '@/queries/use-current-user';
 
-import { AvatarEditor } from './avatar-editor';
 import type { ProfileFormOutput, ProfileFormValues } from './profile-form-schema';
 import { MAX_SUBURB_COUNT, getLanguageOptions, getLifestyleOptions } from './roommate-options';
 

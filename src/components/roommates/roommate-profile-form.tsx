@@ -29,7 +29,7 @@ export function RoommateProfileForm({ profile }: { profile: RoommateProfile | nu
   // The field with the error may be scrolled out of view.
   const hasFieldError = Object.keys(errors).some((name) => name !== 'root');
 
-  const submit = form.handleSubmit(async ({ bio, gender, suburbs, ...content }) => {
+  const submitForm = form.handleSubmit(async ({ bio, gender, suburbs, ...content }) => {
     try {
       // The bio goes first, so that a rejected one leaves the profile unpublished.
       await updateUser.mutateAsync({ bio, gender });
@@ -52,7 +52,7 @@ export function RoommateProfileForm({ profile }: { profile: RoommateProfile | nu
                 hasFieldError ? t('common:errors.validation_failed') : errors.root?.server?.message
               }
             />
-            <Button label={t('editor.save')} isLoading={isSubmitting} onPress={submit} />
+            <Button label={t('editor.save')} isLoading={isSubmitting} onPress={submitForm} />
           </>
         }
       >

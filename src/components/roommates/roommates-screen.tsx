@@ -24,7 +24,7 @@ import { RoommateCard } from './roommate-card';
 import { RoommateCardSkeleton } from './roommate-card-skeleton';
 import { RoommateFilterSheet } from './roommate-filter-sheet';
 import { EMPTY_FILTERS, countActiveFilters, toRoommateQuery } from './roommate-filters';
-import { TeamsSection } from './teams-section';
+import { GroupsSection } from './groups-section';
 
 type ListPlaceholderProps = { query: ReturnType<typeof useRoommates>; onResetFilters?: () => void };
 
@@ -94,7 +94,7 @@ export function RoommatesScreen() {
         ListHeaderComponent={
           <Column gap="gutter" style={styles.header}>
             <ProfilePrompt />
-            <TeamsSection />
+            <GroupsSection />
             <SectionHeading
               title={t('browse.title')}
               action={

@@ -13,7 +13,7 @@ import { Text } from '@/components/ui/text';
 import { Thumbnail } from '@/components/ui/thumbnail';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, radii, spacing } from '@/constants/theme';
-import { getMediaSource } from '@/utils/media-source';
+import { getThumbnailSource } from '@/utils/media-source';
 
 import { buildComparisonRows, type ComparisonCell } from './comparison-rows';
 
@@ -24,7 +24,7 @@ function ColumnHeader({ listing, campusId }: { listing: Listing; campusId: strin
 
   return (
     <Touchable role="link" onPress={() => openListing(listing.id, campusId)} style={styles.column}>
-      <Thumbnail source={coverKey ? getMediaSource(coverKey, 'card') : null} style={styles.photo} />
+      <Thumbnail source={getThumbnailSource(coverKey)} style={styles.photo} />
       {listing.status !== 'live' && <ListingStatusTag listing={listing} style={styles.statusTag} />}
       <Text weight="bold" align="center" numberOfLines={2}>
         {listing.suburb}

@@ -16,7 +16,7 @@ import { Text } from '@/components/ui/text';
 import { Thumbnail } from '@/components/ui/thumbnail';
 import { Touchable } from '@/components/ui/touchable';
 import { spacing } from '@/constants/theme';
-import { getMediaSource } from '@/utils/media-source';
+import { getThumbnailSource } from '@/utils/media-source';
 
 import { SaveListingButton } from './save-listing-button';
 
@@ -45,7 +45,7 @@ export function SavedListingCard({
         style={styles.link}
       >
         <View>
-          <Thumbnail source={coverKey ? getMediaSource(coverKey, 'card') : null} size={112} />
+          <Thumbnail source={getThumbnailSource(coverKey)} size={112} />
           <ListingStatusTag listing={listing} style={styles.statusTag} />
         </View>
         <Column gap="xxs" isFlexible>

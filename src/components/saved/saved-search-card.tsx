@@ -14,7 +14,7 @@ import { Tag } from '@/components/ui/tag';
 import { Text } from '@/components/ui/text';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { useSearchCriteria } from '@/hooks/use-search-criteria';
-import { getErrorMessage } from '@/i18n/error-message';
+import { getMutationErrorMessage } from '@/i18n/error-message';
 import { useCampus } from '@/queries/use-campuses';
 import { useDeleteSavedSearch } from '@/queries/use-saved-searches';
 
@@ -29,7 +29,7 @@ export function SavedSearchCard({ search }: { search: SavedSearch }) {
   const deleteSearch = useDeleteSavedSearch();
   const confirmation = useDisclosure();
 
-  function showRooms() {
+  function openSearch() {
     setCriteria(criteria);
     router.dismissTo('/search');
   }
@@ -61,7 +61,7 @@ export function SavedSearchCard({ search }: { search: SavedSearch }) {
           size="small"
           onPress={confirmation.open}
         />
-        <Button label={t('search:filters.apply')} size="small" onPress={showRooms} />
+        <Button label={t('search:filters.apply')} size="small" onPress={openSearch} />
       </ButtonRow>
       <ConfirmSheet
         isOpen={confirmation.isOpen}
@@ -71,7 +71,7 @@ export function SavedSearchCard({ search }: { search: SavedSearch }) {
         confirmLabel={t('alerts.delete')}
         isDestructive
         isLoading={deleteSearch.isPending}
-        error={deleteSearch.isError ? getErrorMessage(deleteSearch.error) : undefined}
+        error={getMutationErrorMessage(deleteSearch)}
         onConfirm={() => deleteSearch.mutate(search.id, { onSuccess: confirmation.close })}
       />
     </Card>

@@ -3,7 +3,7 @@ import Zap from 'lucide-react-native/icons/zap';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { CampusPicker } from '@/components/places/campus-picker';
+import { CampusPicker } from '@/components/geography/campus-picker';
 import { ChipGroup } from '@/components/ui/chip-group';
 import { DateField } from '@/components/ui/date-field';
 import { SelectField } from '@/components/ui/select-field';

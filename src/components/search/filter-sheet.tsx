@@ -7,7 +7,7 @@ import { useListingCount } from '@/queries/use-listing-search';
 import { EMPTY_FILTERS, toSearchParameters, type SearchCriteria } from '@/utils/search-filters';
 
 import { FilterFields } from './filter-fields';
-import { formatRoomCount } from './format-room-count';
+import { formatListingCount } from './format-listing-count';
 
 type FilterSheetProps = {
   isOpen: boolean;
@@ -22,7 +22,7 @@ function ApplyButton({ criteria, onPress }: { criteria: SearchCriteria; onPress:
   const label =
     count === undefined
       ? t('filters.apply')
-      : t('filters.applyCount', { rooms: formatRoomCount(t, count) });
+      : t('filters.applyCount', { rooms: formatListingCount(t, count) });
 
   return <Button label={label} onPress={onPress} />;
 }

@@ -13,7 +13,7 @@ import { Text } from '@/components/ui/text';
 import { Thumbnail } from '@/components/ui/thumbnail';
 import { Touchable } from '@/components/ui/touchable';
 import { colors, radii, shadows, sizes, spacing } from '@/constants/theme';
-import { getMediaSource } from '@/utils/media-source';
+import { getThumbnailSource } from '@/utils/media-source';
 
 export const MAP_CARD_HEIGHT = 116;
 
@@ -36,10 +36,7 @@ export function MapListingCard({
         onPress={() => openListing(listing.id, campus?.id)}
         style={styles.card}
       >
-        <Thumbnail
-          source={coverKey ? getMediaSource(coverKey, 'card') : null}
-          style={styles.photo}
-        />
+        <Thumbnail source={getThumbnailSource(coverKey)} style={styles.photo} />
         <ListingStatusTag listing={listing} style={styles.statusTag} />
         <View style={styles.body}>
           <Text variant="bodyLarge" weight="bold" numberOfLines={1} style={styles.suburb}>

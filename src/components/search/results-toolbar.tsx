@@ -7,7 +7,7 @@ import { Text } from '@/components/ui/text';
 import { TextLink } from '@/components/ui/text-link';
 import { spacing } from '@/constants/theme';
 
-import { formatRoomCount } from './format-room-count';
+import { formatListingCount } from './format-listing-count';
 import { ViewToggle, type SearchView } from './view-toggle';
 
 type ResultsToolbarProps = {
@@ -30,7 +30,7 @@ export function ResultsToolbar({
     <Row gap="sm" justify="space-between" isWrapping style={styles.toolbar}>
       <Column align="flex-start">
         <Text role="heading" aria-live="polite" variant="heading">
-          {totalCount === undefined ? t('searching') : formatRoomCount(t, totalCount)}
+          {totalCount === undefined ? t('searching') : formatListingCount(t, totalCount)}
         </Text>
         <TextLink
           label={sortLabel}

@@ -3,7 +3,7 @@ import X from 'lucide-react-native/icons/x';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
-import { SuburbSheet } from '@/components/places/suburb-sheet';
+import { SuburbSheet } from '@/components/geography/suburb-sheet';
 import { FilterButton } from '@/components/ui/filter-button';
 import { Icon } from '@/components/ui/icon';
 import { IconButton } from '@/components/ui/icon-button';

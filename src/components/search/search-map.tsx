@@ -15,7 +15,7 @@ import { getBoundsAround, getWidthMeters, type Bounds } from '@/utils/geometry';
 import { formatMoney } from '@/utils/money';
 import { toSearchParameters, type SearchParameters } from '@/utils/search-filters';
 
-import { formatRoomCount } from './format-room-count';
+import { formatListingCount } from './format-listing-count';
 import { getInitialCamera, NEIGHBORHOOD_SPAN_METERS } from './map-camera';
 import { MAP_CARD_HEIGHT, MapListingCard } from './map-listing-card';
 import { findOverlappingIds } from './marker-overlap';
@@ -118,7 +118,7 @@ export function SearchMap({ onViewChange, ...searchProps }: SearchMapProps) {
           tone="white"
           label={
             visibleQuery.data
-              ? formatRoomCount(t, visibleQuery.data.totalCount ?? 0)
+              ? formatListingCount(t, visibleQuery.data.totalCount ?? 0)
               : t('searching')
           }
           leading={visibleQuery.isFetching || isLocating ? <Spinner /> : undefined}

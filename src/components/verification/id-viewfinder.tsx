@@ -61,7 +61,7 @@ export function IdViewfinder({ name, onCapture, onCameraError, onChooseFile }: I
           onPress={capturePhoto}
           style={styles.shutter}
         >
-          <View style={styles.shutterCentre} />
+          <View style={styles.shutterCenter} />
         </Touchable>
         <TextLink
           label={t('media:picker.chooseFile')}
@@ -95,5 +95,5 @@ const styles = StyleSheet.create({
     borderWidth: 3,
     borderColor: colors.white,
   },
-  shutterCentre: { flex: 1, borderRadius: radii.pill, backgroundColor: colors.lime300 },
+  shutterCenter: { flex: 1, borderRadius: radii.pill, backgroundColor: colors.lime300 },
 });

@@ -1,6 +1,6 @@
 import type { ListSuburbsData } from '@/api/generated';
 
-export const placeKeys = {
+export const geographyKeys = {
   campuses: ['campuses'] as const,
   suburbs: (parameters: ListSuburbsData['query']) => ['suburbs', parameters] as const,
 };

@@ -9,7 +9,7 @@ import { useGroups, useInvitations } from '@/queries/use-groups';
 import { GroupCard } from './group-card';
 import { InvitationCard } from './invitation-card';
 
-export function TeamsSection() {
+export function GroupsSection() {
   const { t } = useTranslation(['roommates', 'ui']);
   const invitationsQuery = useInvitations();
   const groupsQuery = useGroups();

@@ -1,12 +1,12 @@
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { ShareToTeamSheet } from '@/components/chat/share-to-team-sheet';
+import { ShareToGroupSheet } from '@/components/chat/share-to-group-sheet';
 import { useOutboxStore } from '@/stores/outbox-store';
 import { createThread } from '@/test/fixtures/chat';
 import { createPage, mockApi } from '@/test/mock-api';
 import { renderScreen } from '@/test/render-screen';
 
-const sheet = <ShareToTeamSheet isOpen onClose={jest.fn()} listingId="listing-1" />;
+const sheet = <ShareToGroupSheet isOpen onClose={jest.fn()} listingId="listing-1" />;
 
 test('choosing a team queues the listing for its thread', async () => {
   mockApi('GET /threads', createPage([createThread({ id: 'group-1', type: 'group' })]));

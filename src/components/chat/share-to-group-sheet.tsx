@@ -20,11 +20,11 @@ import { showSnackbar } from '@/stores/snackbar-store';
 import { ThreadAvatar } from './thread-avatar';
 import { getThreadRoleLabel, getThreadTitle } from './thread-labels';
 
-type TeamOptionsProps = { listingId: string; onClose: () => void };
+type GroupOptionsProps = { listingId: string; onClose: () => void };
 
-function TeamOptions({ listingId, onClose }: TeamOptionsProps) {
+function GroupOptions({ listingId, onClose }: GroupOptionsProps) {
   const { t } = useTranslation('chat');
-  const teamsQuery = useThreads({ type: ['group'] });
+  const groupThreadsQuery = useThreads({ type: ['group'] });
   const { queueMessage } = useOutboxActions();
 
   function shareListing(thread: Thread) {
@@ -41,10 +41,16 @@ function TeamOptions({ listingId, onClose }: TeamOptionsProps) {
     router.dismissTo('/roommates');
   }
 
-  if (teamsQuery.isPending) return <SkeletonList count={2} />;
-  if (!teamsQuery.data)
-    return <ErrorState layout="compact" error={teamsQuery.error} onRetry={teamsQuery.refetch} />;
-  if (teamsQuery.data.length === 0) {
+  if (groupThreadsQuery.isPending) return <SkeletonList count={2} />;
+  if (!groupThreadsQuery.data)
+    return (
+      <ErrorState
+        layout="compact"
+        error={groupThreadsQuery.error}
+        onRetry={groupThreadsQuery.refetch}
+      />
+    );
+  if (groupThreadsQuery.data.length === 0) {
     return (
       <EmptyState
         layout="compact"
@@ -55,7 +61,7 @@ function TeamOptions({ listingId, onClose }: TeamOptionsProps) {
       />
     );
   }
-  return teamsQuery.data.map((thread) => (
+  return groupThreadsQuery.data.map((thread) => (
     <Touchable key={thread.id} onPress={() => shareListing(thread)} style={styles.row}>
       <ThreadAvatar thread={thread} size={48} />
       <Column isFlexible>
@@ -69,16 +75,16 @@ function TeamOptions({ listingId, onClose }: TeamOptionsProps) {
   ));
 }
 
-export function ShareToTeamSheet({
+export function ShareToGroupSheet({
   isOpen,
   onClose,
   listingId,
-}: TeamOptionsProps & { isOpen: boolean }) {
+}: GroupOptionsProps & { isOpen: boolean }) {
   const { t } = useTranslation('chat');
 
   return (
     <Sheet isOpen={isOpen} onClose={onClose} title={t('share.title')}>
-      <TeamOptions listingId={listingId} onClose={onClose} />
+      <GroupOptions listingId={listingId} onClose={onClose} />
     </Sheet>
   );
 }

@@ -1,11 +1,11 @@
 import Send from 'lucide-react-native/icons/send';
 import { useTranslation } from 'react-i18next';
 
-import { ShareToTeamSheet } from '@/components/chat/share-to-team-sheet';
+import { ShareToGroupSheet } from '@/components/chat/share-to-group-sheet';
 import { IconButton, type IconButtonVariant } from '@/components/ui/icon-button';
 import { useDisclosure } from '@/hooks/use-disclosure';
 
-export function ShareToTeamButton({
+export function ShareToGroupButton({
   listingId,
   variant,
 }: {
@@ -18,7 +18,7 @@ export function ShareToTeamButton({
   return (
     <>
       <IconButton icon={Send} label={t('share.title')} variant={variant} onPress={sheet.open} />
-      <ShareToTeamSheet isOpen={sheet.isOpen} onClose={sheet.close} listingId={listingId} />
+      <ShareToGroupSheet isOpen={sheet.isOpen} onClose={sheet.close} listingId={listingId} />
     </>
   );
 }
