@@ -13,6 +13,11 @@ const iconBarrelImport = {
   allowTypeImports: true,
   message: 'Import lucide-react-native/icons/<name>; the barrel doubles the module count.',
 };
+const dateBarrelImport = {
+  regex: '^date-fns(/locale)?$',
+  allowTypeImports: true,
+  message: 'Import date-fns/<name>; Metro bundles every module of the barrel.',
+};
 const apiImports = {
   regex: '^@/api/(?!generated/(zod|types)\\.gen$)',
   allowTypeImports: true,
@@ -33,7 +38,7 @@ function restrictImports(files, patterns) {
     rules: {
       '@typescript-eslint/no-restricted-imports': [
         'error',
-        { patterns: [developmentImports, iconBarrelImport, ...patterns] },
+        { patterns: [developmentImports, iconBarrelImport, dateBarrelImport, ...patterns] },
       ],
     },
   };

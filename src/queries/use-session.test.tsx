@@ -52,7 +52,17 @@ test('a draft survives an expired session and the same user’s sign-in', async 
   expect(useDraftStore.getState().text).toBe('Sunny room');
 });
 
-test('another user’s sign-in clears the draft and the cached responses', async () => {
+test('another user’s sign-in clears the draft', async () => {
+  expireSession();
+  mockApi('POST /auth/verify', { token: 'second-token', user: OTHER_USER });
+  renderScreen(<SessionScreen />, { user: null });
+
+  await pressButton('Sign in');
+
+  expect(useDraftStore.getState().text).toBe('');
+});
+
+test('another user’s sign-in clears the cached responses', async () => {
   expireSession();
   mockApi('POST /auth/verify', { token: 'second-token', user: OTHER_USER });
   const { queryClient } = renderScreen(<SessionScreen />, { user: null });
@@ -60,7 +70,6 @@ test('another user’s sign-in clears the draft and the cached responses', async
 
   await pressButton('Sign in');
 
-  expect(useDraftStore.getState().text).toBe('');
   expect(queryClient.getQueryData(['inspections'])).toBeUndefined();
 });
 

@@ -1,5 +1,7 @@
 import { tz, tzOffset } from '@date-fns/tz';
-import { format, formatDistanceStrict, parseISO } from 'date-fns';
+import { format } from 'date-fns/format';
+import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';
+import { parseISO } from 'date-fns/parseISO';
 
 import { DATE_LOCALES, DATE_PATTERNS, type DateStyle } from '@/i18n/date-formats';
 import { getCurrentLanguage, i18n } from '@/i18n/i18n';

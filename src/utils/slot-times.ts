@@ -1,5 +1,9 @@
 import { TZDate } from '@date-fns/tz';
-import { addDays, addMinutes, areIntervalsOverlapping, format, type Interval } from 'date-fns';
+import type { Interval } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMinutes } from 'date-fns/addMinutes';
+import { areIntervalsOverlapping } from 'date-fns/areIntervalsOverlapping';
+import { format } from 'date-fns/format';
 
 import type { Slot } from '@/api/generated';
 import { parseCalendarDate, toCalendarDate } from '@/utils/dates';

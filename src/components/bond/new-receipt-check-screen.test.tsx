@@ -36,20 +36,31 @@ beforeEach(() => {
   mockApi('POST /media', { key: check.fileKey, status: 'ready' });
 });
 
-test('a check against a listing sends no typed terms and opens the result', async () => {
+test('a check against a listing sends no typed terms', async () => {
   mockApi('GET /bond/listings', createPage([listing]));
   const creation = mockApi('POST /bond/receipts', check);
+  renderScreen(<NewReceiptCheckScreen />);
+
+  await chooseFile();
+  await submit();
+
+  await waitFor(() => expect(creation).toHaveBeenCalled());
+  expect(creation.mock.calls[0]?.[0].body).toEqual({
+    id: check.fileKey,
+    fileKey: check.fileKey,
+    listingId: listing.id,
+  });
+});
+
+test('a created check opens its result', async () => {
+  mockApi('GET /bond/listings', createPage([listing]));
+  mockApi('POST /bond/receipts', check);
   const { getPathname } = renderScreen(<NewReceiptCheckScreen />);
 
   await chooseFile();
   await submit();
 
   await waitFor(() => expect(getPathname()).toBe(`/bond/receipts/${check.id}`));
-  expect(creation.mock.calls[0]?.[0].body).toEqual({
-    id: check.fileKey,
-    fileKey: check.fileKey,
-    listingId: listing.id,
-  });
 });
 
 test('a link to an uncontacted listing does not select another listing', async () => {

@@ -1,4 +1,4 @@
-import { isSameDay } from 'date-fns';
+import { isSameDay } from 'date-fns/isSameDay';
 
 import type { Message } from '@/api/generated';
 import type { OutboxEntry } from '@/stores/outbox-store';

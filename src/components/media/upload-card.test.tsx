@@ -45,13 +45,21 @@ async function startUploads(purpose: UploadPurpose, files: LocalFile[]) {
   return uploadedNames;
 }
 
-test('a corrupt photo is explained and the others upload in order', async () => {
+test('the photos around a corrupt one upload in order', async () => {
   mockApi('POST /media', createMedia());
   const files = ['first.jpg', 'corrupt.jpg', 'last.jpg'].map((name) => createLocalFile({ name }));
 
   const uploadedNames = await startUploads('listing_photo', files);
 
   expect(uploadedNames).toEqual(['first.jpg', 'last.jpg']);
+});
+
+test('a corrupt photo is explained without a retry', async () => {
+  mockApi('POST /media', createMedia());
+  const files = ['first.jpg', 'corrupt.jpg', 'last.jpg'].map((name) => createLocalFile({ name }));
+
+  await startUploads('listing_photo', files);
+
   expect(screen.getByText(/can’t read this photo/)).toBeOnTheScreen();
   expect(screen.queryByText('Try again')).not.toBeOnTheScreen();
 });

@@ -144,7 +144,7 @@ test('a listing link that was opened while signed out resumes after sign-in', as
   await waitFor(() => expect(app.getPathname()).toBe(LISTING_PATH));
 });
 
-test('an expired session returns to sign-in and leaves no stored token', async () => {
+test('an expired session returns to sign-in', async () => {
   const adapters = await createSignedInDevice();
   const app = await launchApp(adapters);
 
@@ -152,6 +152,15 @@ test('an expired session returns to sign-in and leaves no stored token', async (
   await flushUpdates();
 
   expect(app.getPathname()).toBe('/welcome');
+});
+
+test('an expired session leaves no stored token', async () => {
+  const adapters = await createSignedInDevice();
+  await launchApp(adapters);
+
+  act(expireSession);
+  await flushUpdates();
+
   expect(await adapters.secureStore.getItem(SESSION_TOKEN_KEY)).toBeNull();
 });
 

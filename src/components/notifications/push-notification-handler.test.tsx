@@ -66,12 +66,15 @@ describe('permission', () => {
     expect(notifications.requestPermission).not.toHaveBeenCalled();
   });
 
-  it('leaves the device unregistered and its icon without a badge when denied', async () => {
-    const { notifications, registrationRequest } = await renderHandler(
-      createFakePermission('denied'),
-    );
+  it('leaves the device unregistered when denied', async () => {
+    const { registrationRequest } = await renderHandler(createFakePermission('denied'));
 
     expect(registrationRequest).not.toHaveBeenCalled();
+  });
+
+  it('sets no icon badge when denied', async () => {
+    const { notifications } = await renderHandler(createFakePermission('denied'));
+
     expect(notifications.setBadgeCount).not.toHaveBeenCalled();
   });
 });

@@ -1,4 +1,4 @@
-import { max } from 'date-fns';
+import { max } from 'date-fns/max';
 import CalendarDays from 'lucide-react-native/icons/calendar-days';
 
 import { useAdapters } from '@/adapters/adapters-context';

@@ -33,7 +33,7 @@ test('a missing photo is named without a request', async () => {
   expect(requestSpy).not.toHaveBeenCalled();
 });
 
-test('a submission clears the draft and returns to the steps', async () => {
+test('a submission returns to the steps', async () => {
   mockApi('POST /verify/id', createIdSubmission());
   updateIdDraft(PHOTOS);
   const { getPathname } = await renderSubmission();
@@ -41,6 +41,15 @@ test('a submission clears the draft and returns to the steps', async () => {
   await submitForm();
 
   expect(getPathname()).toBe('/verification');
+});
+
+test('a submission clears the draft', async () => {
+  mockApi('POST /verify/id', createIdSubmission());
+  updateIdDraft(PHOTOS);
+  await renderSubmission();
+
+  await submitForm();
+
   expect(useIdDraftStore.getState()).toMatchObject({ document: null, selfie: null });
 });
 

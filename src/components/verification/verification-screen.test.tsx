@@ -37,13 +37,21 @@ test('a pending ID offers no second submission', async () => {
   expect(within(screen.getByTestId('id-step')).queryByRole('button')).not.toBeOnTheScreen();
 });
 
-test('a rejected ID shows its reason and allows resubmission', async () => {
+test('a rejected ID shows its reason', async () => {
+  const submission = createIdSubmission({
+    status: 'rejected',
+    rejectionReason: 'document_expired',
+  });
+  await renderVerification({ idStatus: 'rejected' }, submission);
+  expect(screen.getByText(/document has expired/)).toBeOnTheScreen();
+});
+
+test('a rejected ID can be submitted again', async () => {
   const submission = createIdSubmission({
     status: 'rejected',
     rejectionReason: 'document_expired',
   });
   const { getPathname } = await renderVerification({ idStatus: 'rejected' }, submission);
-  expect(screen.getByText(/document has expired/)).toBeOnTheScreen();
 
   fireEvent.press(screen.getByRole('button', { name: 'Try again' }));
 
