@@ -7,7 +7,6 @@ const EXPECTED_MESSAGES = [
   /^\[Reanimated\] Reduced motion setting is enabled/,
   // The bottom sheet's browser build logs this when a list inside it unmounts.
   /^could not find scrollable ref!/,
-  /^\[Layout children\]: (No route named|Too many screens defined)/,
 ];
 
 /** Appends each console error, console warning and uncaught exception to `problems`. */
