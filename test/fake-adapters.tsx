@@ -41,6 +41,7 @@ export function createFakeAdapters(overrides: Partial<Adapters> = {}): Adapters 
       addTokenListener: jest.fn(() => jest.fn()),
       takeLaunchNotification: jest.fn(() => null),
       addTapListener: jest.fn(() => jest.fn()),
+      setAlertFilter: jest.fn(),
       setBadgeCount: jest.fn(async () => {}),
     },
     secureStore: {

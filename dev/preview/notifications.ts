@@ -34,6 +34,7 @@ export const previewNotifications: NotificationsAdapter = {
     return () => window.removeEventListener(TAP_EVENT, handleTap);
   },
 
+  setAlertFilter: () => {},
   async setBadgeCount(count) {
     document.title = count > 0 ? `(${count}) Verandah` : 'Verandah';
   },

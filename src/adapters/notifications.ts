@@ -13,5 +13,7 @@ export type NotificationsAdapter = PermissionAdapter & {
   /** Returns the notification whose tap launched the app, once. */
   takeLaunchNotification: () => NotificationData | null;
   addTapListener: (listener: (data: NotificationData) => void) => () => void;
+  /** While the app is in the foreground, a push that `isHidden` matches shows no alert. */
+  setAlertFilter: (isHidden: (data: NotificationData) => boolean) => void;
   setBadgeCount: (count: number) => Promise<void>;
 };

@@ -93,3 +93,20 @@ test('taking the launch notification clears it', () => {
 
   expect(library.clearLastNotificationResponse).toHaveBeenCalled();
 });
+
+test.each([
+  ['thread', false],
+  ['receipt', true],
+])(
+  'with threads filtered, a foreground push about a %s has a banner: %s',
+  async (targetType, expected) => {
+    nativeNotifications.setAlertFilter((data) => data.targetType === 'thread');
+    const [{ handleNotification }] = library.setNotificationHandler.mock.lastCall;
+
+    const actual = await handleNotification({
+      request: { content: { data: { targetType } }, trigger: null },
+    });
+
+    expect(actual.shouldShowBanner).toBe(expected);
+  },
+);

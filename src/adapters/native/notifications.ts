@@ -6,15 +6,6 @@ import { i18n } from '@/i18n/i18n';
 
 const ANDROID_CHANNEL_ID = 'default';
 
-Notifications.setNotificationHandler({
-  handleNotification: async () => ({
-    shouldShowBanner: true,
-    shouldShowList: true,
-    shouldPlaySound: false,
-    shouldSetBadge: false,
-  }),
-});
-
 async function createAndroidChannel(): Promise<void> {
   await Notifications.setNotificationChannelAsync(ANDROID_CHANNEL_ID, {
     name: i18n.t('notificationChannelName'),
@@ -27,8 +18,8 @@ function toDeviceToken({ type, data }: Notifications.DevicePushToken): DeviceTok
 }
 
 /** A push that is sent straight to APNs has its custom fields in the trigger's payload. */
-function getNotificationData(response: Notifications.NotificationResponse): NotificationData {
-  const { content, trigger } = response.notification.request;
+function getNotificationData({ request }: Notifications.Notification): NotificationData {
+  const { content, trigger } = request;
   const payload = trigger && 'payload' in trigger ? trigger.payload : undefined;
   return { ...payload, ...content.data };
 }
@@ -68,15 +59,29 @@ export const nativeNotifications: NotificationsAdapter = {
   takeLaunchNotification() {
     const response = Notifications.getLastNotificationResponse();
     Notifications.clearLastNotificationResponse();
-    return response && getNotificationData(response);
+    return response && getNotificationData(response.notification);
   },
 
   addTapListener(listener) {
     const subscription = Notifications.addNotificationResponseReceivedListener((response) => {
       Notifications.clearLastNotificationResponse();
-      listener(getNotificationData(response));
+      listener(getNotificationData(response.notification));
     });
     return () => subscription.remove();
+  },
+
+  setAlertFilter(isHidden) {
+    Notifications.setNotificationHandler({
+      async handleNotification(notification) {
+        const isShown = !isHidden(getNotificationData(notification));
+        return {
+          shouldShowBanner: isShown,
+          shouldShowList: isShown,
+          shouldPlaySound: false,
+          shouldSetBadge: false,
+        };
+      },
+    });
   },
 
   async setBadgeCount(count) {

@@ -83,3 +83,11 @@ test('ID images are authorised and never cached', async () => {
   const actual = screen.UNSAFE_getAllByType(Image).map((image) => image.props);
   expect(actual).toMatchObject([privateImage, privateImage]);
 });
+
+test('a pressed ID photo opens full screen', async () => {
+  await renderEvidence(createEvidence({ item: createIdentityItem() }));
+
+  fireEvent.press(screen.getByRole('button', { name: 'Selfie' }));
+
+  expect(screen.getByRole('heading', { name: 'Selfie' })).toBeOnTheScreen();
+});

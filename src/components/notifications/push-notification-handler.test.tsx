@@ -157,3 +157,18 @@ describe('a tap', () => {
     );
   });
 });
+
+test.each([
+  ['open-thread', true],
+  ['other-thread', false],
+])('the alert for a message in %s is hidden: %s', async (targetId, expected) => {
+  const { adapters } = renderScreen(<PushNotificationHandler />, {
+    route: 'threads/[id]',
+    url: '/threads/open-thread',
+  });
+  await flushUpdates();
+
+  const isHidden = jest.mocked(adapters.notifications.setAlertFilter).mock.lastCall?.[0];
+
+  expect(isHidden?.({ targetType: 'thread', targetId })).toBe(expected);
+});

@@ -36,6 +36,18 @@ function usePushNavigation() {
   }, [notifications, isRedirecting]);
 }
 
+/** Without this, each message of an open thread would also drop a banner over it. */
+function useAlertFilter() {
+  const { notifications } = useAdapters();
+  const pathname = usePathname();
+
+  useEffect(() => {
+    notifications.setAlertFilter(
+      ({ targetType, targetId }) => targetType === 'thread' && pathname === `/threads/${targetId}`,
+    );
+  }, [notifications, pathname]);
+}
+
 function useAppIconBadge() {
   const { notifications } = useAdapters();
   const permission = usePushPermission();
@@ -54,6 +66,7 @@ function useAppIconBadge() {
 export function PushNotificationHandler() {
   usePushRegistration();
   usePushNavigation();
+  useAlertFilter();
   useAppIconBadge();
   return null;
 }
