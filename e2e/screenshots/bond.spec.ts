@@ -23,13 +23,17 @@ test('guide, earlier checks and results', async ({ openApp }) => {
 });
 
 test('new check', async ({ openApp }) => {
-  const page = await openApp(await registerUser({ role: 'student' }), '/bond');
+  const page = await openApp(await registerUser({ role: 'student' }), '/bond', { deniedPermissions: ['camera'] });
   await saveWhenVisible(page, 'Paid a bond?', 'bond/guide-empty');
 
   await page.getByRole('button', { name: 'Check a receipt' }).click();
   await saveWhenVisible(page, 'Rent per week', 'bond/form');
   await submitReceipt(page);
   await saveWhenVisible(page, 'Add a photo or PDF', 'bond/form-errors');
+
+  await page.getByRole('button', { name: 'Camera' }).click();
+  await saveWhenVisible(page, 'Camera access is off', 'bond/camera-denied');
+  await page.getByRole('button', { name: 'Close' }).click();
 
   await chooseReceiptFile(page, 'nsw_bond_780_dark_screenshot.png');
   await enterTerms(page, '390', '780');

@@ -58,6 +58,7 @@ const SCREENS: Record<string, Screen> = {
     triggerText: 'Request inspection',
   },
   'saved/rooms': { path: '/saved', apiPath: '/saved/listings' },
+  'saved/compare': { path: '/saved/compare?ids={id}', apiPath: '/listings/{id}' },
   'saved/alerts': { path: '/saved', apiPath: '/saved/searches', triggerText: 'Alerts' },
   'roommates/browse': { path: '/roommates', apiPath: '/roommates' },
   'roommates/editor': { path: '/roommate-profile', apiPath: '/me/roommate-profile' },

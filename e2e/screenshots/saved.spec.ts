@@ -7,9 +7,9 @@ for (const { name, options } of [{ name: 'default', options: {} }, ...SCREEN_VAR
     const page = await openApp(getTestLogin('student'), '/saved', options);
     const checkboxes = page.getByTestId('saved-listing').getByRole('checkbox');
     await expect(checkboxes).toHaveCount(3);
-    for (const checkbox of await checkboxes.all()) await checkbox.click();
     await saveScreenshot(page, `saved/rooms-${name}`);
 
+    for (const checkbox of await checkboxes.all()) await checkbox.click();
     await page.getByRole('button', { name: /3/ }).last().click();
     await expect(page.getByLabel(/^Coogee, /).first()).toBeVisible();
     await saveScreenshot(page, `saved/compare-${name}`);
