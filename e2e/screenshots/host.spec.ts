@@ -1,4 +1,4 @@
-import { listHostListings } from '@/api/generated';
+import { listHostListings, removeHostListing } from '@/api/generated';
 
 import { overrideApiFields, simulateApiState } from '../support/api-simulation';
 import {
@@ -22,7 +22,8 @@ async function findVerifiedListing() {
 
 test('new listing', async ({ openApp }) => {
   test.slow();
-  const page = await openApp(await registerUser({ role: 'host' }), '/dashboard');
+  const host = await registerUser({ role: 'host' });
+  const page = await openApp(host, '/dashboard');
   await expect(page.getByText('List your first room')).toBeVisible();
   await saveScreenshot(page, 'dashboard/empty');
 
@@ -60,6 +61,10 @@ test('new listing', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Publish listing' }).click();
   await expect(page.getByText('Your room is live')).toBeVisible();
   await saveScreenshot(page, 'editor/live');
+
+  // The listing would otherwise be the first result in the search screenshots.
+  const { data } = await listHostListings({ client: host.client });
+  for (const { id } of data.items) await removeHostListing({ client: host.client, path: { id } });
 });
 
 test('published listing', async ({ openApp }) => {

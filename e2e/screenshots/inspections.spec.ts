@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { searchListings } from '@/api/generated';
+import { removeHostListing, searchListings } from '@/api/generated';
 
 import { createSlot } from '../support/inspections';
 import { createLiveListing } from '../support/listings';
@@ -86,6 +86,9 @@ test('inspections: first request', async ({ openApp }) => {
   await pressButton(page, 'Cancel inspection');
   await expect(page.getByRole('dialog')).toHaveCount(0);
   await saveWhenVisible(page, 'Inspection cancelled.', 'inspections/request-cancelled');
+
+  // The listing would otherwise be the first result in the search screenshots.
+  await removeHostListing({ client: host.client, path: { id } });
 });
 
 test('inspections: empty', async ({ openApp }) => {

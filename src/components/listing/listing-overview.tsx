@@ -29,6 +29,7 @@ export function ListingOverview({ listing, title }: { listing: Listing; title: s
   const { t } = useTranslation('listing');
   const { width, fontScale } = useWindowDimensions();
   const figureVariant = width / fontScale < NARROW_WINDOW_WIDTH ? 'heading' : 'title';
+  const isFilled = listing.status === 'filled';
   const isAvailableNow = listing.availableFrom <= toCalendarDate(new Date(), listing.timeZone);
 
   return (
@@ -50,7 +51,7 @@ export function ListingOverview({ listing, title }: { listing: Listing; title: s
         <Badge label={t(listing.billsIncluded ? 'billsIncluded' : 'billsExtra')} />
         <Badge label={t(listing.furnished ? 'furnished' : 'unfurnished')} />
       </Row>
-      <Row gap="sm" align="flex-start" justify="space-between" style={styles.figures}>
+      <Row gap={isFilled ? 'xl' : 'sm'} align="flex-start" justify={isFilled ? undefined : 'space-between'} style={styles.figures}>
         <Figure label={t('rent')}>
           <WeeklyRent amount={listing.rentWeekly} variant={figureVariant} />
         </Figure>
@@ -58,7 +59,7 @@ export function ListingOverview({ listing, title }: { listing: Listing; title: s
         <Figure label={t('bond')}>
           <Text variant={figureVariant}>{formatMoney(listing.bondAmount)}</Text>
         </Figure>
-        {listing.status !== 'filled' && (
+        {!isFilled && (
           <>
             <Divider isVertical />
             <Figure label={t('available')}>
