@@ -23,7 +23,9 @@ test('guide, earlier checks and results', async ({ openApp }) => {
 });
 
 test('new check', async ({ openApp }) => {
-  const page = await openApp(await registerUser({ role: 'student' }), '/bond', { deniedPermissions: ['camera'] });
+  const page = await openApp(await registerUser({ role: 'student' }), '/bond', {
+    deniedPermissions: ['camera'],
+  });
   await saveWhenVisible(page, 'Paid a bond?', 'bond/guide-empty');
 
   await page.getByRole('button', { name: 'Check a receipt' }).click();

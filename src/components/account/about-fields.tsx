@@ -23,6 +23,7 @@ export function AboutFields<Values extends FieldValues, Output>({
       <FormChipGroup
         control={control}
         name={genderName}
+        layout="grid"
         label={t('edit.gender')}
         options={zGender.options.map((value) => ({ value, label: t(`gender.${value}`) }))}
       />

@@ -3,8 +3,8 @@ import { useTranslation } from 'react-i18next';
 
 import { parseState } from '@/components/bond/bond-parameters';
 import { BondRuleForm } from '@/components/bond/bond-rule-form';
-import { BondSkeleton } from '@/components/bond/bond-skeleton';
 import { ErrorState } from '@/components/ui/error-state';
+import { SkeletonList } from '@/components/ui/skeleton';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { useBondRules } from '@/queries/use-bond-rules';
 import { useCurrentUser } from '@/queries/use-current-user';
@@ -21,7 +21,7 @@ export function BondRuleEditorScreen() {
   return (
     <StackScreen title={t('editor.title', { state })}>
       {rulesQuery.isPending ? (
-        <BondSkeleton />
+        <SkeletonList variant="field" count={4} />
       ) : (
         <ErrorState error={rulesQuery.error} onRetry={rulesQuery.refetch} />
       )}

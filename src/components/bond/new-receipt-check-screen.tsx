@@ -7,7 +7,6 @@ import { useTranslation } from 'react-i18next';
 
 import type { ReceiptListing } from '@/api/generated';
 import { STATE_OPTIONS, useBondParameters } from '@/components/bond/bond-parameters';
-import { BondSkeleton } from '@/components/bond/bond-skeleton';
 import {
   getReceiptFormSchema,
   TYPED_TERMS,
@@ -22,6 +21,7 @@ import { FormBody } from '@/components/ui/form-body';
 import { FormChipGroup, FormSelectField, FormTextField } from '@/components/ui/form-fields';
 import { FormScreen } from '@/components/ui/form-screen';
 import { IconText } from '@/components/ui/icon-text';
+import { SkeletonList } from '@/components/ui/skeleton';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { useCreateReceiptCheck, useReceiptListings } from '@/queries/use-receipt-checks';
 import { applyFieldErrors } from '@/utils/form-errors';
@@ -146,7 +146,7 @@ export function NewReceiptCheckScreen() {
     <StackScreen title={t('checkReceipt')}>
       {' '}
       {listingsQuery.isPending ? (
-        <BondSkeleton />
+        <SkeletonList variant="field" count={4} />
       ) : (
         <ErrorState error={listingsQuery.error} onRetry={listingsQuery.refetch} />
       )}

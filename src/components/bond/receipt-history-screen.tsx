@@ -31,7 +31,7 @@ function ReceiptHistoryContent() {
   const { t } = useTranslation('bond');
   const checksQuery = useReceiptChecks();
 
-  if (checksQuery.isPending) return <SkeletonList variant="row" />;
+  if (checksQuery.isPending) return <SkeletonList variant="card" />;
   if (checksQuery.isLoadingError)
     return <ErrorState error={checksQuery.error} onRetry={checksQuery.refetch} />;
   if (checksQuery.data.length === 0) {

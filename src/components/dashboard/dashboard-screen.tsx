@@ -89,7 +89,7 @@ export function DashboardScreen() {
       actions={<NotificationBell />}
     >
       {query.isPending ? (
-        <SkeletonList variant="row" />
+        <SkeletonList variant="card" />
       ) : (
         <PagedList
           query={{ ...query, refetch: refetchDashboard }}

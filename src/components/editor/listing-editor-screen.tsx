@@ -19,7 +19,7 @@ import { useStoreHydration } from '@/stores/user-store';
 import { hasErrorCode } from '@/utils/api-error';
 import { navigateBack } from '@/utils/navigate-back';
 
-function EditorFrame({ children = <SkeletonList variant="row" /> }: { children?: ReactNode }) {
+function EditorFrame({ children = <SkeletonList variant="field" /> }: { children?: ReactNode }) {
   const { t } = useTranslation('editor');
 
   return (

@@ -9,12 +9,14 @@ import { RequestInspectionButton } from '@/components/inspections/request-inspec
 import { Button } from '@/components/ui/button';
 import { ButtonRow } from '@/components/ui/button-row';
 import { Footer } from '@/components/ui/footer';
+import { useIsNarrowWindow } from '@/hooks/use-window-size';
 import { navigateBack } from '@/utils/navigate-back';
 
 type ListingFooterProps = { listing: Listing; isOwner: boolean };
 
 function ListingActions({ listing, isOwner }: ListingFooterProps) {
   const { t } = useTranslation('listing');
+  const isNarrowWindow = useIsNarrowWindow();
 
   if (isOwner && listing.status !== 'removed') {
     return (
@@ -33,7 +35,7 @@ function ListingActions({ listing, isOwner }: ListingFooterProps) {
 
   return (
     <ButtonRow>
-      <MessageHostButton listing={listing} />
+      <MessageHostButton listing={listing} isIconOnly={isNarrowWindow} />
       <RequestInspectionButton listing={listing} />
     </ButtonRow>
   );

@@ -20,7 +20,7 @@ function Figure({ label, children }: { label: string; children: ReactNode }) {
   return (
     <View accessible style={styles.figure}>
       <Text color="gray600">{label}</Text>
-      {children}
+      <View style={styles.figureValue}>{children}</View>
     </View>
   );
 }
@@ -51,7 +51,12 @@ export function ListingOverview({ listing, title }: { listing: Listing; title: s
         <Badge label={t(listing.billsIncluded ? 'billsIncluded' : 'billsExtra')} />
         <Badge label={t(listing.furnished ? 'furnished' : 'unfurnished')} />
       </Row>
-      <Row gap={isFilled ? 'xl' : 'sm'} align="flex-start" justify={isFilled ? undefined : 'space-between'} style={styles.figures}>
+      <Row
+        gap={isFilled ? 'xl' : 'sm'}
+        align="stretch"
+        justify={isFilled ? undefined : 'space-between'}
+        style={styles.figures}
+      >
         <Figure label={t('rent')}>
           <WeeklyRent amount={listing.rentWeekly} variant={figureVariant} />
         </Figure>
@@ -80,4 +85,6 @@ const styles = StyleSheet.create({
   badges: { gap: 6, marginTop: 6 },
   figures: { marginTop: spacing.gutter },
   figure: { flexShrink: 1 },
+  // Centring keeps one baseline when a Thai or Devanagari date has a taller line.
+  figureValue: { flexGrow: 1, justifyContent: 'center' },
 });

@@ -19,7 +19,7 @@ export function ModerationList<Item>({
   getKey,
   renderItem,
 }: ModerationListProps<Item>) {
-  if (query.isPending) return <SkeletonList count={4} />;
+  if (query.isPending) return <SkeletonList variant="card" />;
   if (!query.data) return <ErrorState error={query.error} onRetry={query.refetch} />;
   return (
     <PagedList

@@ -32,7 +32,7 @@ export function PreferencesStep({
 
   return (
     <PanelScreen title={t('preferences.title')} subtitle={t('preferences.subtitle')}>
-      <ScrollBody footer={<Button label={t('continue')} onPress={onContinue} />}>
+      <ScrollBody isFooterRaised footer={<Button label={t('continue')} onPress={onContinue} />}>
         <Column gap="md">
           <SectionHeading title={t('language.title')} />
           <LanguagePicker value={getCurrentLanguage()} onChange={setDeviceLanguage} />

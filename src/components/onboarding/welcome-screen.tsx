@@ -34,7 +34,7 @@ export function WelcomeScreen() {
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
       >
-        <LinearGradient {...gradients.slate} style={styles.header}>
+        <LinearGradient colors={gradients.slate.colors} style={styles.header}>
           <Row gap="sm" justify="space-between">
             <Row gap="sm" isFlexible>
               <LogoMark aria-hidden width={36} height={36} />

@@ -118,6 +118,7 @@ export function RoommateFilterSheet({
           { value: null, label: t('search:filters.any') },
           ...GENDERS.map((value) => ({ value, label: t(`account:gender.${value}`) })),
         ]}
+        layout="fill"
         value={filters.gender}
         onChange={(gender) => updateDraft({ gender })}
       />

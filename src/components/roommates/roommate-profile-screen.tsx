@@ -17,7 +17,7 @@ export function RoommateProfileScreen() {
       {profileQuery.isError ? (
         <ErrorState error={profileQuery.error} onRetry={profileQuery.refetch} />
       ) : (
-        <SkeletonList variant="row" />
+        <SkeletonList variant="field" />
       )}
     </StackScreen>
   );

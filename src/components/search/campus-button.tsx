@@ -8,12 +8,14 @@ import { Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
 import { useDisclosure } from '@/hooks/use-disclosure';
+import { useIsNarrowWindow } from '@/hooks/use-window-size';
 import { applyCampus } from '@/utils/search-filters';
 
 import type { SearchProps } from './search-props';
 
 export function CampusButton({ criteria, campus, onCriteriaChange }: SearchProps) {
   const { t } = useTranslation('search');
+  const isNarrowWindow = useIsNarrowWindow();
   const sheet = useDisclosure();
   const areaName = criteria.campusId
     ? (campus?.name ?? t('header.yourCampus'))
@@ -27,7 +29,8 @@ export function CampusButton({ criteria, campus, onCriteriaChange }: SearchProps
         </Text>
         <Row gap="xs">
           <Text
-            variant="headingLarge"
+            variant={isNarrowWindow ? 'bodyLarge' : 'headingLarge'}
+            weight="bold"
             color="lime300"
             numberOfLines={1}
             maxFontSizeMultiplier={1.3}

@@ -34,7 +34,12 @@ export function EmptyState({
     <View style={styles.content}>
       <Illustration name={illustration} width={isCompact ? 144 : 240} />
       <View style={styles.labels}>
-        <Text role="heading" variant={isCompact ? 'heading' : 'title'} align="center">
+        <Text
+          role="heading"
+          variant={isCompact ? 'heading' : 'title'}
+          align="center"
+          style={styles.title}
+        >
           {title}
         </Text>
         {message ? (
@@ -42,7 +47,6 @@ export function EmptyState({
             variant={isCompact ? 'body' : 'bodyLarge'}
             color="gray600"
             align="center"
-            lineBreakStrategyIOS="standard"
             textBreakStrategy="balanced"
           >
             {message}
@@ -62,5 +66,6 @@ const styles = StyleSheet.create({
   scrollContent: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.gutter },
   content: { alignItems: 'center', gap: spacing.lg, paddingVertical: spacing.xl },
   labels: { gap: spacing.sm, maxWidth: 340 },
+  title: { alignSelf: 'center', maxWidth: 310 },
   action: { minWidth: 150, marginTop: spacing.sm, paddingHorizontal: spacing.xxl },
 });

@@ -5,6 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { sizes, spacing } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/use-window-size';
 import { navigateBack } from '@/utils/navigate-back';
 
 import { IconButton } from './icon-button';
@@ -34,6 +35,7 @@ export function ScreenHeader({
 }: ScreenHeaderProps & { isOnDark: boolean }) {
   const { t } = useTranslation('ui');
   const isLongTitle = navigation !== 'none' && (title?.length ?? 0) > LONG_TITLE_LENGTH;
+  const largeTitleVariant = useIsNarrowWindow() ? 'headingLarge' : 'title';
 
   return (
     <View style={styles.row}>
@@ -50,7 +52,7 @@ export function ScreenHeader({
         {title && !titleContent ? (
           <Text
             role="heading"
-            variant={isOnDark && !isLongTitle ? 'title' : 'heading'}
+            variant={isOnDark && !isLongTitle ? largeTitleVariant : 'heading'}
             color={isOnDark ? 'white' : 'gray900'}
             numberOfLines={2}
             maxFontSizeMultiplier={1.4}

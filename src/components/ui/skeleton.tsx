@@ -14,7 +14,7 @@ import Animated, {
   withTiming,
 } from 'react-native-reanimated';
 
-import { colors, motion, radii, spacing } from '@/constants/theme';
+import { colors, motion, radii, sizes, spacing } from '@/constants/theme';
 
 import { Card } from './card';
 import { Column, Row } from './stack';
@@ -83,14 +83,29 @@ function SkeletonCard() {
   );
 }
 
-type SkeletonListProps = { variant?: 'row' | 'card'; count?: number; style?: StyleProp<ViewStyle> };
+function SkeletonField() {
+  return (
+    <Column gap="sm">
+      <SkeletonBlock width="35%" />
+      <SkeletonBlock height={sizes.control} radius={radii.field} />
+    </Column>
+  );
+}
+
+const SKELETON_ITEMS = { row: SkeletonRow, card: SkeletonCard, field: SkeletonField };
+
+type SkeletonListProps = {
+  variant?: keyof typeof SKELETON_ITEMS;
+  count?: number;
+  style?: StyleProp<ViewStyle>;
+};
 
 export function SkeletonList({
   variant = 'row',
-  count = variant === 'row' ? 6 : 3,
+  count = variant === 'card' ? 3 : 6,
   style,
 }: SkeletonListProps) {
-  const Item = variant === 'row' ? SkeletonRow : SkeletonCard;
+  const Item = SKELETON_ITEMS[variant];
 
   return (
     <SkeletonGroup style={[styles.list, style]}>

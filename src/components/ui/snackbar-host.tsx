@@ -80,5 +80,5 @@ const styles = StyleSheet.create({
     backgroundColor: colors.gray900,
     boxShadow: shadows.floating,
   },
-  message: { flex: 1, paddingVertical: spacing.md },
+  message: { flex: 1, paddingVertical: spacing.md, paddingRight: spacing.sm },
 });

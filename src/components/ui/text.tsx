@@ -53,6 +53,8 @@ export function Text({
     <NativeText
       // Unlike View, React Native's Text does not translate `aria-live`.
       accessibilityLiveRegion={liveRegion === 'off' ? 'none' : liveRegion}
+      // Avoids a last line of one word, and a break inside a Korean word.
+      lineBreakStrategyIOS="standard"
       maxFontSizeMultiplier={MAX_FONT_SCALE}
       {...props}
       style={[
