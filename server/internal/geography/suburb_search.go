@@ -2,6 +2,7 @@ package geography
 
 import (
 	"cmp"
+	"math"
 	"slices"
 	"strings"
 	"unicode"
@@ -43,6 +44,13 @@ func SearchSuburbs(query SuburbQuery) []Suburb {
 			continue
 		}
 		match := suburbMatch{suburb: suburb, rank: getMatchRank(suburb, text)}
+		if query.Origin != nil {
+			// The north-south distance is a lower bound that rules out most suburbs without trigonometry.
+			match.distanceMetres = earthRadiusMetres * toRadians(math.Abs(suburb.Lat-query.Origin.Lat))
+		}
+		if len(bestMatches) == maxSuburbResultCount && compareMatches(match, bestMatches[len(bestMatches)-1]) > 0 {
+			continue
+		}
 		if query.Origin != nil {
 			match.distanceMetres = GetDistanceMetres(*query.Origin, suburb.Point)
 		}
