@@ -167,8 +167,10 @@ CREATE INDEX search_entries_commute_index ON search_entries (campus_id, commute_
     rent_weekly, available_from, published_at, lat, lng, available_until, furnished, bills_included, state, room_type, household_gender);
 CREATE INDEX search_entries_rent_index ON search_entries (campus_id, rent_weekly, listing_id,
     commute_minutes, available_from, published_at, lat, lng, available_until, furnished, bills_included, state, room_type, household_gender);
+-- The predicate keeps this index from searches without a viewport, which could read one state's entries before reaching another's.
 CREATE INDEX search_entries_viewport_index ON search_entries (campus_id, lat, listing_id,
-    lng, published_at, available_from, available_until, commute_minutes, rent_weekly, furnished, bills_included, state, room_type, household_gender);
+    lng, published_at, available_from, available_until, commute_minutes, rent_weekly, furnished, bills_included, state, room_type, household_gender)
+    WHERE lat IS NOT NULL;
 CREATE INDEX search_entries_distance_index ON search_entries USING gist (campus_id, project_location(lat, lng))
     INCLUDE (listing_id, lat, lng, available_from, available_until, commute_minutes, rent_weekly, furnished, bills_included, state, room_type, household_gender);
 CREATE INDEX search_entries_suburb_index ON search_entries (campus_id, suburb_id);

@@ -53,6 +53,17 @@ func TestEachSortOrdersMoreListingsThanTheCountLimit(t *testing.T) {
 	}
 }
 
+func TestMapBoundsApplyToMoreListingsThanTheCountLimit(t *testing.T) {
+	server := testserver.New(t)
+	createManyListings(server, server.CreateVerifiedHost())
+	var expected []uuid.UUID
+	require.NoError(t, server.DB.Table("listings").Where("approximate_lat > -33.8995").Order("rent_weekly, id").Pluck("id", &expected).Error)
+
+	actual := server.CreateVerifiedStudent().SearchListingIDs(getCampusQuery(server) + "&limit=100&sort=rent&bounds=-33.8995,151,-33,152")
+
+	assert.Equal(t, expected, actual)
+}
+
 func TestTotalCountStopsAtTheLimit(t *testing.T) {
 	server := testserver.New(t)
 	createManyListings(server, server.CreateVerifiedHost())

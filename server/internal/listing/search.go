@@ -60,13 +60,14 @@ func (s *Service) SearchListings(ctx context.Context, viewerID uuid.UUID, reques
 	if err != nil {
 		return SearchPage{}, err
 	}
-	matches, err := order.selectKeysAfter(selectMatchingEntries(db, viewerID, request), request.Page.Cursor)
+	matches, err := order.selectKeysAfter(selectMatchingEntries(db, viewerID, request.Filter), request.Page.Cursor)
 	if err != nil {
 		return SearchPage{}, err
 	}
 
 	var results []SearchResult
-	pageRows := db.Table("(?) page", selectPage(matches, order, request.Page.GetSize()+1)).Joins("JOIN listings ON listings.id = page.listing_id")
+	pageRows := db.Table("(?) page", selectPage(matches, request.Bounds, order, request.Page.GetSize()+1)).
+		Joins("JOIN listings ON listings.id = page.listing_id")
 	err = JoinCommute(pageRows, request.Filter.CampusID).
 		Select(SummaryColumns + ", page.match_count, " + order.value + " AS sort_value").Order(order.getOrdering("page")).
 		Find(&results).Error
@@ -84,29 +85,31 @@ func (s *Service) SearchListings(ctx context.Context, viewerID uuid.UUID, reques
 	return page, nil
 }
 
-// selectPage returns a subquery of listing_id, sort_key and match_count that has the first rowCount matches.
+// selectPage returns a subquery of listing_id, sort_key and match_count that has the first rowCount matches inside bounds.
 //
 // The planner cannot tell a rare combination of filters from a common one, and would read a whole sort index for it.
 // So the count decides: below maxTotalCount it has already found every match, and otherwise the sort index soon finds a page.
-// Only one of the two branches runs. The limits are literals because PostgreSQL does not reuse a plan whose limit is a parameter.
-func selectPage(matches *gorm.DB, order sortOrder, rowCount int) clause.Expr {
-	return gorm.Expr(fmt.Sprintf(`
+// Only one of the two branches runs. In the second, coalesce hides the viewport, whose matches the planner underestimates.
+// The limits are literals so that PostgreSQL can reuse the plan.
+func selectPage(matches *gorm.DB, bounds *Bounds, order sortOrder, rowCount int) clause.Expr {
+	isInBounds := gorm.Expr("true")
+	if bounds != nil {
+		isInBounds = gorm.Expr("lat BETWEEN ? AND ? AND lng BETWEEN ? AND ?",
+			bounds.SouthWest.Lat, bounds.NorthEast.Lat, bounds.SouthWest.Lng, bounds.NorthEast.Lng)
+	}
+	statement := fmt.Sprintf(`
 		WITH matches AS NOT MATERIALIZED (?),
-			counted AS MATERIALIZED (SELECT * FROM matches LIMIT %[1]d),
+			counted AS MATERIALIZED (SELECT listing_id, sort_key FROM matches WHERE ? LIMIT %[1]d),
 			total AS (SELECT count(*) FROM counted)
 		SELECT *, (TABLE total) AS match_count FROM (
 			(SELECT * FROM counted WHERE (TABLE total) < %[1]d ORDER BY %[2]s LIMIT %[3]d)
 			UNION ALL
-			(SELECT * FROM matches WHERE (TABLE total) = %[1]d %[4]s)
-		) branches`, maxTotalCount, order.getOrdering("counted"), rowCount, order.getIndexScanClauses("matches", rowCount)), matches)
+			(SELECT listing_id, sort_key FROM matches WHERE (TABLE total) = %[1]d AND coalesce(?, false) %[4]s)
+		) branches`, maxTotalCount, order.getOrdering("counted"), rowCount, order.getIndexScanClauses("matches", rowCount))
+	return gorm.Expr(statement, matches, isInBounds, isInBounds)
 }
 
-func selectMatchingEntries(db *gorm.DB, viewerID uuid.UUID, request SearchRequest) *gorm.DB {
-	query := applyFilter(db.Table("search_entries entry"), request.Filter).
+func selectMatchingEntries(db *gorm.DB, viewerID uuid.UUID, filter model.SearchFilter) *gorm.DB {
+	return applyFilter(db.Table("search_entries entry"), filter).
 		Where("entry.listing_id <> ALL (ARRAY(SELECT id FROM listings WHERE host_id = ANY (ARRAY(?))))", access.SelectHiddenUserIDs(viewerID))
-	if bounds := request.Bounds; bounds != nil {
-		query = query.Where("entry.lat BETWEEN ? AND ? AND entry.lng BETWEEN ? AND ?",
-			bounds.SouthWest.Lat, bounds.NorthEast.Lat, bounds.SouthWest.Lng, bounds.NorthEast.Lng)
-	}
-	return query
 }
