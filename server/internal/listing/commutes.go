@@ -30,12 +30,12 @@ type commuteRow struct {
 func (s *Service) RefreshCommutes(tx *gorm.DB, listing *model.Listing) error {
 	origin := geography.Point{Lat: listing.ApproximateLat, Lng: listing.ApproximateLng}
 	campuses := geography.ListCampusesNear(origin, campusRadiusMetres)
-	destinations := make([]commute.Point, len(campuses))
+	destinations := make([]geography.Point, len(campuses))
 	for index, campus := range campuses {
-		destinations[index] = commute.Point(campus.Point)
+		destinations[index] = campus.Point
 	}
 	now := s.Clock.Now()
-	journeys := s.Router.FindJourneys(commute.Point(origin), destinations, commute.GetNextWeekdayDeparture(now, geography.GetListingTimeZone(listing)))
+	journeys := s.Router.FindJourneys(origin, destinations, commute.GetNextWeekdayDeparture(now, geography.GetListingTimeZone(listing)))
 
 	rows := make([]commuteRow, len(campuses))
 	for index, campus := range campuses {
