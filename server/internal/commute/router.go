@@ -9,6 +9,7 @@ import (
 	"time"
 
 	"verandah/server/internal/commute/estimate"
+	"verandah/server/internal/geography"
 )
 
 // Router is safe for concurrent use.
@@ -32,7 +33,7 @@ func NewRouter(feedDirectory string, logger *slog.Logger) (*Router, error) {
 }
 
 // FindJourneys returns one journey per destination, or nil where there is none.
-func (r *Router) FindJourneys(origin Point, destinations []Point, departure time.Time) []*Journey {
+func (r *Router) FindJourneys(origin geography.Point, destinations []geography.Point, departure time.Time) []*Journey {
 	journeys := r.timetables.getTimetable(departure).FindJourneys(origin, destinations)
 	if !slices.Contains(journeys, nil) {
 		return journeys

@@ -13,13 +13,14 @@ import (
 	"github.com/stretchr/testify/require"
 
 	"verandah/server/internal/commute"
+	"verandah/server/internal/geography"
 	"verandah/server/test/gtfstest"
 )
 
 var (
-	stopA         = commute.Point{Lat: -34.9, Lng: 138.5}
-	stopC         = commute.Point{Lat: -34.9, Lng: 138.6}
-	outsideOfFeed = commute.Point{Lat: -35.02, Lng: 138.57}
+	stopA         = geography.Point{Lat: -34.9, Lng: 138.5}
+	stopC         = geography.Point{Lat: -34.9, Lng: 138.6}
+	outsideOfFeed = geography.Point{Lat: -35.02, Lng: 138.57}
 )
 
 func newRouter(t testing.TB, feeds map[string]gtfstest.Files) (router *commute.Router, log *bytes.Buffer) {
@@ -47,7 +48,7 @@ func getWednesdayDeparture(t testing.TB) time.Time {
 func TestTimetableTakesOverOnlyWhereItCoversJourney(t *testing.T) {
 	router, _ := newRouter(t, map[string]gtfstest.Files{"sa.zip": nil})
 
-	journeys := router.FindJourneys(stopA, []commute.Point{stopC, outsideOfFeed}, getWednesdayDeparture(t))
+	journeys := router.FindJourneys(stopA, []geography.Point{stopC, outsideOfFeed}, getWednesdayDeparture(t))
 
 	assert.Equal(t, commute.SourceTimetable, journeys[0].Source)
 	assert.Equal(t, 30, journeys[0].Minutes)
@@ -57,7 +58,7 @@ func TestTimetableTakesOverOnlyWhereItCoversJourney(t *testing.T) {
 func TestExpiredFeedIsLoggedAndEstimateTakesOver(t *testing.T) {
 	router, log := newRouter(t, map[string]gtfstest.Files{"sa.zip": {"feed_info.txt": "feed_end_date\n20270302\n"}})
 
-	journeys := router.FindJourneys(stopA, []commute.Point{stopC}, getWednesdayDeparture(t))
+	journeys := router.FindJourneys(stopA, []geography.Point{stopC}, getWednesdayDeparture(t))
 
 	assert.Equal(t, commute.SourceEstimate, journeys[0].Source)
 	assert.Contains(t, log.String(), `file=sa.zip error="feed expired: last service date 2027-03-02 is before 2027-03-03"`)
@@ -66,7 +67,7 @@ func TestExpiredFeedIsLoggedAndEstimateTakesOver(t *testing.T) {
 func TestMalformedFeedIsLoggedAndOtherFeedsAreUsed(t *testing.T) {
 	router, log := newRouter(t, map[string]gtfstest.Files{"nsw.zip": {"stops.txt": "stop_id\n"}, "sa.zip": nil})
 
-	journeys := router.FindJourneys(stopA, []commute.Point{stopC}, getWednesdayDeparture(t))
+	journeys := router.FindJourneys(stopA, []geography.Point{stopC}, getWednesdayDeparture(t))
 
 	assert.Equal(t, commute.SourceTimetable, journeys[0].Source)
 	assert.Contains(t, log.String(), "nsw.zip: stops.txt: the comma-separated header has no column stop_lat")
@@ -95,7 +96,7 @@ func TestConcurrentDeparturesEachUseTheirOwnTimetable(t *testing.T) {
 	for index := range 44 {
 		group.Go(func() {
 			delayMinutes := index % 11
-			journeys := router.FindJourneys(stopA, []commute.Point{stopC}, firstDeparture.Add(time.Duration(delayMinutes)*time.Minute))
+			journeys := router.FindJourneys(stopA, []geography.Point{stopC}, firstDeparture.Add(time.Duration(delayMinutes)*time.Minute))
 
 			assert.Equal(t, 30-delayMinutes, journeys[0].Minutes)
 		})

@@ -1,14 +1,9 @@
 package commute
 
-import (
-	"verandah/server/internal/commute/journey"
-	"verandah/server/internal/geography"
-)
+import "verandah/server/internal/commute/journey"
 
-// These aliases let callers import this package alone.
+// These aliases spare callers an import of package journey.
 type (
-	// Point is a WGS 84 coordinate in degrees.
-	Point = geography.Point
 	// Journey is a door-to-door journey.
 	Journey = journey.Journey
 	// Leg is one walk or ride of a journey.
