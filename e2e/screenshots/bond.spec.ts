@@ -1,7 +1,7 @@
 import { matchApiPath, overrideApiFields } from '../support/api-simulation';
 import { chooseReceiptFile, enterTerms, submitReceipt } from '../support/bond';
 import { saveScreenshot, saveWhenVisible, SCREEN_VARIANTS } from '../support/screenshots';
-import { expect, test } from '../support/test';
+import { test } from '../support/test';
 import { getTestLogin, registerUser } from '../support/users';
 
 test('guide, earlier checks and results', async ({ openApp }) => {

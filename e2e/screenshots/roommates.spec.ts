@@ -5,7 +5,7 @@ import type { Page } from '@playwright/test';
 import { listRoommates } from '@/api/generated';
 
 import { saveScreenshot, saveWhenVisible, SCREEN_VARIANTS } from '../support/screenshots';
-import { expect, test } from '../support/test';
+import { test } from '../support/test';
 import { getTestLogin, registerUser } from '../support/users';
 
 async function pressButton(page: Page, name: string) {
