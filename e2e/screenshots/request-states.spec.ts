@@ -128,8 +128,11 @@ for (const [name, screen] of Object.entries(SCREENS)) {
     isLoading = false;
     await Promise.all(pendingRoutes.map((route) => route.fallback()));
     const offlineScreen = page.getByRole('dialog', { name: 'You’re offline' });
-    await offlineScreen.getByRole('button', { name: 'Close' }).click();
-    await expect(retryButton).toBeVisible();
+    // The offline screen opens for every query that is not marked `isBackground`.
+    await page.addLocatorHandler(offlineScreen, () =>
+      offlineScreen.getByRole('button', { name: 'Close' }).click(),
+    );
+    await retryButton.click({ trial: true });
     await saveScreenshot(page, `${name}-offline`);
 
     await simulateApiState(page, apiPath, 'error');

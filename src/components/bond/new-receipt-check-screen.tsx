@@ -144,7 +144,6 @@ export function NewReceiptCheckScreen() {
 
   return (
     <StackScreen title={t('checkReceipt')}>
-      {' '}
       {listingsQuery.isPending ? (
         <SkeletonList variant="field" count={4} />
       ) : (

@@ -1,9 +1,11 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 
 import { EmptyState, type EmptyStateProps } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
 import { PagedList } from '@/components/ui/paged-list';
 import { SkeletonList } from '@/components/ui/skeleton';
+import { spacing } from '@/constants/theme';
 import type { ModerationListQuery } from '@/queries/use-moderation';
 
 type ModerationListProps<Item> = {
@@ -27,7 +29,15 @@ export function ModerationList<Item>({
       data={query.data}
       keyExtractor={getKey}
       renderItem={({ item }) => renderItem(item)}
-      ListEmptyComponent={<EmptyState {...emptyState} layout="inline" />}
+      ListEmptyComponent={
+        <View style={styles.emptyState}>
+          <EmptyState {...emptyState} layout="inline" />
+        </View>
+      }
     />
   );
 }
+
+const styles = StyleSheet.create({
+  emptyState: { paddingTop: spacing.xxl * 2 },
+});

@@ -40,7 +40,7 @@ function ListPlaceholder({ query, onResetFilters }: ListPlaceholderProps) {
     );
   }
   if (query.isLoadingError)
-    return <ErrorState layout="inline" error={query.error} onRetry={query.refetch} />;
+    return <ErrorState layout="compact" error={query.error} onRetry={query.refetch} />;
   if (!onResetFilters)
     return (
       <EmptyState

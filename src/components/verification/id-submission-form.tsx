@@ -84,6 +84,7 @@ export function IdSubmissionForm() {
     <FormBody footer={footer}>
       <ChipGroup
         label={t('submission.documentType')}
+        layout="fill"
         options={zIdDocumentType.options.map((value) => ({
           value,
           label: t(`documentTypes.${value}`),

@@ -1,5 +1,6 @@
 import { router, useNavigation } from 'expo-router';
 import { useTranslation } from 'react-i18next';
+import { StyleSheet } from 'react-native';
 
 import { Button } from '@/components/ui/button';
 import { ErrorState } from '@/components/ui/error-state';
@@ -43,7 +44,7 @@ export function VerificationScreen() {
       }
     >
       <ScrollBody footer={footer} onRefresh={query.refetch}>
-        {query.isPending && <SkeletonList count={3} />}
+        {query.isPending && <SkeletonList count={3} style={styles.skeleton} />}
         {query.isLoadingError && (
           <ErrorState error={query.error} onRetry={query.refetch} layout="compact" />
         )}
@@ -52,3 +53,7 @@ export function VerificationScreen() {
     </PanelScreen>
   );
 }
+
+const styles = StyleSheet.create({
+  skeleton: { padding: 0 },
+});
