@@ -139,3 +139,9 @@ func TestSuspensionRevokesTokensAndSockets(t *testing.T) {
 	socket.WaitUntilClosed()
 	host.Get("/me").AssertProblem(apperror.Unauthenticated)
 }
+
+func TestIDCheckNeedsTheAdultConfirmation(t *testing.T) {
+	student := testserver.New(t).CreateUnverifiedStudent(func(user *model.User) { user.AdultConfirmedAt = nil })
+
+	student.PostID(nil).AssertProblem(apperror.AdultConfirmationRequired)
+}

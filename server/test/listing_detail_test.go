@@ -120,6 +120,17 @@ func TestUnpublishedListingsAreHiddenFromOthers(t *testing.T) {
 	}
 }
 
+func TestPausedListingWithAnUncheckedPhotoIsHiddenFromOthers(t *testing.T) {
+	server := testserver.New(t)
+	host := server.CreateVerifiedHost()
+	listingID := host.PublishListing(host.NewListingContent()).ID
+	changeListingStatus(host, listingID, "pause")
+
+	host.EditListing(listingID, host.NewListingContent())
+
+	server.CreateVerifiedStudent().Get("/listings/" + listingID.String()).AssertProblem(apperror.ListingNotFound)
+}
+
 func TestBlockedHostsListingIsHiddenByDirectLink(t *testing.T) {
 	server := testserver.New(t)
 	host, seeker := server.CreateVerifiedHost(), server.CreateVerifiedStudent()

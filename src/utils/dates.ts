@@ -1,3 +1,4 @@
+// @date-fns/tz needs only Intl's `longOffset` zone name, which Hermes has on both platforms.
 import { tz, tzOffset } from '@date-fns/tz';
 import { format } from 'date-fns/format';
 import { formatDistanceStrict } from 'date-fns/formatDistanceStrict';

@@ -51,10 +51,12 @@ func HasBlockBetween(db *gorm.DB, firstUserID, secondUserID uuid.UUID) (bool, er
 
 // CanSeeListing is an SQL condition on a query that includes the listings table. Others see a live, paused or filled
 // listing unless its host is suspended or a block separates them. Drafts and removed listings have no public form.
-// Of a pending listing, whose content is unchecked, others see nothing unless they already have an inspection.
+// A pending listing, or one with photos that were added while it was paused or filled, is unchecked:
+// others see nothing of it unless they already have an inspection.
 func CanSeeListing(viewerID uuid.UUID) clause.Expr {
 	return gorm.Expr(`(listings.status NOT IN ('draft', 'removed') AND (listings.host_id = ? OR (
-		(listings.status <> 'pending' OR EXISTS (SELECT FROM inspections own WHERE own.listing_id = listings.id AND own.seeker_id = ?))
+		((listings.status <> 'pending' AND listings.photos <@ coalesce(listings.cleared_photos, listings.photos))
+			OR EXISTS (SELECT FROM inspections own WHERE own.listing_id = listings.id AND own.seeker_id = ?))
 		AND listings.host_id NOT IN (?)
 		AND NOT EXISTS (SELECT FROM users suspended WHERE suspended.id = listings.host_id AND suspended.suspended_at IS NOT NULL))))`,
 		viewerID, viewerID, SelectHiddenUserIDs(viewerID))

@@ -42,6 +42,9 @@ func (s *Service) SubmitID(ctx context.Context, userID uuid.UUID, form IDForm) (
 		if err != nil {
 			return err
 		}
+		if user.AdultConfirmedAt == nil {
+			return apperror.AdultConfirmationRequired.Errorf("userId %s has not confirmed being 18 or over", userID)
+		}
 		var existing model.IDSubmission
 		if err := tx.Find(&existing, "id = ? AND user_id = ?", submission.ID, userID).Error; err != nil {
 			return err
