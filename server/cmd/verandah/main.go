@@ -8,20 +8,27 @@ import (
 	"io"
 	"os"
 	"os/signal"
+	"runtime/debug"
 	"strings"
 	"syscall"
 
 	"github.com/caarlos0/env/v11"
 )
 
-const usage = `Usage:
+const usage = `usage:
   verandah serve                  apply pending migrations, then serve until SIGINT or SIGTERM
   verandah migrate                apply pending migrations
   verandah grant-moderator PHONE  make the account with this phone number a moderator
 
 Settings come from environment variables; see docs/configuration.md`
 
+// defaultGCPercent replaces Go's 100. Most of the heap is idle sockets, whose memory that setting would double.
+const defaultGCPercent = 50
+
 func main() {
+	if os.Getenv("GOGC") == "" {
+		debug.SetGCPercent(defaultGCPercent)
+	}
 	ctx, stop := signal.NotifyContext(context.Background(), syscall.SIGINT, syscall.SIGTERM)
 	// Restoring the default handlers lets a second signal end a slow shutdown.
 	context.AfterFunc(ctx, stop)

@@ -117,7 +117,7 @@ func (d *deployment) startInstance(ctx context.Context, serverPath string, index
 	started := &instance{url: fmt.Sprintf("http://127.0.0.1:%d", port), command: exec.Command(serverPath, "serve")}
 	gatewayHost, gatewayPort, _ := strings.Cut(d.gateway.Listener.Addr().String(), ":")
 	started.command.Env = append([]string{
-		"PATH=" + os.Getenv("PATH"), "TMPDIR=" + d.directory, "LOG_LEVEL=warn", "GOGC=" + os.Getenv("GOGC"), "GOMAXPROCS=" + os.Getenv("GOMAXPROCS"),
+		"PATH=" + os.Getenv("PATH"), "TMPDIR=" + d.directory, "LOG_LEVEL=warn",
 		"DATABASE_URL=" + d.getDatabaseURL(), "SECRET_KEY=" + d.secret, "MEDIA_DIRECTORY=" + filepath.Join(d.directory, "media"),
 		fmt.Sprintf("LISTEN_ADDRESS=127.0.0.1:%d", port), fmt.Sprintf("METRICS_LISTEN_ADDRESS=127.0.0.1:%d", port+1),
 		"KANNEL_URL=" + d.gateway.URL, "KANNEL_USERNAME=verandah", "KANNEL_PASSWORD=" + rand.Text(), "LIBRETRANSLATE_URL=" + d.gateway.URL,

@@ -14,7 +14,7 @@ import (
 )
 
 const (
-	usage = `Usage:
+	usage = `usage:
   chatload [OPTION]... durability SERVER_PATH     send messages while an instance and PostgreSQL crash
   chatload [OPTION]... capacity SERVER_PATH...    measure each server, then pgbench on the same statements`
 	runTimeout   = 25 * time.Minute
@@ -33,7 +33,7 @@ func main() {
 	var settings options
 	flag.IntVar(&settings.firstPort, "first-port", 18400, "the first of five free loopback ports")
 	flag.IntVar(&settings.socketCount, "socket-count", 5000, "capacity: connected users")
-	flag.IntVar(&settings.messageCount, "message-count", 30_000, "capacity: measured messages")
+	flag.IntVar(&settings.messageCount, "message-count", 10_000, "capacity: measured messages")
 	flag.IntVar(&settings.concurrency, "concurrency", 64, "capacity: messages in flight")
 	flag.StringVar(&settings.receiptPath, "receipt-path", "internal/bond/receipt/testdata/vic_bond_1303_scan.pdf", "durability: a scanned receipt")
 	flag.Usage = func() {
