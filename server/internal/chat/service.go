@@ -7,7 +7,6 @@ import (
 	"gorm.io/gorm"
 
 	"verandah/server/internal/clock"
-	"verandah/server/internal/job"
 	"verandah/server/internal/notification"
 	"verandah/server/internal/ratelimit"
 	"verandah/server/internal/report"
@@ -24,6 +23,3 @@ type Service struct {
 	Reports       *report.Service
 	Logger        *slog.Logger
 }
-
-// RegisterJobs registers the package's background work.
-func (s *Service) RegisterJobs(_ *job.Registry) {}
