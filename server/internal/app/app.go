@@ -80,7 +80,7 @@ func New(ctx context.Context, dependencies Dependencies) (*App, error) {
 		return nil, err
 	}
 	realtimeServer := &realtime.Server{
-		DB: db, DatabaseURL: dependencies.DatabaseURL, Auth: services.Auth, Chat: services.Chat, Logger: dependencies.Logger,
+		DatabaseURL: dependencies.DatabaseURL, Auth: services.Auth, Chat: services.Chat, Logger: dependencies.Logger,
 	}
 	return &App{Services: services, Engine: engine, Jobs: jobs, Realtime: realtimeServer, logger: dependencies.Logger}, nil
 }

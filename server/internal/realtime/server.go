@@ -10,7 +10,6 @@ import (
 	"github.com/google/uuid"
 	"github.com/zishang520/socket.io/servers/socket/v3"
 	"github.com/zishang520/socket.io/v3/pkg/types"
-	"gorm.io/gorm"
 
 	"verandah/server/internal/auth"
 	"verandah/server/internal/chat"
@@ -28,7 +27,6 @@ const (
 
 // Server accepts Socket.IO connections after Start.
 type Server struct {
-	DB          *gorm.DB
 	DatabaseURL string
 	Auth        *auth.Service
 	Chat        *chat.Service
