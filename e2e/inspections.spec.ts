@@ -47,7 +47,8 @@ test('acceptance 5: the address appears after the host accepts and the seeker co
   await expect(page.getByText(ADDRESS_LINE)).toBeHidden();
   await page.getByRole('button', { name: 'Confirm inspection' }).click();
 
-  await expect(page.getByText(ADDRESS_LINE)).toBeVisible();
+  // The listing screen below this one also gains the address.
+  await expect(page.getByText(ADDRESS_LINE).filter({ visible: true })).toBeVisible();
   await expect(hostPage.getByText('Confirmed', { exact: true })).toBeVisible();
   await expectNoSeriousAxeViolations(page);
 });
