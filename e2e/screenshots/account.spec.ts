@@ -1,5 +1,5 @@
 import { overrideApiFields } from '../support/api-simulation';
-import { saveScreenshot, SCREEN_VARIANTS } from '../support/screenshots';
+import { saveScreenshot, saveWhenVisible, SCREEN_VARIANTS } from '../support/screenshots';
 import { expect, test } from '../support/test';
 import { getTestLogin } from '../support/users';
 
@@ -19,6 +19,10 @@ test('account: profile and settings', async ({ openApp }) => {
     await saveScreenshot(page, `account/${name}`);
     await page.getByRole('button', { name: 'Back' }).click();
   }
+
+  await page.getByRole('button', { name: 'Sign out' }).click();
+  await saveWhenVisible(page, 'Sign out of Verandah?', 'account/sign-out');
+  await page.getByRole('button', { name: 'Cancel' }).click();
 
   await page.getByRole('button', { name: 'Delete account' }).click();
   await page.getByRole('button', { name: 'Delete for good' }).click();

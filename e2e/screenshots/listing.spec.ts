@@ -1,7 +1,7 @@
 import type { Page } from '@playwright/test';
 
 import { overrideApiFields } from '../support/api-simulation';
-import { saveScreenshot } from '../support/screenshots';
+import { saveScreenshot, saveWhenVisible } from '../support/screenshots';
 import { findSeededListing, SAMPLE_LISTING_TITLE } from '../support/search';
 import { expect, test } from '../support/test';
 import { getTestLogin, registerUser } from '../support/users';
@@ -33,6 +33,10 @@ test('listing: populated', async ({ openApp }) => {
   await page.waitForFunction(() => (document.querySelector('video')?.currentTime ?? 0) > 0);
   await page.locator('video').evaluate((video: HTMLVideoElement) => video.pause());
   await saveScreenshot(page, 'listing/video');
+  await page.getByRole('button', { name: 'Close' }).click();
+
+  await page.getByRole('button', { name: 'Share with your team' }).click();
+  await saveWhenVisible(page, 'You’re not in a team yet', 'listing/share-empty');
   await page.getByRole('button', { name: 'Close' }).click();
 
   await scrollToHeading(page, 'About this room');

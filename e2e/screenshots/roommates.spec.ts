@@ -56,6 +56,11 @@ test('member, and a team with a pending invitation', async ({ openApp }) => {
   await saveWhenVisible(page, 'Waiting for a reply', 'roommates/group-pending');
 });
 
+test('editor with a profile', async ({ openApp }) => {
+  const page = await openApp(getTestLogin('student'), '/roommate-profile');
+  await saveWhenVisible(page, 'Maximum budget', 'roommates/editor');
+});
+
 test('unavailable member', async ({ openApp }) => {
   const page = await openApp(getTestLogin('student'), `/members/${randomUUID()}`);
   await saveWhenVisible(page, 'This profile isn’t available', 'roommates/member-unavailable');
