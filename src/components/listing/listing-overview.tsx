@@ -9,6 +9,7 @@ import { Divider } from '@/components/ui/divider';
 import { Column, Row } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
+import { useIsNarrowWindow } from '@/hooks/use-window-size';
 import { formatCalendarDate, toCalendarDate } from '@/utils/dates';
 import { formatMoney } from '@/utils/money';
 
@@ -29,12 +30,13 @@ export function ListingOverview({ listing, title }: { listing: Listing; title: s
   const { t } = useTranslation('listing');
   const { width, fontScale } = useWindowDimensions();
   const figureVariant = width / fontScale < NARROW_WINDOW_WIDTH ? 'heading' : 'title';
+  const isNarrowWindow = useIsNarrowWindow();
   const isFilled = listing.status === 'filled';
   const isAvailableNow = listing.availableFrom <= toCalendarDate(new Date(), listing.timeZone);
 
   return (
     <Column gap="xs">
-      <Text role="heading" variant="title">
+      <Text role="heading" variant={isNarrowWindow ? 'headingLarge' : 'title'}>
         {title}
       </Text>
       <Text variant="bodyLarge" color="gray600">

@@ -103,7 +103,7 @@ export function CodeEntry({
       </Column>
       <TextField
         aria-label={t('code.label')}
-        placeholder={'•'.repeat(CODE_LENGTH)}
+        placeholder={'–'.repeat(CODE_LENGTH)}
         value={code}
         onChangeText={changeCode}
         onSubmitEditing={() => submitCode(code)}
