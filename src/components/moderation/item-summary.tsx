@@ -47,7 +47,7 @@ export function ItemSummary({ item, trailing }: ItemSummaryProps) {
 
   return (
     <Column gap="md">
-      <Row gap="sm" align="baseline">
+      <Row gap="sm">
         <Row gap="sm" isWrapping isFlexible>
           <Badge
             {...KIND_BADGES[kind]}
