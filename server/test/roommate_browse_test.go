@@ -125,6 +125,21 @@ func TestRoommatePagesReachEveryProfileOnceBeyondTheScoredCandidates(t *testing.
 	assert.Equal(t, 270, server.CountRows("users", "id IN ?", actual))
 }
 
+func TestSuburbFilterPagesReachEveryProfileInThoseSuburbsOnce(t *testing.T) {
+	server := testserver.New(t)
+	viewer := server.CreateRoommate(nil)
+	suburbIDs := server.GetSuburbIDs("Newtown", "Coogee")
+	server.CreateRoommate(testserver.Object{"suburbIds": suburbIDs})
+	insertNewerProfiles(server, 70, "Newtown")
+	insertNewerProfiles(server, 70, "Coogee")
+	insertNewerProfiles(server, 10, "Penrith")
+
+	actual := viewer.ListRoommateIDs(fmt.Sprintf("limit=15&suburbId=%d&suburbId=%d", suburbIDs[0], suburbIDs[1]))
+
+	assert.Len(t, actual, 141)
+	assert.Equal(t, 141, server.CountRows("roommate_profiles", "user_id IN ? AND suburb_ids[1] IN ?", actual, suburbIDs))
+}
+
 func TestOldProfileInViewersSuburbOutranksManyNewerProfiles(t *testing.T) {
 	server := testserver.New(t)
 	viewer, neighbour := server.CreateRoommate(nil), server.CreateRoommate(nil)

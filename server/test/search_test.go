@@ -197,3 +197,29 @@ func TestExpiringCommutesAreRecomputed(t *testing.T) {
 	assert.Zero(t, server.CountRows("listing_commutes", "listing_id = ? AND minutes IS NULL", listing.ID))
 	server.AssertSearchEntriesMatchSource()
 }
+
+func TestCommuteFilterIsExactAtEachFilterGroupBoundary(t *testing.T) {
+	server := testserver.New(t)
+	host, seeker := server.CreateVerifiedHost(), server.CreateUnverifiedStudent()
+	listing := server.CreateLiveListing(host)
+
+	for _, minutes := range []int{2, 15, 16, 30, 31, 45, 46, 60, 61, 300} {
+		server.DB.Exec("UPDATE listing_commutes SET minutes = ?", minutes)
+		server.Transact(func(tx *gorm.DB) error { return server.App.Listings.RefreshHostListings(tx, host.ID) })
+
+		query := getCampusQuery(server) + "&maxCommuteMinutes="
+		assert.Equal(t, []uuid.UUID{listing.ID}, seeker.SearchListingIDs(fmt.Sprint(query, minutes)), minutes)
+		assert.Empty(t, seeker.SearchListingIDs(fmt.Sprint(query, minutes-1)), minutes)
+	}
+}
+
+func TestChangeThatIsNotSearchableKeepsTheSearchEntries(t *testing.T) {
+	server := testserver.New(t)
+	host := server.CreateVerifiedHost()
+	listing := server.CreateLiveListing(host)
+
+	changeListingStatus(host, listing.ID, "confirm-availability")
+
+	server.AssertSearchEntriesMatchSource()
+	assert.Zero(t, server.CountRows("search_entries", "xmin = (SELECT xmin FROM listings)"))
+}

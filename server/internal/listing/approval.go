@@ -93,17 +93,25 @@ func (s *Service) DecideReview(tx *gorm.DB, review *model.ListingReview, isAppro
 	if isApproved {
 		status = model.ListingReviewApproved
 	}
-	result := tx.Model(review).Where("status = ?", model.ListingReviewPending).Update("status", status)
-	if result.Error != nil {
-		return fmt.Errorf("decide reviewId %s: %w", review.ID, result.Error)
-	}
-	if result.RowsAffected == 0 {
-		return apperror.Conflict.Errorf("reviewId %s was already decided or withdrawn", review.ID)
+	if err := decidePending(tx, review, review.ID, string(status)); err != nil {
+		return err
 	}
 	if isApproved {
 		return s.makeLive(tx, listing)
 	}
 	return s.RemoveListing(tx, listing.ID)
+}
+
+// decidePending sets the status of row, a review or a video, unless it is no longer pending.
+func decidePending(tx *gorm.DB, row any, id uuid.UUID, status string) error {
+	result := tx.Model(row).Where("status = 'pending'").Update("status", status)
+	if result.Error != nil {
+		return fmt.Errorf("set status %s for id %s: %w", status, id, result.Error)
+	}
+	if result.RowsAffected == 0 {
+		return apperror.Conflict.Errorf("id %s was already decided, withdrawn or replaced", id)
+	}
+	return nil
 }
 
 func withdrawReview(tx *gorm.DB, listingID uuid.UUID) error {

@@ -15,22 +15,27 @@ import (
 type filterRule struct {
 	// column is the filter's column in a table that embeds model.SearchFilter.
 	column    string
+	valueType string
 	condition string
 	getValue  func(model.SearchFilter) any
 }
 
-var filterRules = []filterRule{
-	{"state", "entry.state = @value", func(f model.SearchFilter) any { return getOptional(f.State) }},
-	{"suburb_id", "entry.suburb_id = @value", func(f model.SearchFilter) any { return getOptional(f.SuburbID) }},
-	{"max_rent_weekly", "entry.rent_weekly <= @value", func(f model.SearchFilter) any { return getOptional(f.MaxRentWeekly) }},
-	{"max_commute_minutes", "entry.commute_minutes <= @value", func(f model.SearchFilter) any { return getOptional(f.MaxCommuteMinutes) }},
-	{"room_type", "entry.room_type = @value", func(f model.SearchFilter) any { return getOptional(f.RoomType) }},
-	{"bills_included", "entry.bills_included = @value", func(f model.SearchFilter) any { return getOptional(f.BillsIncluded) }},
-	{"furnished", "entry.furnished = @value", func(f model.SearchFilter) any { return getOptional(f.Furnished) }},
-	{"household_gender", "entry.household_gender = @value", func(f model.SearchFilter) any { return getOptional(f.HouseholdGender) }},
-	{"move_in", "entry.available_from <= @value", func(f model.SearchFilter) any { return getOptional(f.MoveIn) }},
-	{"move_in", "coalesce(entry.available_until, 'infinity') >= @value", func(f model.SearchFilter) any { return getOptional(f.MoveIn) }},
+// groupRules also apply to a row of filter_groups.
+var groupRules = []filterRule{
+	{"room_type", "text", "entry.room_type = @value", func(f model.SearchFilter) any { return getOptional(f.RoomType) }},
+	{"household_gender", "text", "entry.household_gender = @value", func(f model.SearchFilter) any { return getOptional(f.HouseholdGender) }},
+	{"max_commute_minutes", "smallint", "entry.commute_minutes <= @value", func(f model.SearchFilter) any { return getOptional(f.MaxCommuteMinutes) }},
 }
+
+var filterRules = append([]filterRule{
+	{"state", "text", "entry.state = @value", func(f model.SearchFilter) any { return getOptional(f.State) }},
+	{"suburb_id", "integer", "entry.suburb_id = @value", func(f model.SearchFilter) any { return getOptional(f.SuburbID) }},
+	{"max_rent_weekly", "smallint", "entry.rent_weekly <= @value", func(f model.SearchFilter) any { return getOptional(f.MaxRentWeekly) }},
+	{"bills_included", "boolean", "entry.bills_included = @value", func(f model.SearchFilter) any { return getOptional(f.BillsIncluded) }},
+	{"furnished", "boolean", "entry.furnished = @value", func(f model.SearchFilter) any { return getOptional(f.Furnished) }},
+	{"move_in", "date", "entry.available_from <= @value", func(f model.SearchFilter) any { return getOptional(f.MoveIn) }},
+	{"move_in", "date", "coalesce(entry.available_until, 'infinity') >= @value", func(f model.SearchFilter) any { return getOptional(f.MoveIn) }},
+}, groupRules...)
 
 func getOptional[Value any](pointer *Value) any {
 	if pointer == nil {
@@ -40,11 +45,22 @@ func getOptional[Value any](pointer *Value) any {
 }
 
 // applyFilter restricts a query on `search_entries entry` to filter.
+//
+// Each value is in a subquery, which hides it from the planner, so that PostgreSQL reuses one plan for all values.
+// Planning a search takes about as long as running it.
 func applyFilter(query *gorm.DB, filter model.SearchFilter) *gorm.DB {
-	query = query.Where("entry.campus_id = ?", filter.CampusID)
-	for _, rule := range filterRules {
+	return applyRules(query.Where("entry.campus_id = (SELECT ?::uuid)", filter.CampusID), filterRules, filter)
+}
+
+// selectFilterGroupIDs is a subquery of the filter groups that can hold a match of filter.
+func selectFilterGroupIDs(db *gorm.DB, filter model.SearchFilter) *gorm.DB {
+	return applyRules(db.Table("filter_groups entry").Select("id"), groupRules, filter)
+}
+
+func applyRules(query *gorm.DB, rules []filterRule, filter model.SearchFilter) *gorm.DB {
+	for _, rule := range rules {
 		if value := rule.getValue(filter); value != nil {
-			query = query.Where(strings.Replace(rule.condition, "@value", "?", 1), value)
+			query = query.Where(strings.Replace(rule.condition, "@value", "(SELECT ?::"+rule.valueType+")", 1), value)
 		}
 	}
 	return query

@@ -66,7 +66,7 @@ func (s *Service) SearchListings(ctx context.Context, viewerID uuid.UUID, reques
 	}
 
 	var results []SearchResult
-	pageRows := db.Table("(?) page", selectPage(matches, request.Bounds, order, request.Page.GetSize()+1)).
+	pageRows := db.Table("(?) page", selectPage(db, matches, request, order)).
 		Joins("JOIN listings ON listings.id = page.listing_id")
 	err = JoinCommute(pageRows, request.Filter.CampusID).
 		Select(SummaryColumns + ", page.match_count, " + order.value + " AS sort_value").Order(order.getOrdering("page")).
@@ -85,17 +85,25 @@ func (s *Service) SearchListings(ctx context.Context, viewerID uuid.UUID, reques
 	return page, nil
 }
 
-// selectPage returns a subquery of listing_id, sort_key and match_count that has the first rowCount matches inside bounds.
+// selectPage returns a subquery of listing_id, sort_key and match_count that has the first matches inside
+// request.Bounds: a page, and one more if another page follows.
 //
 // The planner cannot tell a rare combination of filters from a common one, and would read a whole sort index for it.
 // So the count decides: below maxTotalCount it has already found every match, and otherwise the sort index soon finds a page.
 // Only one of the two branches runs. In the second, coalesce hides the viewport, whose matches the planner underestimates.
 // The limits are literals so that PostgreSQL can reuse the plan.
-func selectPage(matches *gorm.DB, bounds *Bounds, order sortOrder, rowCount int) clause.Expr {
+func selectPage(db, matches *gorm.DB, request SearchRequest, order sortOrder) clause.Expr {
+	rowCount := request.Page.GetSize() + 1
 	isInBounds := gorm.Expr("true")
-	if bounds != nil {
+	if bounds := request.Bounds; bounds != nil {
 		isInBounds = gorm.Expr("lat BETWEEN ? AND ? AND lng BETWEEN ? AND ?",
 			bounds.SouthWest.Lat, bounds.NorthEast.Lat, bounds.SouthWest.Lng, bounds.NorthEast.Lng)
+	}
+	// A viewport and a suburb each have an index. Any other count names its filter groups, which excludes
+	// no match and selects search_entries_group_index.
+	isCounted := isInBounds
+	if request.Bounds == nil && request.Filter.SuburbID == nil {
+		isCounted = gorm.Expr("filter_group_id = ANY (ARRAY(?))", selectFilterGroupIDs(db, request.Filter))
 	}
 	statement := fmt.Sprintf(`
 		WITH matches AS NOT MATERIALIZED (?),
@@ -106,7 +114,7 @@ func selectPage(matches *gorm.DB, bounds *Bounds, order sortOrder, rowCount int)
 			UNION ALL
 			(SELECT listing_id, sort_key FROM matches WHERE (TABLE total) = %[1]d AND coalesce(?, false) %[4]s)
 		) branches`, maxTotalCount, order.getOrdering("counted"), rowCount, order.getIndexScanClauses("matches", rowCount))
-	return gorm.Expr(statement, matches, isInBounds, isInBounds)
+	return gorm.Expr(statement, matches, isCounted, isInBounds)
 }
 
 func selectMatchingEntries(db *gorm.DB, viewerID uuid.UUID, filter model.SearchFilter) *gorm.DB {

@@ -92,11 +92,15 @@ func (s *Service) RefreshHostListings(tx *gorm.DB, hostID uuid.UUID) error {
 }
 
 // RefreshSearchEntries makes a locked listing's search entries equal to the view search_entry_source.
+// It keeps the unchanged ones, because writing an entry updates eight indexes.
 func RefreshSearchEntries(tx *gorm.DB, listingID uuid.UUID) error {
-	if err := tx.Exec("DELETE FROM search_entries WHERE listing_id = ?", listingID).Error; err != nil {
+	err := tx.Exec(`DELETE FROM search_entries entry
+		WHERE listing_id = ? AND entry <> ALL (ARRAY(SELECT source FROM search_entry_source source WHERE listing_id = ?))`, listingID, listingID).Error
+	if err != nil {
 		return fmt.Errorf("delete search entries of listingId %s: %w", listingID, err)
 	}
-	if err := tx.Exec("INSERT INTO search_entries SELECT * FROM search_entry_source WHERE listing_id = ?", listingID).Error; err != nil {
+	err = tx.Exec("INSERT INTO search_entries SELECT * FROM search_entry_source WHERE listing_id = ? ON CONFLICT DO NOTHING", listingID).Error
+	if err != nil {
 		return fmt.Errorf("insert search entries of listingId %s: %w", listingID, err)
 	}
 	return nil

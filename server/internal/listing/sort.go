@@ -82,9 +82,9 @@ func newDistanceOrder(origin geography.Point) sortOrder {
 	}
 }
 
-// selectKeysAfter selects listing_id, lat, lng and sort_key from the entries that follow encodedCursor, which may be empty.
+// selectKeysAfter selects listing_id, lat, lng, filter_group_id and sort_key from the entries that follow encodedCursor, which may be empty.
 func (o sortOrder) selectKeysAfter(entries *gorm.DB, encodedCursor string) (*gorm.DB, error) {
-	entries = entries.Select("entry.listing_id, entry.lat, entry.lng, ? AS sort_key", o.key)
+	entries = entries.Select("entry.listing_id, entry.lat, entry.lng, entry.filter_group_id, ? AS sort_key", o.key)
 	if encodedCursor == "" {
 		return entries, nil
 	}

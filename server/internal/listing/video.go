@@ -6,7 +6,6 @@ import (
 	"github.com/google/uuid"
 	"gorm.io/gorm"
 
-	"verandah/server/internal/apperror"
 	"verandah/server/internal/database"
 	"verandah/server/internal/model"
 )
@@ -64,12 +63,8 @@ func (s *Service) DecideVideo(tx *gorm.DB, video *model.Video, isApproved bool) 
 	if isApproved {
 		status = model.VideoVerified
 	}
-	result := tx.Model(video).Where("status = ?", model.VideoPending).Update("status", status)
-	if result.Error != nil {
-		return fmt.Errorf("decide videoId %s: %w", video.ID, result.Error)
-	}
-	if result.RowsAffected == 0 {
-		return apperror.Conflict.Errorf("videoId %s was already decided or replaced", video.ID)
+	if err := decidePending(tx, video, video.ID, string(status)); err != nil {
+		return err
 	}
 	return saveListing(tx, listing)
 }

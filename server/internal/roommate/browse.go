@@ -7,6 +7,7 @@ import (
 	"fmt"
 	"math"
 	"slices"
+	"strconv"
 
 	"github.com/google/uuid"
 	"github.com/lib/pq"
@@ -19,7 +20,8 @@ import (
 )
 
 // No index can order by what two people have in common, so only a bounded set of candidates is scored:
-// the newest profiles overall and in each of the viewer's suburbs. The other profiles follow, newest first.
+// the newest profiles overall and in each of the viewer's suburbs, or only those in each of the filter's suburbs.
+// The other profiles follow, newest first.
 const (
 	newestCandidateCount    = 200
 	candidateCountPerSuburb = 50
@@ -83,7 +85,7 @@ func (p profileSearch) listCandidates() ([]Roommate, error) {
 		return nil, nil
 	}
 	var profiles []Profile
-	err := p.filter.selectMatches(p.db, p.viewer.UserID).Where("user_id = ANY(ARRAY(?))", p.selectCandidateIDs()).Find(&profiles).Error
+	err := p.selectMatchesAmong(p.selectCandidateIDs()).Find(&profiles).Error
 	if err != nil {
 		return nil, fmt.Errorf("list roommate candidates: %w", err)
 	}
@@ -101,11 +103,16 @@ func (p profileSearch) listCandidates() ([]Roommate, error) {
 }
 
 func (p profileSearch) listRemainder(limit int) ([]Roommate, error) {
+	isRemaining := gorm.Expr("(saved_at, user_id) < (?, ?) AND user_id NOT IN (?)", p.cursor.GetTime(), p.cursor.ID, p.selectCandidateIDs())
+	query := p.filter.selectMatches(p.db, p.viewer.UserID).Where(isRemaining).Order("saved_at DESC, user_id DESC")
+	if len(p.filter.SuburbIDs) > 0 {
+		entries := gorm.Expr(`SELECT DISTINCT saved_at, user_id FROM roommate_suburb_entries
+			WHERE suburb_id = ANY ((SELECT ?::integer[])::integer[]) AND ? ORDER BY saved_at DESC, user_id DESC`, pq.Int64Array(p.filter.SuburbIDs), isRemaining)
+		query = p.selectMatchesAmong(entries).Order("entry.saved_at DESC, entry.user_id DESC")
+	}
+
 	var profiles []Profile
-	err := p.filter.selectMatches(p.db, p.viewer.UserID).
-		Where("user_id NOT IN (?)", p.selectCandidateIDs()).
-		Where("(saved_at, user_id) < (?, ?)", p.cursor.GetTime(), p.cursor.ID).
-		Order("saved_at DESC, user_id DESC").Limit(limit).Find(&profiles).Error
+	err := query.Limit(limit).Find(&profiles).Error
 	if err != nil {
 		return nil, fmt.Errorf("list roommate profiles: %w", err)
 	}
@@ -118,21 +125,31 @@ func (p profileSearch) listRemainder(limit int) ([]Roommate, error) {
 	return roommates, nil
 }
 
-func (p profileSearch) selectCandidateIDs() clause.Expr {
-	return gorm.Expr(`
-		SELECT entry.user_id FROM unnest(?::integer[]) AS suburb (id), LATERAL (
-			SELECT user_id FROM roommate_suburb_entries WHERE suburb_id = suburb.id ORDER BY saved_at DESC, user_id DESC LIMIT ?
-		) entry
-		UNION
-		(SELECT user_id FROM roommate_profiles WHERE visible ORDER BY saved_at DESC, user_id DESC LIMIT ?)`,
-		pq.Int64Array(p.listCandidateSuburbIDs()), candidateCountPerSuburb, newestCandidateCount)
+// selectMatchesAmong tests the user_id of each row of entries. OFFSET 0 keeps the planner from starting at a tag
+// index instead, which reads every profile that has the tag.
+func (p profileSearch) selectMatchesAmong(entries clause.Expr) *gorm.DB {
+	match := p.filter.selectMatches(p.db, p.viewer.UserID).Where("user_id = entry.user_id")
+	return p.db.Table("(?) entry, LATERAL (? OFFSET 0) profile", entries, match).Select("profile.*")
 }
 
-// listCandidateSuburbIDs returns the filter's suburbs, or else the viewer's, or else those nearest to the viewer's campus.
-func (p profileSearch) listCandidateSuburbIDs() []int64 {
+func (p profileSearch) selectCandidateIDs() clause.Expr {
 	if len(p.filter.SuburbIDs) > 0 {
-		return p.filter.SuburbIDs
+		return selectNewestInSuburbs(p.filter.SuburbIDs)
 	}
+	return gorm.Expr("? UNION (SELECT user_id FROM roommate_profiles WHERE visible ORDER BY saved_at DESC, user_id DESC LIMIT "+
+		strconv.Itoa(newestCandidateCount)+")", selectNewestInSuburbs(p.listViewerSuburbIDs()))
+}
+
+// selectNewestInSuburbs hides suburbIDs in a subquery and has a literal limit, so that PostgreSQL reuses one plan.
+func selectNewestInSuburbs(suburbIDs []int64) clause.Expr {
+	return gorm.Expr(fmt.Sprintf(`
+		SELECT DISTINCT user_id FROM unnest((SELECT ?::integer[])) AS suburb (id), LATERAL (
+			SELECT user_id FROM roommate_suburb_entries WHERE suburb_id = suburb.id ORDER BY saved_at DESC, user_id DESC LIMIT %d
+		) newest`, candidateCountPerSuburb), pq.Int64Array(suburbIDs))
+}
+
+// listViewerSuburbIDs returns the viewer's suburbs, or else those nearest to the viewer's campus.
+func (p profileSearch) listViewerSuburbIDs() []int64 {
 	campus, hasCampus := p.viewer.findCampus()
 	if len(p.viewer.SuburbIDs) > 0 || !hasCampus {
 		return p.viewer.SuburbIDs

@@ -29,7 +29,8 @@ func selectProfiles(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
 	return db.Table("published_roommate_profiles").Where("user_id NOT IN (?)", access.SelectHiddenUserIDs(viewerID))
 }
 
-// selectMatches starts a query of the other users' profiles that pass the filter.
+// selectMatches starts a query of the other users' profiles that pass the filter, apart from SuburbIDs:
+// the caller reads those from roommate_suburb_entries.
 func (f Filter) selectMatches(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
 	query := selectProfiles(db, viewerID).Where("user_id <> ?", viewerID)
 	if f.MinBudgetWeekly > 0 {
@@ -37,9 +38,6 @@ func (f Filter) selectMatches(db *gorm.DB, viewerID uuid.UUID) *gorm.DB {
 	}
 	if f.MaxBudgetWeekly > 0 {
 		query = query.Where("budget_weekly_max <= ?", f.MaxBudgetWeekly)
-	}
-	if len(f.SuburbIDs) > 0 {
-		query = query.Where("suburb_ids && ?", pq.Int64Array(f.SuburbIDs))
 	}
 	if len(f.Languages) > 0 {
 		query = query.Where("languages && ?", pq.StringArray(f.Languages))
