@@ -64,6 +64,8 @@ func (c *connection) closeTransport() {
 
 func (s *Server) authenticateHandshake(clientSocket *socket.Socket, next func(*socket.ExtendedError)) {
 	token, _ := clientSocket.Handshake().Auth["token"].(string)
+	// The library keeps this copy of the request's headers and query, 2 KB or more, for the life of the socket.
+	*clientSocket.Handshake() = socket.Handshake{}
 	caller, err := s.authenticateToken(token)
 	if err != nil {
 		next(socket.NewExtendedError(string(s.newSocketError("handshake", err).Code), nil))

@@ -3,7 +3,6 @@ package scam
 import (
 	"embed"
 	"fmt"
-	"slices"
 	"strings"
 )
 
@@ -23,22 +22,26 @@ type term struct {
 	isPrefix      bool
 }
 
-// trieNode indexes terms by their unaccented letters, without spaces.
-type trieNode struct {
-	keys     []rune
-	children []*trieNode
-	terms    []term
+// rootNode is the trie's first node. The others are numbered in order of creation.
+const rootNode int32 = 0
+
+type trieEdge struct {
+	parent int32
+	letter rune
 }
 
+// lexicon is a trie that indexes terms by their unaccented letters, without spaces.
+// Its nodes are numbers, because the garbage collector would otherwise visit each of them in every cycle.
 type lexicon struct {
-	roots    map[rune]*trieNode
-	spelling spellingIndex
+	childNodes  map[trieEdge]int32
+	termsByNode map[int32][]term
+	spelling    spellingIndex
 }
 
 var defaultLexicon = mustLoadLexicon()
 
 func newLexicon() *lexicon {
-	return &lexicon{roots: map[rune]*trieNode{}, spelling: newSpellingIndex()}
+	return &lexicon{childNodes: map[trieEdge]int32{}, termsByNode: map[int32][]term{}, spelling: newSpellingIndex()}
 }
 
 func mustLoadLexicon() *lexicon {
@@ -113,31 +116,15 @@ func (l *lexicon) addTerm(text string, concepts concept, languageIndex int) {
 	if len(symbols) == 0 {
 		return
 	}
-	if l.roots[symbols[0].base] == nil {
-		l.roots[symbols[0].base] = &trieNode{}
-	}
-	node := l.roots[symbols[0].base]
-	accented := []rune{symbols[0].accented}
-	for _, current := range symbols[1:] {
-		node = node.ensureChild(current.base)
+	node := rootNode
+	var accented []rune
+	for _, current := range symbols {
+		edge := trieEdge{node, current.base}
+		if l.childNodes[edge] == rootNode {
+			l.childNodes[edge] = int32(len(l.childNodes) + 1)
+		}
+		node = l.childNodes[edge]
 		accented = append(accented, current.accented)
 	}
-	node.terms = append(node.terms, term{concepts, languageIndex, string(accented), wordCount - 1, isPrefix})
-}
-
-func (n *trieNode) getChild(key rune) *trieNode {
-	if index := slices.Index(n.keys, key); index >= 0 {
-		return n.children[index]
-	}
-	return nil
-}
-
-func (n *trieNode) ensureChild(key rune) *trieNode {
-	child := n.getChild(key)
-	if child == nil {
-		child = &trieNode{}
-		n.keys = append(n.keys, key)
-		n.children = append(n.children, child)
-	}
-	return child
+	l.termsByNode[node] = append(l.termsByNode[node], term{concepts, languageIndex, string(accented), wordCount - 1, isPrefix})
 }

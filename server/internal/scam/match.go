@@ -38,9 +38,9 @@ func (l *lexicon) findMatches(symbols []symbol) []match {
 		if number, isFound := matchNumber(symbols, start); isFound {
 			matches = append(matches, number)
 		}
-		node := l.roots[first.base]
-		for end := start + 1; node != nil; end++ {
-			for _, candidate := range node.terms {
+		node, isFound := l.childNodes[trieEdge{rootNode, first.base}]
+		for end := start + 1; isFound; end++ {
+			for _, candidate := range l.termsByNode[node] {
 				if acceptsTerm(candidate, symbols, start, end) {
 					matches = append(matches, match{concepts: candidate.concepts, start: start, end: end, languageIndex: candidate.languageIndex})
 				}
@@ -48,7 +48,7 @@ func (l *lexicon) findMatches(symbols []symbol) []match {
 			if end == len(symbols) || symbols[end].sentence != first.sentence {
 				break
 			}
-			node = node.getChild(symbols[end].base)
+			node, isFound = l.childNodes[trieEdge{node, symbols[end].base}]
 		}
 	}
 	return removeHiddenMatches(mergeMatches(removeOtherLanguages(matches, symbols)))
