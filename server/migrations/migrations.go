@@ -7,6 +7,7 @@ import (
 	"database/sql"
 	"embed"
 	"fmt"
+	"math"
 
 	"github.com/pressly/goose/v3"
 	"github.com/pressly/goose/v3/lock"
@@ -21,6 +22,11 @@ var Files embed.FS
 
 // Apply runs the pending migrations. An advisory lock lets several instances call it together.
 func Apply(ctx context.Context, pool *sql.DB) error {
+	return ApplyUpTo(ctx, pool, math.MaxInt64)
+}
+
+// ApplyUpTo is Apply for the migrations up to and including version.
+func ApplyUpTo(ctx context.Context, pool *sql.DB, version int64) error {
 	locker, err := lock.NewPostgresSessionLocker(lock.WithLockTimeout(1, 600))
 	if err != nil {
 		return fmt.Errorf("create migration lock: %w", err)
@@ -36,7 +42,7 @@ func Apply(ctx context.Context, pool *sql.DB) error {
 	if err != nil {
 		return fmt.Errorf("load migrations: %w", err)
 	}
-	if _, err := provider.Up(ctx); err != nil {
+	if _, err := provider.UpTo(ctx, version); err != nil {
 		return fmt.Errorf("apply migrations: %w", err)
 	}
 	return nil

@@ -7,6 +7,7 @@ import (
 
 	"github.com/google/uuid"
 	"github.com/stretchr/testify/assert"
+	"github.com/stretchr/testify/require"
 	"gorm.io/gorm"
 
 	"verandah/server/api"
@@ -222,4 +223,17 @@ func TestChangeThatIsNotSearchableKeepsTheSearchEntries(t *testing.T) {
 
 	server.AssertSearchEntriesMatchSource()
 	assert.Zero(t, server.CountRows("search_entries", "xmin = (SELECT xmin FROM listings)"))
+}
+
+func TestEachRoomTypeAndHouseholdGenderOfTheContractHasFilterGroups(t *testing.T) {
+	server := testserver.New(t)
+	document, err := api.LoadDocument()
+	require.NoError(t, err)
+
+	for column, schemaName := range map[string]string{"room_type": "RoomType", "household_gender": "HouseholdGender"} {
+		var actual []string
+		require.NoError(t, server.DB.Table("filter_groups").Distinct().Pluck(column, &actual).Error)
+
+		assert.ElementsMatch(t, document.Components.Schemas[schemaName].Value.Enum, actual, column)
+	}
 }
