@@ -6,8 +6,10 @@ import (
 	"github.com/google/uuid"
 	"github.com/lib/pq"
 	"gorm.io/gorm"
+	"gorm.io/gorm/clause"
 
 	"verandah/server/internal/access"
+	"verandah/server/internal/database"
 	"verandah/server/internal/model"
 )
 
@@ -29,7 +31,7 @@ func loadThreadDetails(db *gorm.DB, viewerID uuid.UUID, threads []*Thread) error
 	err := db.Raw(`
 		SELECT members.thread_id, users.* FROM thread_members members JOIN users ON users.id = members.user_id
 		WHERE members.thread_id = ANY (?) AND users.id <> ? AND users.id NOT IN (?)
-		ORDER BY users.display_name, users.id`, pq.Array(threadIDs), viewerID, access.SelectHiddenUserIDs(viewerID)).Scan(&members).Error
+		ORDER BY users.display_name, users.id`, bindIDs(threadIDs), viewerID, access.SelectHiddenUserIDs(viewerID)).Scan(&members).Error
 	if err != nil {
 		return fmt.Errorf("read thread members: %w", err)
 	}
@@ -40,7 +42,7 @@ func loadThreadDetails(db *gorm.DB, viewerID uuid.UUID, threads []*Thread) error
 
 	var lastMessages []*Message
 	lastMessageQuery := selectMessages(db).Where("viewer_id = ? AND thread_id = thread.id", viewerID).Order("sequence DESC")
-	err = db.Raw("SELECT last_message.* FROM unnest(?::uuid[]) thread (id), LATERAL (? LIMIT 1) last_message", pq.Array(threadIDs), lastMessageQuery).
+	err = db.Raw("SELECT last_message.* FROM unnest(?) thread (id), LATERAL (? LIMIT 1) last_message", bindIDs(threadIDs), lastMessageQuery).
 		Scan(&lastMessages).Error
 	if err != nil {
 		return fmt.Errorf("read last messages: %w", err)
@@ -76,7 +78,7 @@ func loadListings(db *gorm.DB, viewerID uuid.UUID, references []listingReference
 
 	var listings []*model.Listing
 	err := db.Select("id", "title", "suburb", "state", "rent_weekly", "photos", "status").
-		Where("id = ANY (?)", pq.Array(listingIDs)).Where(access.CanSeeListing(viewerID)).Find(&listings).Error
+		Where("id = ANY (?)", bindIDs(listingIDs)).Where(access.CanSeeListing(viewerID)).Find(&listings).Error
 	if err != nil {
 		return fmt.Errorf("read listings of threads and messages: %w", err)
 	}
@@ -90,4 +92,8 @@ func loadListings(db *gorm.DB, viewerID uuid.UUID, references []listingReference
 		}
 	}
 	return nil
+}
+
+func bindIDs(ids []uuid.UUID) clause.Expr {
+	return database.HideFromPlanner(pq.Array(ids), "uuid[]")
 }

@@ -7,6 +7,7 @@ import (
 	"gorm.io/gorm"
 
 	"verandah/server/internal/apperror"
+	"verandah/server/internal/database"
 	"verandah/server/internal/geography"
 	"verandah/server/internal/model"
 )
@@ -45,11 +46,8 @@ func getOptional[Value any](pointer *Value) any {
 }
 
 // applyFilter restricts a query on `search_entries entry` to filter.
-//
-// Each value is in a subquery, which hides it from the planner, so that PostgreSQL reuses one plan for all values.
-// Planning a search takes about as long as running it.
 func applyFilter(query *gorm.DB, filter model.SearchFilter) *gorm.DB {
-	return applyRules(query.Where("entry.campus_id = (SELECT ?::uuid)", filter.CampusID), filterRules, filter)
+	return applyRules(query.Where("entry.campus_id = ?", database.HideFromPlanner(filter.CampusID, "uuid")), filterRules, filter)
 }
 
 // selectFilterGroupIDs is a subquery of the filter groups that can hold a match of filter.
@@ -60,7 +58,7 @@ func selectFilterGroupIDs(db *gorm.DB, filter model.SearchFilter) *gorm.DB {
 func applyRules(query *gorm.DB, rules []filterRule, filter model.SearchFilter) *gorm.DB {
 	for _, rule := range rules {
 		if value := rule.getValue(filter); value != nil {
-			query = query.Where(strings.Replace(rule.condition, "@value", "(SELECT ?::"+rule.valueType+")", 1), value)
+			query = query.Where(strings.Replace(rule.condition, "@value", "?", 1), database.HideFromPlanner(value, rule.valueType))
 		}
 	}
 	return query

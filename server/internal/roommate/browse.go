@@ -107,7 +107,7 @@ func (p profileSearch) listRemainder(limit int) ([]Roommate, error) {
 	query := p.filter.selectMatches(p.db, p.viewer.UserID).Where(isRemaining).Order("saved_at DESC, user_id DESC")
 	if len(p.filter.SuburbIDs) > 0 {
 		entries := gorm.Expr(`SELECT DISTINCT saved_at, user_id FROM roommate_suburb_entries
-			WHERE suburb_id = ANY ((SELECT ?::integer[])::integer[]) AND ? ORDER BY saved_at DESC, user_id DESC`, pq.Int64Array(p.filter.SuburbIDs), isRemaining)
+			WHERE suburb_id = ANY (?) AND ? ORDER BY saved_at DESC, user_id DESC`, bindSuburbIDs(p.filter.SuburbIDs), isRemaining)
 		query = p.selectMatchesAmong(entries).Order("entry.saved_at DESC, entry.user_id DESC")
 	}
 
@@ -140,12 +140,16 @@ func (p profileSearch) selectCandidateIDs() clause.Expr {
 		strconv.Itoa(newestCandidateCount)+")", selectNewestInSuburbs(p.listViewerSuburbIDs()))
 }
 
-// selectNewestInSuburbs hides suburbIDs in a subquery and has a literal limit, so that PostgreSQL reuses one plan.
+// selectNewestInSuburbs has a literal limit, so that PostgreSQL reuses one plan.
 func selectNewestInSuburbs(suburbIDs []int64) clause.Expr {
 	return gorm.Expr(fmt.Sprintf(`
-		SELECT DISTINCT user_id FROM unnest((SELECT ?::integer[])) AS suburb (id), LATERAL (
+		SELECT DISTINCT user_id FROM unnest(?) AS suburb (id), LATERAL (
 			SELECT user_id FROM roommate_suburb_entries WHERE suburb_id = suburb.id ORDER BY saved_at DESC, user_id DESC LIMIT %d
-		) newest`, candidateCountPerSuburb), pq.Int64Array(suburbIDs))
+		) newest`, candidateCountPerSuburb), bindSuburbIDs(suburbIDs))
+}
+
+func bindSuburbIDs(suburbIDs []int64) clause.Expr {
+	return database.HideFromPlanner(pq.Int64Array(suburbIDs), "integer[]")
 }
 
 // listViewerSuburbIDs returns the viewer's suburbs, or else those nearest to the viewer's campus.
