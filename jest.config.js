@@ -17,13 +17,15 @@ function createProject(platform) {
     roots: ['<rootDir>/src', '<rootDir>/test'],
     testMatch: ['**/*.test.ts?(x)'],
     resolver: 'react-native-worklets/jest/resolver',
-    setupFiles: ['<rootDir>/test/mock-native-modules.ts'],
+    setupFiles: ['<rootDir>/test/limit-stack-traces.ts', '<rootDir>/test/mock-native-modules.ts'],
     setupFilesAfterEnv: ['<rootDir>/test/reset-state.ts'],
     clearMocks: true,
     transformIgnorePatterns: [
       `/node_modules/(?!${UNTRANSPILED_PACKAGES.join('|')})`,
       '/node_modules/react-native-reanimated/plugin/',
       '/node_modules/@react-native/babel-preset/',
+      // React's prebuilt renderer is plain JavaScript, and the slowest file to transform.
+      '/node_modules/react-native/Libraries/Renderer/implementations/',
     ],
     moduleNameMapper: {
       '\\.svg$': '<rootDir>/test/mocks/svg.ts',
