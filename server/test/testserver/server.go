@@ -14,7 +14,6 @@ import (
 	"gorm.io/gorm"
 
 	"verandah/server/dev/fake"
-	"verandah/server/dev/localdb"
 	"verandah/server/internal/app"
 	"verandah/server/internal/commute"
 	"verandah/server/internal/database"
@@ -52,11 +51,10 @@ type Option func(*app.Dependencies)
 // New starts a server and marks the test as parallel.
 func New(t *testing.T, options ...Option) *Server {
 	t.Helper()
+	databases.registerTest(t)
 	t.Parallel()
 
-	testDatabase, err := localdb.CreateTemporary(t.Context())
-	require.NoError(t, err)
-	t.Cleanup(func() { require.NoError(t, testDatabase.Drop(context.Background())) })
+	databaseURL := databases.acquireDatabase(t)
 	router, err := loadRouter()
 	require.NoError(t, err)
 
@@ -75,7 +73,7 @@ func New(t *testing.T, options ...Option) *Server {
 		}
 	})
 	server.Dependencies = app.Dependencies{
-		DatabaseURL: testDatabase.URL,
+		DatabaseURL: databaseURL,
 		Bucket:      memblob.OpenBucket(nil),
 		Clock:       server.Clock,
 		Logger:      slog.New(slog.NewTextHandler(server.Logs, nil)),
