@@ -1,13 +1,17 @@
 import { defineConfig } from '@playwright/test';
+import { availableParallelism } from 'node:os';
 
 import { findChromium } from './e2e/support/chromium';
 import { LIBRETRANSLATE_URL } from './e2e/support/libretranslate';
-import { API_PORT, API_URL, PREVIEW_PORT, PREVIEW_URL } from './e2e/support/servers';
+import { API_PORT, API_URL, PREVIEW_URL } from './e2e/support/servers';
 
 // Both the preview and the tests' API client read the app's own setting.
 process.env.EXPO_PUBLIC_API_URL = API_URL;
 
-// The first start compiles the Go server.
+// `--dev` keeps React's warnings. Metro's default on two cores is one worker.
+const EXPORT_PREVIEW_COMMAND = `npx expo export --platform web --dev --no-minify --max-workers ${availableParallelism()} dev/preview`;
+
+// The first start compiles the Go server and the preview.
 const SERVER_START_TIMEOUT_MS = 480_000;
 const reuseExistingServer = Boolean(process.env.E2E_REUSE_SERVERS);
 
@@ -53,7 +57,7 @@ export default defineConfig({
     },
     {
       name: 'preview',
-      command: `npx expo start dev/preview --port ${PREVIEW_PORT}`,
+      command: `${EXPORT_PREVIEW_COMMAND} && npx tsx e2e/support/preview-server.ts`,
       env: { EXPO_OFFLINE: '1', EXPO_NO_TELEMETRY: '1', EXPO_UNSTABLE_HEADLESS: '1' },
       url: PREVIEW_URL,
       timeout: SERVER_START_TIMEOUT_MS,
