@@ -1,8 +1,9 @@
 // Serves the exported preview. Metro would serialise and compress the bundle again for each page.
-import { createHash } from 'node:crypto';
 import { readdirSync, readFileSync } from 'node:fs';
 import { createServer } from 'node:http';
 import path from 'node:path';
+
+import { WebSocketServer } from 'ws';
 
 import { PREVIEW_PORT, PREVIEW_URL } from './servers';
 
@@ -15,9 +16,6 @@ const CONTENT_TYPES: Record<string, string> = {
   '.png': 'image/png',
   '.ttf': 'font/ttf',
 };
-
-// RFC 6455 defines this constant.
-const WEBSOCKET_GUID = '258EAFA5-E914-47DA-95CA-C5AB0DC85B11';
 
 const exportedPaths = new Set(
   readdirSync(EXPORT_DIRECTORY, { recursive: true, encoding: 'utf8' })
@@ -41,16 +39,6 @@ const server = createServer((request, response) => {
 });
 
 // A development build opens Metro's reload sockets, and logs an error if they are refused.
-server.on('upgrade', (request, socket) => {
-  const acceptKey = createHash('sha1')
-    .update(request.headers['sec-websocket-key'] + WEBSOCKET_GUID)
-    .digest('base64');
-  socket.on('error', () => socket.destroy());
-  socket.write(
-    'HTTP/1.1 101 Switching Protocols\r\nConnection: Upgrade\r\nUpgrade: websocket\r\n' +
-      `Sec-WebSocket-Accept: ${acceptKey}\r\n\r\n`,
-  );
-  socket.on('end', () => socket.end()).resume();
-});
+new WebSocketServer({ server });
 
 server.listen(PREVIEW_PORT, 'localhost');
