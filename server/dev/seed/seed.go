@@ -35,6 +35,7 @@ func SeedOnce(ctx context.Context, db *gorm.DB, application *app.App) error {
 	for index, runStep := range []func(context.Context) error{
 		s.seedUsers,
 		s.seedListings,
+		s.seedListingViews,
 		s.seedListingThreads,
 		s.seedIDSubmissions,
 		s.seedInspections,
