@@ -1,5 +1,4 @@
 import { registerRootComponent } from 'expo';
-import { TextInput } from 'react-native';
 
 import { AppRoot } from '@/app-root';
 
@@ -14,9 +13,6 @@ const INPUT_STYLES = 'input, textarea { outline: none; }';
 const TEXT_STYLES = '[dir] { text-wrap-style: pretty; }';
 
 suppressDragClicks();
-
-// BottomSheetTextInput calls this on blur, and react-native-web has only its former name.
-Object.assign(TextInput.State, { currentlyFocusedInput: TextInput.State.currentlyFocusedField });
 
 function Preview() {
   return (

@@ -1,3 +1,5 @@
+import { TextInput } from 'react-native';
+
 import type { Adapters } from '@/adapters/adapters';
 import { showSnackbar } from '@/stores/snackbar-store';
 
@@ -12,6 +14,7 @@ export const previewAdapters: Adapters = {
   DatePicker: PreviewDatePicker,
   LottieView: ({ stillFrame }) => stillFrame,
   Map: PreviewMap,
+  SheetTextInput: TextInput,
   camera: createPreviewPermission('camera'),
   notifications: previewNotifications,
 

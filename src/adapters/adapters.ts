@@ -8,6 +8,7 @@ import type { MapProps } from '@/adapters/map';
 import type { NetworkAdapter } from '@/adapters/network';
 import type { NotificationsAdapter } from '@/adapters/notifications';
 import type { SecureStoreAdapter } from '@/adapters/secure-store';
+import type { SheetTextInputProps } from '@/adapters/sheet-text-input';
 import type { UploadFile } from '@/adapters/upload-part';
 
 /** The modules that exist only on a phone. An entry point passes them to `AppRoot`. */
@@ -16,6 +17,7 @@ export type Adapters = {
   DatePicker: ComponentType<DatePickerProps>;
   LottieView: ComponentType<LottieViewProps>;
   Map: ComponentType<MapProps>;
+  SheetTextInput: ComponentType<SheetTextInputProps>;
   camera: CameraAdapter;
   network: NetworkAdapter;
   notifications: NotificationsAdapter;

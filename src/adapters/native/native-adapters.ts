@@ -1,3 +1,4 @@
+import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { Linking } from 'react-native';
 
 import type { Adapters } from '@/adapters/adapters';
@@ -16,6 +17,7 @@ export const nativeAdapters: Adapters = {
   DatePicker: NativeDatePicker,
   LottieView: NativeLottieView,
   Map: NativeMap,
+  SheetTextInput: BottomSheetTextInput,
   camera: nativeCamera,
   network: nativeNetwork,
   notifications: nativeNotifications,

@@ -1,7 +1,7 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { use, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
+import { useAdapters } from '@/adapters/adapters-context';
 import { colors, fontFamilies, sizes, spacing, typography } from '@/constants/theme';
 
 import { Field, fieldBoxStyles, type FieldProps } from './field';
@@ -42,8 +42,8 @@ export function TextField({
 }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
   const inputRef = useRef<TextFieldHandle>(null);
-  // A sheet moves above the keyboard only for its own input component.
-  const Input = use(IsInSheetContext) ? BottomSheetTextInput : TextInput;
+  const { SheetTextInput } = useAdapters();
+  const Input = use(IsInSheetContext) ? SheetTextInput : TextInput;
 
   useImperativeHandle(ref, () => ({
     focus: () => inputRef.current?.focus(),
