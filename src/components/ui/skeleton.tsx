@@ -1,4 +1,4 @@
-import { useEffect, type ReactNode } from 'react';
+import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import {
   StyleSheet,
@@ -7,19 +7,20 @@ import {
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
-import Animated, {
-  useAnimatedStyle,
-  useSharedValue,
-  withRepeat,
-  withTiming,
-} from 'react-native-reanimated';
+import Animated, { useReducedMotion, type CSSAnimationProperties } from 'react-native-reanimated';
 
 import { colors, motion, radii, sizes, spacing } from '@/constants/theme';
 
 import { Card } from './card';
 import { Column, Row } from './stack';
 
-const MIN_PULSE_OPACITY = 0.55;
+const PULSE_ANIMATION = {
+  animationName: { to: { opacity: 0.55 } },
+  animationDuration: motion.pulseDurationMs,
+  animationDirection: 'alternate',
+  animationIterationCount: 'infinite',
+  animationTimingFunction: 'ease-in-out',
+} satisfies CSSAnimationProperties;
 
 /** Pulses its blocks and announces the loading state once. */
 export function SkeletonGroup({
@@ -30,21 +31,14 @@ export function SkeletonGroup({
   style?: StyleProp<ViewStyle>;
 }) {
   const { t } = useTranslation('ui');
-  const opacity = useSharedValue(1);
-  const pulseStyle = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-
-  useEffect(() => {
-    opacity.set(
-      withRepeat(withTiming(MIN_PULSE_OPACITY, { duration: motion.pulseDurationMs }), -1, true),
-    );
-  }, [opacity]);
+  const isMotionReduced = useReducedMotion();
 
   return (
     <Animated.View
       accessible
       role="progressbar"
       aria-label={t('loading')}
-      style={[styles.group, style, pulseStyle]}
+      style={[styles.group, style, !isMotionReduced && PULSE_ANIMATION]}
     >
       {children}
     </Animated.View>
@@ -92,7 +86,21 @@ function SkeletonField() {
   );
 }
 
-const SKELETON_ITEMS = { row: SkeletonRow, card: SkeletonCard, field: SkeletonField };
+function SkeletonOption() {
+  return (
+    <Column gap="sm">
+      <SkeletonBlock width="45%" height={16} />
+      <SkeletonBlock width="70%" />
+    </Column>
+  );
+}
+
+const SKELETON_ITEMS = {
+  row: SkeletonRow,
+  card: SkeletonCard,
+  field: SkeletonField,
+  option: SkeletonOption,
+};
 
 type SkeletonListProps = {
   variant?: keyof typeof SKELETON_ITEMS;
