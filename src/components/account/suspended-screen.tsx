@@ -19,7 +19,7 @@ export function SuspendedScreen() {
       <ScrollBody onRefresh={userQuery.refetch}>
         <EmptyState
           layout="compact"
-          illustration="server-error"
+          illustration="account-suspended"
           title={t('suspended.title')}
           message={t('suspended.message')}
         />

@@ -1,5 +1,6 @@
 import { View } from 'react-native';
 
+import AccountSuspended from '@/assets/illustrations/account-suspended.svg';
 import EmptyChat from '@/assets/illustrations/empty-chat.svg';
 import EmptyInspections from '@/assets/illustrations/empty-inspections.svg';
 import EmptyListings from '@/assets/illustrations/empty-listings.svg';
@@ -14,6 +15,7 @@ import SmsCode from '@/assets/illustrations/sms-code.svg';
 import Success from '@/assets/illustrations/success.svg';
 
 export const ILLUSTRATIONS = {
+  'account-suspended': AccountSuspended,
   'empty-chat': EmptyChat,
   'empty-inspections': EmptyInspections,
   'empty-listings': EmptyListings,
