@@ -163,7 +163,7 @@ function SizedMap({
             aria-label={marker.accessibilityLabel}
             onPress={() => props.onPriceMarkerPress?.(marker.id)}
           >
-            <PriceMarkerView label={marker.label} variant={marker.variant} />
+            <PriceMarkerView marker={marker} />
           </Touchable>
         </div>
       ))}

@@ -10,7 +10,7 @@ import type { MapPriceMarker } from './map';
 
 export const PRICE_MARKER_Z_INDEXES = { dot: 1, label: 2, selected: 3 };
 
-export function PriceMarkerView({ label, variant }: Pick<MapPriceMarker, 'label' | 'variant'>) {
+export function PriceMarkerView({ marker: { label, badge, variant } }: { marker: MapPriceMarker }) {
   if (variant === 'dot') {
     return (
       <View style={styles.dotTarget}>
@@ -32,6 +32,13 @@ export function PriceMarkerView({ label, variant }: Pick<MapPriceMarker, 'label'
           {label}
         </Text>
       </View>
+      {badge ? (
+        <View style={styles.badge}>
+          <Text variant="caption" weight="bold" color="gray800" allowFontScaling={false}>
+            {badge}
+          </Text>
+        </View>
+      ) : null}
     </View>
   );
 }
@@ -80,6 +87,18 @@ const styles = StyleSheet.create({
     boxShadow: shadows.floating,
   },
   selectedPrice: { paddingHorizontal: 14, backgroundColor: colors.gray800 },
+  badge: {
+    position: 'absolute',
+    top: 0,
+    right: 0,
+    alignItems: 'center',
+    minWidth: 18,
+    paddingHorizontal: spacing.xs,
+    borderRadius: radii.pill,
+    borderWidth: 1,
+    borderColor: colors.white,
+    backgroundColor: colors.lime300,
+  },
   dotTarget: {
     width: sizes.touchTarget,
     height: sizes.touchTarget,

@@ -15,6 +15,8 @@ export type MapPriceMarker = {
   id: string;
   coordinates: Coordinates;
   label: string;
+  /** The count of a marker that stands for several listings. */
+  badge?: string;
   accessibilityLabel: string;
   /** A dot replaces a label that would overlap another. */
   variant: 'dot' | 'label' | 'selected';

@@ -152,7 +152,7 @@ export function NativeMap({
         )}
         {priceMarkers.map((marker) => (
           <ViewMarker
-            key={`${marker.id}:${marker.label}:${marker.variant}`}
+            key={`${marker.id}:${marker.label}:${marker.badge}:${marker.variant}`}
             isMapReady={isReady}
             coordinate={toLatLng(marker.coordinates)}
             anchor={CENTER_ANCHOR}
@@ -161,7 +161,7 @@ export function NativeMap({
             stopPropagation
             onPress={() => onPriceMarkerPress?.(marker.id)}
           >
-            <PriceMarkerView label={marker.label} variant={marker.variant} />
+            <PriceMarkerView marker={marker} />
           </ViewMarker>
         ))}
         {pin && (

@@ -6,10 +6,11 @@ import { flushUpdates } from '@/test/render-screen';
 import { pressByRole, renderSearch } from '@/test/render-search';
 
 const LISTING = createListingSummary();
+const COLOCATED_LISTING = createListingSummary({ id: 'colocated-listing', rentWeekly: 410 });
 
-async function renderMap() {
+async function renderMap(listings = [LISTING]) {
   const requestSpy = mockApi('GET /listings', ({ query }) =>
-    createListingPage(query.bounds ? [] : [LISTING]),
+    createListingPage(query.bounds ? [] : listings),
   );
   await renderSearch();
   await pressByRole('tab', 'Map');
@@ -44,6 +45,21 @@ test('a selected marker shows its 500 m circle and its card', async () => {
     radiusMeters: 500,
   });
   expect(screen.getByRole('link', { name: /Kingsford/ })).toBeOnTheScreen();
+});
+
+test('listings at one location share a marker that counts them', async () => {
+  await renderMap([LISTING, COLOCATED_LISTING]);
+
+  expect(screen.getByTestId('map').props.priceMarkers).toMatchObject([{ badge: '2' }]);
+});
+
+test('a second press on a shared marker selects its next listing', async () => {
+  await renderMap([LISTING, COLOCATED_LISTING]);
+
+  fireEvent(screen.getByTestId('map'), 'priceMarkerPress', LISTING.id);
+  fireEvent(screen.getByTestId('map'), 'priceMarkerPress', LISTING.id);
+
+  expect(screen.getByRole('link', { name: /\$410/ })).toBeOnTheScreen();
 });
 
 test('moving the map searches the visible bounds', async () => {

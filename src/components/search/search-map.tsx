@@ -4,7 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, useWindowDimensions, View } from 'react-native';
 
 import { useAdapters } from '@/adapters/adapters-context';
-import type { MapCamera, MapPriceMarker } from '@/adapters/map';
+import type { MapCamera } from '@/adapters/map';
 import { IconButton } from '@/components/ui/icon-button';
 import { Spinner } from '@/components/ui/spinner';
 import { Tag } from '@/components/ui/tag';
@@ -12,14 +12,14 @@ import { APPROXIMATE_AREA_RADIUS_METERS } from '@/constants/listing-options';
 import { shadows, spacing } from '@/constants/theme';
 import { useMapListings } from '@/queries/use-listing-search';
 import { getBoundsAround, getWidthMeters, type Bounds } from '@/utils/geometry';
-import { formatMoney } from '@/utils/money';
 import { toSearchParameters, type SearchParameters } from '@/utils/search-filters';
 
 import { formatListingCount } from './format-listing-count';
 import { getInitialCamera, NEIGHBORHOOD_SPAN_METERS } from './map-camera';
 import { MAP_CARD_HEIGHT, MapListingCard } from './map-listing-card';
-import { findOverlappingIds } from './marker-overlap';
+import { groupMarkers } from './marker-overlap';
 import { NoResults } from './no-results';
+import { createPriceMarker, getNextListingId } from './price-markers';
 import { SearchError } from './search-error';
 import type { SearchProps } from './search-props';
 import { useDeviceLocation } from './use-device-location';
@@ -56,15 +56,7 @@ export function SearchMap({ onViewChange, ...searchProps }: SearchMapProps) {
   const selectedListing = listings.find((listing) => listing.id === selectedId);
   const camera =
     locatedCamera ?? getInitialCamera(criteria.suburb ?? campus, areaQuery.data?.items ?? []);
-  const overlappingIds = findOverlappingIds(
-    listings,
-    (zoomedSpanMeters ?? camera.spanMeters) / width,
-  );
-
-  function getMarkerVariant(id: string): MapPriceMarker['variant'] {
-    if (id === selectedId) return 'selected';
-    return overlappingIds.has(id) ? 'dot' : 'label';
-  }
+  const markerGroups = groupMarkers(listings, (zoomedSpanMeters ?? camera.spanMeters) / width);
 
   function handleBoundsChange(visibleBounds: Bounds) {
     setBounds(visibleBounds);
@@ -100,14 +92,10 @@ export function SearchMap({ onViewChange, ...searchProps }: SearchMapProps) {
             radiusMeters: APPROXIMATE_AREA_RADIUS_METERS,
           }
         }
-        priceMarkers={listings.map((listing) => ({
-          id: listing.id,
-          coordinates: listing.approximateLocation,
-          label: formatMoney(listing.rentWeekly),
-          accessibilityLabel: `${formatMoney(listing.rentWeekly)}, ${listing.suburb}`,
-          variant: getMarkerVariant(listing.id),
-        }))}
-        onPriceMarkerPress={setSelectedId}
+        priceMarkers={markerGroups.map((group) => createPriceMarker(t, group, selectedId))}
+        onPriceMarkerPress={(markerId) =>
+          setSelectedId(getNextListingId(markerGroups, markerId, selectedId))
+        }
         onPress={() => setSelectedId(null)}
         onBoundsChange={handleBoundsChange}
         bottomInset={selectedListing ? MAP_CARD_HEIGHT + spacing.lg : 0}
