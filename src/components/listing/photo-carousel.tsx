@@ -18,14 +18,16 @@ type PhotoCarouselProps = {
   variant: 'card' | 'full';
   contentFit?: 'cover' | 'contain';
   initialIndex?: number;
+  isSwipeEnabled?: boolean;
   onIndexChange: (index: number) => void;
   style: StyleProp<ViewStyle>;
   ref?: Ref<CarouselRef>;
 };
 
-/** Leaves vertical drags to the surrounding scroll view. */
+/** Leaves vertical drags to the surrounding scroll view, and pinches to a zoom view. */
 function configurePanGesture(gesture: CarouselPanGesture) {
   gesture
+    .maxPointers(1)
     .activeOffsetX([-SWIPE_THRESHOLD, SWIPE_THRESHOLD])
     .failOffsetY([-SWIPE_THRESHOLD, SWIPE_THRESHOLD]);
 }
@@ -35,6 +37,7 @@ export function PhotoCarousel({
   variant,
   contentFit = 'cover',
   initialIndex,
+  isSwipeEnabled = true,
   onIndexChange,
   style,
   ref,
@@ -45,6 +48,7 @@ export function PhotoCarousel({
       data={photoKeys}
       defaultIndex={initialIndex}
       loop={false}
+      scrollEnabled={isSwipeEnabled}
       overscrollEnabled={false}
       renderWindowSize={RENDERED_PHOTO_COUNT}
       onConfigurePanGesture={configurePanGesture}
@@ -56,6 +60,8 @@ export function PhotoCarousel({
           placeholder={variant === 'full' ? getMediaSource(photoKey, 'card') : undefined}
           contentFit={contentFit}
           placeholderContentFit={contentFit}
+          // A photo that is decoded at the screen's size blurs when zoomed.
+          allowDownscaling={contentFit === 'cover'}
           transition={motion.fastDurationMs}
           accessibilityLabel=""
           style={styles.photo}

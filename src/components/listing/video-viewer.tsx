@@ -6,12 +6,11 @@ import { useTranslation } from 'react-i18next';
 import { StyleSheet, View } from 'react-native';
 
 import { Button } from '@/components/ui/button';
+import { MediaModal } from '@/components/ui/media-modal';
 import { Spinner } from '@/components/ui/spinner';
 import { Text } from '@/components/ui/text';
 import { spacing } from '@/constants/theme';
 import { getMediaSource } from '@/utils/media-source';
-
-import { MediaModal } from './media-modal';
 
 function VideoPlayer({ videoKey, onRetry }: { videoKey: string; onRetry: () => void }) {
   const { t } = useTranslation(['listing', 'ui']);

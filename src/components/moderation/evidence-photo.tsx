@@ -4,12 +4,12 @@ import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { StyleSheet, type StyleProp, type ViewStyle } from 'react-native';
 
-import { MediaModal } from '@/components/listing/media-modal';
-import { ZoomView } from '@/components/moderation/zoom-view';
 import { Icon } from '@/components/ui/icon';
+import { MediaModal } from '@/components/ui/media-modal';
 import { Column } from '@/components/ui/stack';
 import { Text } from '@/components/ui/text';
 import { Touchable } from '@/components/ui/touchable';
+import { ZoomView } from '@/components/ui/zoom-view';
 import { colors, radii, spacing } from '@/constants/theme';
 import { useDisclosure } from '@/hooks/use-disclosure';
 import { usePrivateMediaSource } from '@/hooks/use-private-media-source';

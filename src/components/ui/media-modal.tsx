@@ -6,10 +6,11 @@ import { Modal, StyleSheet } from 'react-native';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
-import { IconButton } from '@/components/ui/icon-button';
-import { Row } from '@/components/ui/stack';
-import { Text } from '@/components/ui/text';
 import { colors, spacing } from '@/constants/theme';
+
+import { IconButton } from './icon-button';
+import { Row } from './stack';
+import { Text } from './text';
 
 type MediaModalProps = { title: string; onClose: () => void; children: ReactNode };
 
