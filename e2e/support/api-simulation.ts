@@ -2,6 +2,7 @@ import type { Page, Route } from '@playwright/test';
 
 import type { Problem } from '@/api/generated';
 
+import { allowConsoleMessage } from './console-problems';
 import { API_URL } from './servers';
 
 export type SimulatedState = 'loading' | 'error' | 'offline' | 'empty';
@@ -27,7 +28,16 @@ export function matchApiPath(apiPath: string): RegExp {
   return new RegExp(`^${API_URL}${apiPath.replace(/{\w+}/g, '[^/?]+')}(\\?|$)`);
 }
 
+/** Chromium logs an error for each response with a 4xx or 5xx status, even one that the app handles. */
+export function allowErrorResponse(page: Page, apiPath: string, status: number): void {
+  allowConsoleMessage(page, {
+    text: new RegExp(`^Failed to load resource: .* status of ${status} `),
+    url: matchApiPath(apiPath),
+  });
+}
+
 export async function simulateApiState(page: Page, apiPath: string, state: SimulatedState) {
+  if (state === 'error') allowErrorResponse(page, apiPath, SERVER_PROBLEM.status);
   await page.route(matchApiPath(apiPath), STATE_HANDLERS[state]);
 }
 

@@ -1,22 +1,34 @@
-import type { BrowserContext } from '@playwright/test';
+import type { BrowserContext, ConsoleMessage, Page } from '@playwright/test';
 
-const EXPECTED_MESSAGES = [
-  // Chromium logs each refused or simulated-to-fail request. A 500 is never expected.
-  /^Failed to load resource: .*(status of (4\d\d|503)|ERR_INTERNET_DISCONNECTED)/,
-  /^WebSocket connection to .*ERR_INTERNET_DISCONNECTED/,
-  /^\[Reanimated\] Reduced motion setting is enabled/,
-  // The bottom sheet's browser build logs this when a list inside it unmounts.
-  /^could not find scrollable ref!/,
-];
+type ExpectedMessage = { text: RegExp; url?: RegExp };
 
-/** Appends each console error, console warning and uncaught exception to `problems`. */
+/** Only a test can disconnect the browser from servers on the loopback interface. */
+const OFFLINE_REQUEST: ExpectedMessage = {
+  text: /^(Failed to load resource|WebSocket connection to .* failed).*ERR_INTERNET_DISCONNECTED$/,
+};
+
+const expectedMessagesByContext = new WeakMap<BrowserContext, ExpectedMessage[]>();
+
+/** Allows a console message that the test provokes, on this page's device only. */
+export function allowConsoleMessage(page: Page, expected: ExpectedMessage): void {
+  expectedMessagesByContext.get(page.context())?.push(expected);
+}
+
+function matchesMessage({ text, url }: ExpectedMessage, message: ConsoleMessage): boolean {
+  return text.test(message.text()) && (!url || url.test(message.location().url));
+}
+
+/** Appends each uncaught exception and unexpected console error or warning to `problems`. */
 export function recordConsoleProblems(context: BrowserContext, problems: string[]): void {
+  const expectedMessages = [OFFLINE_REQUEST];
+  expectedMessagesByContext.set(context, expectedMessages);
+
   context.on('weberror', (webError) =>
     problems.push(webError.error().stack ?? webError.error().message),
   );
   context.on('console', (message) => {
     if (message.type() !== 'error' && message.type() !== 'warning') return;
-    const text = message.text();
-    if (!EXPECTED_MESSAGES.some((pattern) => pattern.test(text))) problems.push(text);
+    if (expectedMessages.some((expected) => matchesMessage(expected, message))) return;
+    problems.push(`${message.text()} (${message.location().url})`);
   });
 }
