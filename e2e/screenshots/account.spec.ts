@@ -1,7 +1,7 @@
 import { overrideApiFields } from '../support/api-simulation';
 import { saveScreenshot, saveWhenVisible, SCREEN_VARIANTS } from '../support/screenshots';
 import { expect, test } from '../support/test';
-import { getTestLogin } from '../support/users';
+import { createPhone, getTestLogin, registerUser } from '../support/users';
 
 test('account: profile and settings', async ({ openApp }) => {
   const page = await openApp(getTestLogin('student'), '/profile');
@@ -27,6 +27,13 @@ test('account: profile and settings', async ({ openApp }) => {
   await page.getByRole('button', { name: 'Delete account' }).click();
   await page.getByRole('button', { name: 'Delete for good' }).click();
   await saveScreenshot(page, 'account/delete');
+});
+
+test('account: phone change code', async ({ openApp }) => {
+  const page = await openApp(await registerUser(), '/settings/phone');
+  await page.getByRole('textbox').fill(createPhone());
+  await page.getByRole('button', { name: 'Send code' }).click();
+  await saveWhenVisible(page, 'Enter your code', 'account/phone-code');
 });
 
 test('account: suspended', async ({ openApp }) => {

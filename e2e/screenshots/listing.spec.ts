@@ -1,6 +1,6 @@
 import type { Page } from '@playwright/test';
 
-import { overrideApiFields } from '../support/api-simulation';
+import { allowErrorResponse, overrideApiFields } from '../support/api-simulation';
 import { saveScreenshot, saveWhenVisible } from '../support/screenshots';
 import { findSeededListing, SAMPLE_LISTING_TITLE } from '../support/search';
 import { expect, test } from '../support/test';
@@ -17,6 +17,24 @@ async function scrollToHeading(page: Page, name: string): Promise<void> {
     heading.scrollIntoView();
   });
 }
+
+async function pinchOut(page: Page): Promise<void> {
+  const session = await page.context().newCDPSession(page);
+  await session.send('Input.synthesizePinchGesture', {
+    x: 195,
+    y: 420,
+    scaleFactor: 2.5,
+    gestureSourceType: 'touch',
+  });
+}
+
+test('listing: zoomed photo', async ({ openApp }) => {
+  const page = await openApp(getTestLogin('student'), await getListingPath(), { hasTouch: true });
+  await page.getByRole('button', { name: 'View photos full screen' }).click();
+  await expect(page.getByText(/^Photo 1 of/)).toBeVisible();
+  await pinchOut(page);
+  await saveScreenshot(page, 'listing/photos-zoomed');
+});
 
 test('listing: populated', async ({ openApp }) => {
   const page = await openApp(await registerUser(), await getListingPath());
@@ -64,7 +82,9 @@ test('listing: taken', async ({ openApp }) => {
 });
 
 test('listing: missing', async ({ openApp }) => {
-  const page = await openApp(getTestLogin('student'), `/listings/${crypto.randomUUID()}`);
+  const page = await openApp(getTestLogin('student'), `/listings/${crypto.randomUUID()}`, {
+    beforeLoad: async (newPage) => allowErrorResponse(newPage, '/listings/{id}', 404),
+  });
   await expect(page.getByText('This room is no longer listed')).toBeVisible();
   await saveScreenshot(page, 'listing/missing');
 });

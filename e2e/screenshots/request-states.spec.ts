@@ -23,6 +23,8 @@ type Screen = {
 
 const SCREENS: Record<string, Screen> = {
   'search/list': { path: '/search', apiPath: '/listings', emptyText: 'No rooms here yet' },
+  'search/campus-picker': { path: '/profile', apiPath: '/campuses', triggerText: 'Campus' },
+  'search/suburb-picker': { path: '/search', apiPath: '/suburbs', triggerText: 'Search a suburb' },
   'listing/top': { path: '/listings/{listing}', apiPath: '/listings/{id}' },
   'verification/steps': {
     login: 'unverifiedStudent',
