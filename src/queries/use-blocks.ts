@@ -1,17 +1,15 @@
 import { useInfiniteQuery, useMutation, useQueryClient } from '@tanstack/react-query';
 
 import { blockUser, listBlockedUsers, unblockUser } from '@/api/generated';
+import { createCursorQueryOptions } from '@/queries/cursor-pagination';
 import { blockKeys } from '@/queries/keys/blocks';
 
 export function useBlockedUsers() {
-  return useInfiniteQuery({
-    queryKey: blockKeys.list,
-    queryFn: async ({ pageParam, signal }) =>
-      (await listBlockedUsers({ query: { cursor: pageParam || undefined }, signal })).data,
-    initialPageParam: '',
-    getNextPageParam: (page) => page.nextCursor,
-    select: (data) => data.pages.flatMap((page) => page.items),
-  });
+  return useInfiniteQuery(
+    createCursorQueryOptions(blockKeys.list, (cursor, signal) =>
+      listBlockedUsers({ query: { cursor }, signal }),
+    ),
+  );
 }
 
 export function useSetUserBlocked() {

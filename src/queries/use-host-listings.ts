@@ -11,6 +11,7 @@ import {
   removeHostListing,
   type HostListing,
 } from '@/api/generated';
+import { createCursorQueryOptions } from '@/queries/cursor-pagination';
 import { hostListingKeys } from '@/queries/keys/host-listings';
 import { listingKeys } from '@/queries/keys/listings';
 import { LISTING_WRITE_SCOPE } from '@/queries/use-listing-draft';
@@ -38,12 +39,9 @@ function isAwaitingChecks(listing: HostListing | undefined): boolean {
 
 export function useHostListings() {
   return useInfiniteQuery({
-    queryKey: hostListingKeys.list,
-    queryFn: async ({ pageParam, signal }) =>
-      (await listHostListings({ query: { cursor: pageParam }, signal })).data,
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor ?? undefined,
-    select: (data) => data.pages.flatMap((page) => page.items),
+    ...createCursorQueryOptions(hostListingKeys.list, (cursor, signal) =>
+      listHostListings({ query: { cursor }, signal }),
+    ),
     refetchInterval: ({ state }) =>
       state.data?.pages.some((page) => page.items.some(isAwaitingChecks)) && CHECK_POLL_INTERVAL_MS,
   });

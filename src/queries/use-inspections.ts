@@ -15,6 +15,7 @@ import {
 import { ROLE_TABS } from '@/constants/role-tabs';
 import { getErrorMessage } from '@/i18n/error-message';
 import { i18n } from '@/i18n/i18n';
+import { createCursorQueryOptions } from '@/queries/cursor-pagination';
 import {
   cacheInspection,
   removeStoredAddress,
@@ -41,14 +42,9 @@ export function useInspections(period: InspectionPeriod) {
   const { role } = useCurrentUser();
 
   return useInfiniteQuery({
-    queryKey: inspectionKeys.list(period),
-    queryFn: async ({ pageParam, signal }) => {
-      const query = { period, limit: PAGE_SIZES[period], cursor: pageParam || undefined };
-      return (await listInspections({ query, signal })).data;
-    },
-    initialPageParam: '',
-    getNextPageParam: (page) => page.nextCursor,
-    select: (data) => data.pages.flatMap((page) => page.items),
+    ...createCursorQueryOptions(inspectionKeys.list(period), (cursor, signal) =>
+      listInspections({ query: { period, limit: PAGE_SIZES[period], cursor }, signal }),
+    ),
     enabled: ROLE_TABS[role].includes('inspections'),
     meta: { isPersisted: period === 'upcoming' },
   });

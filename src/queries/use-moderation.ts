@@ -17,6 +17,7 @@ import {
   type ModerationItem,
   type ModerationItemKind,
 } from '@/api/generated';
+import { createCursorQueryOptions, type FetchPage } from '@/queries/cursor-pagination';
 import { listingKeys } from '@/queries/keys/listings';
 import { moderationKeys } from '@/queries/keys/moderation';
 import { hasErrorCode } from '@/utils/api-error';
@@ -25,20 +26,10 @@ const LIST_REFRESH_INTERVAL_MS = 60_000;
 
 export type ItemPath = Pick<ModerationItem, 'kind' | 'id'>;
 
-type FetchPage<Item> = (
-  cursor: string | undefined,
-  signal: AbortSignal,
-) => Promise<{ data: { items: Item[]; nextCursor: string | null } }>;
-
 /** Members and other moderators change these lists without a socket event. */
 function useModerationList<Item>(queryKey: QueryKey, fetchPage: FetchPage<Item>) {
   return useInfiniteQuery({
-    queryKey,
-    queryFn: async ({ pageParam, signal }) =>
-      (await fetchPage(pageParam || undefined, signal)).data,
-    initialPageParam: '',
-    getNextPageParam: (page) => page.nextCursor,
-    select: (data) => data.pages.flatMap((page) => page.items),
+    ...createCursorQueryOptions(queryKey, fetchPage),
     staleTime: 0,
     refetchInterval: LIST_REFRESH_INTERVAL_MS,
   });

@@ -12,6 +12,7 @@ import {
   markNotificationRead,
   type NotificationPage,
 } from '@/api/generated';
+import { createCursorQueryOptions } from '@/queries/cursor-pagination';
 import { notificationKeys } from '@/queries/keys/notifications';
 import { useCurrentUser } from '@/queries/use-current-user';
 
@@ -21,12 +22,9 @@ export function useNotifications() {
   const { language } = useCurrentUser();
 
   return useInfiniteQuery({
-    queryKey: notificationKeys.list(language),
-    queryFn: async ({ pageParam, signal }) =>
-      (await listNotifications({ query: { cursor: pageParam }, signal })).data,
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor ?? undefined,
-    select: (data) => data.pages.flatMap((page) => page.items),
+    ...createCursorQueryOptions(notificationKeys.list(language), (cursor, signal) =>
+      listNotifications({ query: { cursor }, signal }),
+    ),
     staleTime: 0,
   });
 }

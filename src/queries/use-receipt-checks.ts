@@ -9,6 +9,7 @@ import {
   type ReceiptCheck,
   type ReceiptCheckRequest,
 } from '@/api/generated';
+import { createCursorQueryOptions } from '@/queries/cursor-pagination';
 import { receiptKeys } from '@/queries/keys/bond';
 
 // The socket also announces a result; polling covers the time while it is disconnected.
@@ -21,12 +22,9 @@ function isPending(check: ReceiptCheck | undefined): boolean {
 /** The user's checks, newest first. */
 export function useReceiptChecks() {
   return useInfiniteQuery({
-    queryKey: receiptKeys.list,
-    queryFn: async ({ pageParam, signal }) =>
-      (await listReceiptChecks({ query: { cursor: pageParam }, signal })).data,
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor,
-    select: (data) => data.pages.flatMap((page) => page.items),
+    ...createCursorQueryOptions(receiptKeys.list, (cursor, signal) =>
+      listReceiptChecks({ query: { cursor }, signal }),
+    ),
     refetchInterval: ({ state }) =>
       state.data?.pages[0]?.items.some(isPending) === true && POLL_INTERVAL_MS,
     // The stored rules stay readable offline, so a failure here does not cover them.

@@ -10,6 +10,7 @@ import {
   type Roommate,
   type RoommateProfileContent,
 } from '@/api/generated';
+import { createCursorQueryOptions, listPageItems } from '@/queries/cursor-pagination';
 import { groupKeys, roommateKeys } from '@/queries/keys/roommates';
 import { useThreadNavigation } from '@/queries/use-threads';
 
@@ -20,12 +21,10 @@ function removeDuplicates(roommates: Roommate[]): Roommate[] {
 
 export function useRoommates(query: ListRoommatesData['query']) {
   return useInfiniteQuery({
-    queryKey: roommateKeys.list(query),
-    queryFn: async ({ pageParam, signal }) =>
-      (await listRoommates({ query: { ...query, cursor: pageParam || undefined }, signal })).data,
-    initialPageParam: '',
-    getNextPageParam: (page) => page.nextCursor,
-    select: (data) => removeDuplicates(data.pages.flatMap((page) => page.items)),
+    ...createCursorQueryOptions(roommateKeys.list(query), (cursor, signal) =>
+      listRoommates({ query: { ...query, cursor }, signal }),
+    ),
+    select: (data) => removeDuplicates(listPageItems(data)),
   });
 }
 

@@ -6,19 +6,15 @@ import {
   saveListing,
   unsaveListing,
 } from '@/api/generated';
+import { createCursorQueryOptions } from '@/queries/cursor-pagination';
 import { savedKeys } from '@/queries/keys/saved';
 
 /** `campusId` is the commutes' destination. */
 export function useSavedListings(campusId: string | null) {
   return useInfiniteQuery({
-    queryKey: savedKeys.listingsNear(campusId),
-    queryFn: async ({ pageParam, signal }) => {
-      const query = { campusId: campusId ?? undefined, cursor: pageParam };
-      return (await listSavedListings({ query, signal })).data;
-    },
-    initialPageParam: undefined as string | undefined,
-    getNextPageParam: (page) => page.nextCursor ?? undefined,
-    select: (data) => data.pages.flatMap((page) => page.items),
+    ...createCursorQueryOptions(savedKeys.listingsNear(campusId), (cursor, signal) =>
+      listSavedListings({ query: { campusId: campusId ?? undefined, cursor }, signal }),
+    ),
     // A saved room may have been taken since the last visit.
     staleTime: 0,
   });

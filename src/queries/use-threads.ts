@@ -11,17 +11,15 @@ import {
   type Thread,
 } from '@/api/generated';
 import { getErrorMessage } from '@/i18n/error-message';
+import { createCursorQueryOptions } from '@/queries/cursor-pagination';
 import { threadKeys, type ThreadFilter } from '@/queries/keys/threads';
 import { showSnackbar } from '@/stores/snackbar-store';
 
 export function useThreads(filter: ThreadFilter) {
   return useInfiniteQuery({
-    queryKey: threadKeys.list(filter),
-    queryFn: async ({ pageParam, signal }) =>
-      (await listThreads({ query: { ...filter, cursor: pageParam || undefined }, signal })).data,
-    initialPageParam: '',
-    getNextPageParam: (page) => page.nextCursor,
-    select: (data) => data.pages.flatMap((page) => page.items),
+    ...createCursorQueryOptions(threadKeys.list(filter), (cursor, signal) =>
+      listThreads({ query: { ...filter, cursor }, signal }),
+    ),
     meta: { isPersisted: true },
   });
 }
