@@ -4,7 +4,6 @@ import X from 'lucide-react-native/icons/x';
 import { useEffect } from 'react';
 import { useTranslation } from 'react-i18next';
 import { BackHandler, Keyboard, ScrollView, StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { useAdapters } from '@/adapters/adapters-context';
 import offlineAnimation from '@/assets/animations/offline.json';
@@ -15,6 +14,7 @@ import { IconButton } from '@/components/ui/icon-button';
 import { Illustration } from '@/components/ui/illustration';
 import { Text } from '@/components/ui/text';
 import { colors, radii, spacing } from '@/constants/theme';
+import { useHeaderTopPadding } from '@/hooks/use-header-top-padding';
 import { cancelFailedRequests, retryFailedRequests, useOfflineStore } from '@/stores/offline-store';
 
 /**
@@ -24,7 +24,7 @@ import { cancelFailedRequests, retryFailedRequests, useOfflineStore } from '@/st
 export function OfflineScreen() {
   const { t } = useTranslation();
   const { LottieView } = useAdapters();
-  const insets = useSafeAreaInsets();
+  const paddingTop = useHeaderTopPadding();
   const { isOpen, isRetrying, hasRetryFailed } = useOfflineStore();
 
   useEffect(() => {
@@ -44,7 +44,7 @@ export function OfflineScreen() {
       aria-modal
       aria-label={t('offline.title')}
       onAccessibilityEscape={cancelFailedRequests}
-      style={[styles.screen, { paddingTop: Math.max(insets.top + spacing.sm, spacing.lg) }]}
+      style={[styles.screen, { paddingTop }]}
     >
       <StatusBar style="dark" />
       <IconButton

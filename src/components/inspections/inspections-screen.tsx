@@ -26,28 +26,19 @@ function NoInspections({ period }: { period: InspectionPeriod }) {
   const { t } = useTranslation('inspections');
   const role = useCurrentUser().role === 'host' ? 'host' : 'student';
 
-  if (period === 'past') {
-    return (
-      <EmptyState
-        layout="inline"
-        illustration="empty-inspections"
-        title={t('empty.pastTitle')}
-        message={t('empty.pastMessage')}
-      />
-    );
-  }
-  return (
-    <EmptyState
-      layout="inline"
-      illustration="empty-inspections"
-      title={t('empty.title')}
-      message={t(`empty.${role}Message`)}
-      action={{
-        label: t(`empty.${role}Action`),
-        onPress: () => router.navigate(role === 'host' ? '/dashboard' : '/search'),
-      }}
-    />
-  );
+  const content =
+    period === 'past'
+      ? { title: t('empty.pastTitle'), message: t('empty.pastMessage') }
+      : {
+          title: t('empty.title'),
+          message: t(`empty.${role}Message`),
+          action: {
+            label: t(`empty.${role}Action`),
+            onPress: () => router.navigate(role === 'host' ? '/dashboard' : '/search'),
+          },
+        };
+
+  return <EmptyState layout="inline" illustration="empty-inspections" {...content} />;
 }
 
 function InspectionList({ period }: { period: InspectionPeriod }) {

@@ -41,24 +41,15 @@ function ListPlaceholder({ query, onResetFilters }: ListPlaceholderProps) {
   }
   if (query.isLoadingError)
     return <ErrorState layout="compact" error={query.error} onRetry={query.refetch} />;
-  if (!onResetFilters)
-    return (
-      <EmptyState
-        layout="inline"
-        illustration="empty-roommates"
-        title={t('browse.emptyTitle')}
-        message={t('browse.emptyMessage')}
-      />
-    );
-  return (
-    <EmptyState
-      layout="inline"
-      illustration="empty-roommates"
-      title={t('browse.noMatchTitle')}
-      message={t('browse.noMatchMessage')}
-      action={{ label: t('search:empty.reset'), onPress: onResetFilters }}
-    />
-  );
+
+  const content = onResetFilters
+    ? {
+        title: t('browse.noMatchTitle'),
+        message: t('browse.noMatchMessage'),
+        action: { label: t('search:empty.reset'), onPress: onResetFilters },
+      }
+    : { title: t('browse.emptyTitle'), message: t('browse.emptyMessage') };
+  return <EmptyState layout="inline" illustration="empty-roommates" {...content} />;
 }
 
 function renderRoommate({ item }: { item: Roommate }) {

@@ -1,10 +1,11 @@
-import { Image, type ImageSource } from 'expo-image';
+import type { ImageSource } from 'expo-image';
 import User from 'lucide-react-native/icons/user';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { avatarColors, radii } from '@/constants/theme';
 import { getInitials } from '@/utils/initials';
 
+import { CoverImage } from './cover-image';
 import { Icon } from './icon';
 import { Text } from './text';
 
@@ -41,14 +42,7 @@ export function Avatar({ name, source, size = 48, style }: AvatarProps) {
       ) : (
         <Icon icon={User} size={size / 2} color="gray700" />
       )}
-      {source && (
-        <Image
-          source={source}
-          recyclingKey={source.uri}
-          accessibilityLabel=""
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {source && <CoverImage source={source} />}
     </View>
   );
 }

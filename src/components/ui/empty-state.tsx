@@ -1,13 +1,12 @@
 import type { ReactNode } from 'react';
-import { ScrollView, StyleSheet, useWindowDimensions, View } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 
 import { spacing } from '@/constants/theme';
+import { useIsShortWindow } from '@/hooks/use-window-size';
 
 import { Button, type ButtonProps } from './button';
 import { Illustration, type IllustrationName } from './illustration';
 import { Text } from './text';
-
-const SHORT_WINDOW_HEIGHT = 700;
 
 export type EmptyStateProps = {
   illustration: IllustrationName;
@@ -27,7 +26,7 @@ export function EmptyState({
   layout = 'screen',
   children,
 }: EmptyStateProps) {
-  const isShortWindow = useWindowDimensions().height < SHORT_WINDOW_HEIGHT;
+  const isShortWindow = useIsShortWindow();
   const isCompact = layout === 'compact' || isShortWindow;
 
   const content = (

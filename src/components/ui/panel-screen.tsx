@@ -1,9 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, gradients, radii, sizes, spacing } from '@/constants/theme';
+import { useHeaderTopPadding } from '@/hooks/use-header-top-padding';
 import { useStatusBarStyle } from '@/hooks/use-status-bar-style';
 
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
@@ -23,15 +23,12 @@ export function PanelScreen({
   navigation = 'none',
   ...headerProps
 }: PanelScreenProps) {
-  const insets = useSafeAreaInsets();
+  const paddingTop = useHeaderTopPadding();
   useStatusBarStyle('light');
 
   return (
     <View style={styles.screen}>
-      <LinearGradient
-        {...gradients.slate}
-        style={[styles.header, { paddingTop: Math.max(insets.top + spacing.sm, spacing.lg) }]}
-      >
+      <LinearGradient {...gradients.slate} style={[styles.header, { paddingTop }]}>
         <ScreenHeader {...headerProps} navigation={navigation} isOnDark />
         {headerContent}
       </LinearGradient>

@@ -1,8 +1,8 @@
 import type { ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { colors, spacing } from '@/constants/theme';
+import { useHeaderTopPadding } from '@/hooks/use-header-top-padding';
 import { useStatusBarStyle } from '@/hooks/use-status-bar-style';
 
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
@@ -13,12 +13,12 @@ export function StackScreen({
   navigation = 'back',
   ...headerProps
 }: ScreenHeaderProps & { children: ReactNode }) {
-  const insets = useSafeAreaInsets();
+  const paddingTop = useHeaderTopPadding();
   useStatusBarStyle('dark');
 
   return (
     <View style={styles.screen}>
-      <View style={[styles.header, { paddingTop: Math.max(insets.top + spacing.sm, spacing.lg) }]}>
+      <View style={[styles.header, { paddingTop }]}>
         <ScreenHeader {...headerProps} navigation={navigation} isOnDark={false} />
       </View>
       {children}

@@ -1,9 +1,10 @@
-import { Image, type ImageSource } from 'expo-image';
+import type { ImageSource } from 'expo-image';
 import House from 'lucide-react-native/icons/house';
 import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { colors, radii } from '@/constants/theme';
 
+import { CoverImage } from './cover-image';
 import { Icon } from './icon';
 
 type ThumbnailProps = { source?: ImageSource | null; size?: number; style?: StyleProp<ViewStyle> };
@@ -13,14 +14,7 @@ export function Thumbnail({ source, size = 52, style }: ThumbnailProps) {
   return (
     <View aria-hidden style={[styles.thumbnail, { width: size, height: size }, style]}>
       <Icon icon={House} color="gray500" />
-      {source && (
-        <Image
-          source={source}
-          recyclingKey={source.uri}
-          accessibilityLabel=""
-          style={StyleSheet.absoluteFill}
-        />
-      )}
+      {source && <CoverImage source={source} />}
     </View>
   );
 }

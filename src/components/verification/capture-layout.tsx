@@ -4,10 +4,12 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { ScreenHeader } from '@/components/ui/screen-header';
 import { colors, spacing } from '@/constants/theme';
+import { useHeaderTopPadding } from '@/hooks/use-header-top-padding';
 import { useStatusBarStyle } from '@/hooks/use-status-bar-style';
 
 export function CaptureLayout({ title, children }: { title: string; children: ReactNode }) {
   const insets = useSafeAreaInsets();
+  const paddingTop = useHeaderTopPadding();
   useStatusBarStyle('light');
 
   return (
@@ -15,7 +17,7 @@ export function CaptureLayout({ title, children }: { title: string; children: Re
       style={[
         styles.screen,
         {
-          paddingTop: Math.max(insets.top + spacing.sm, spacing.lg),
+          paddingTop,
           paddingBottom: insets.bottom + spacing.lg,
         },
       ]}
