@@ -5,7 +5,7 @@ import type { PermissionAdapter } from '@/adapters/permission';
 
 export type CameraAdapter = PermissionAdapter;
 
-export type CapturedPhoto = { uri: string; width: number; height: number };
+type CapturedPhoto = { uri: string; width: number; height: number };
 
 export type CameraHandle = { takePhoto: () => Promise<CapturedPhoto> };
 

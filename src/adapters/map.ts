@@ -22,7 +22,7 @@ export type MapPriceMarker = {
   variant: 'dot' | 'label' | 'selected';
 };
 
-export type MapLabel = { coordinates: Coordinates; label: string };
+type MapLabel = { coordinates: Coordinates; label: string };
 
 export type MapProps = {
   accessibilityLabel: string;

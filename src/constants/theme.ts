@@ -136,7 +136,6 @@ export const typography = {
   heading: { fontSize: 18, lineHeight: 28, fontFamily: fontFamilies.bold },
   headingLarge: { fontSize: 20, lineHeight: 30, fontFamily: fontFamilies.bold },
   title: { fontSize: 24, lineHeight: 32, letterSpacing: -0.3, fontFamily: fontFamilies.bold },
-  display: { fontSize: 30, lineHeight: 38, letterSpacing: -0.5, fontFamily: fontFamilies.bold },
 } as const;
 
 export type TextVariant = keyof typeof typography;

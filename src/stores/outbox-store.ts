@@ -11,7 +11,7 @@ const TRANSIENT_ERROR_CODES: readonly ApiErrorCode[] = [
   'rate_limited',
 ];
 
-export type OutboxFailure = { code: ApiErrorCode; parameters: ErrorParameters };
+type OutboxFailure = { code: ApiErrorCode; parameters: ErrorParameters };
 
 export type OutboxEntry = {
   id: string;

@@ -16,7 +16,7 @@ const CAMPUS_SEARCH_RADIUS_METERS = 100_000;
 export type SearchParameters = NonNullable<SearchListingsData['query']>;
 
 /** Where to search. A campus takes precedence over the state. */
-export type SearchArea = { campusId: string | null; state: State | null };
+type SearchArea = { campusId: string | null; state: State | null };
 
 export type SearchFilters = {
   suburb: Suburb | null;

@@ -12,12 +12,11 @@ import { Touchable } from './touchable';
 type AccordionProps = {
   title: string;
   icon?: IconComponent;
-  isInitiallyExpanded?: boolean;
   children: ReactNode;
 };
 
-export function Accordion({ title, icon, isInitiallyExpanded = false, children }: AccordionProps) {
-  const [isExpanded, setIsExpanded] = useState(isInitiallyExpanded);
+export function Accordion({ title, icon, children }: AccordionProps) {
+  const [isExpanded, setIsExpanded] = useState(false);
   const chevronStyle = useAnimatedStyle(() => ({
     transform: [
       { rotate: withTiming(isExpanded ? '180deg' : '0deg', { duration: motion.fastDurationMs }) },

@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 
 import { colors, gradients, radii, sizes, spacing } from '@/constants/theme';
 import { useHeaderTopPadding } from '@/hooks/use-header-top-padding';
@@ -11,14 +11,12 @@ import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 type PanelScreenProps = ScreenHeaderProps & {
   /** Content on the slate, below the title row. */
   headerContent?: ReactNode;
-  panelStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 };
 
 /** A slate header under a white, round-topped panel. The panel has no padding of its own. */
 export function PanelScreen({
   headerContent,
-  panelStyle,
   children,
   navigation = 'none',
   ...headerProps
@@ -32,7 +30,7 @@ export function PanelScreen({
         <ScreenHeader {...headerProps} navigation={navigation} isOnDark />
         {headerContent}
       </LinearGradient>
-      <View style={[styles.panel, panelStyle]}>{children}</View>
+      <View style={styles.panel}>{children}</View>
     </View>
   );
 }

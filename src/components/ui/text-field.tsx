@@ -8,16 +8,15 @@ import { Field, fieldBoxStyles, type FieldProps } from './field';
 import { IsInSheetContext } from './sheet-context';
 import { Text } from './text';
 
-export type TextFieldHandle = Pick<TextInput, 'focus' | 'blur'>;
+type TextFieldHandle = Pick<TextInput, 'focus' | 'blur'>;
 
 export type TextFieldProps = TextInputProps &
   FieldProps & {
     prefix?: ReactNode;
-    suffix?: ReactNode;
     ref?: Ref<TextFieldHandle>;
   };
 
-function Affix({ children }: { children: ReactNode }) {
+function Prefix({ children }: { children: ReactNode }) {
   if (typeof children !== 'string') return children;
 
   return (
@@ -33,7 +32,6 @@ export function TextField({
   error,
   containerStyle,
   prefix,
-  suffix,
   ref,
   style,
   onFocus,
@@ -60,7 +58,7 @@ export function TextField({
           inputProps.editable === false && fieldBoxStyles.disabled,
         ]}
       >
-        <Affix>{prefix}</Affix>
+        <Prefix>{prefix}</Prefix>
         <Input
           aria-label={label}
           accessibilityHint={error ?? hint}
@@ -81,7 +79,6 @@ export function TextField({
           }}
           style={[styles.input, inputProps.multiline && styles.multiline, style]}
         />
-        <Affix>{suffix}</Affix>
       </View>
     </Field>
   );

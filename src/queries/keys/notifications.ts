@@ -1,5 +1,4 @@
 export const notificationKeys = {
-  all: ['notifications'],
   lists: ['notifications', 'list'],
   /** The server renders the text, so each language has its own list. */
   list: (language: string) => ['notifications', 'list', language] as const,
