@@ -6,6 +6,7 @@ import { StyleSheet, View } from 'react-native';
 
 import type { BondRule } from '@/api/generated';
 import { openOfficialWebsite } from '@/components/bond/open-official-website';
+import { RuleNotes } from '@/components/bond/rule-notes';
 import { Accordion } from '@/components/ui/accordion';
 import { Divider } from '@/components/ui/divider';
 import { Icon } from '@/components/ui/icon';
@@ -23,32 +24,6 @@ function RuleTile({ label, value }: { label: string; value: string }) {
         {value}
       </Text>
     </View>
-  );
-}
-
-export function RuleNotes({ notes }: Pick<BondRule, 'notes'>) {
-  const { t, i18n } = useTranslation('bond');
-  const translatedNotes = notes[i18n.language];
-  const paragraphs = (translatedNotes ?? notes.en ?? '').split(/\s*\n\s*/);
-
-  return (
-    <Column gap="sm">
-      {translatedNotes === undefined && (
-        <Text variant="caption" weight="bold" color="blue700">
-          {t('rules.notesUntranslated')}
-        </Text>
-      )}
-      {paragraphs.map((paragraph, index) => (
-        <Row key={index} gap="md" align="flex-start">
-          <Text aria-hidden color="lime700" align="center" style={styles.bullet}>
-            •
-          </Text>
-          <Text color="gray700" style={styles.text}>
-            {paragraph}
-          </Text>
-        </Row>
-      ))}
-    </Column>
   );
 }
 
@@ -103,6 +78,4 @@ const styles = StyleSheet.create({
     minHeight: sizes.control,
     paddingVertical: spacing.sm,
   },
-  bullet: { width: 20 },
-  text: { flex: 1 },
 });

@@ -1,61 +1,26 @@
 import { router, useLocalSearchParams } from 'expo-router';
 import ExternalLink from 'lucide-react-native/icons/external-link';
 import ScanLine from 'lucide-react-native/icons/scan-line';
-import Trash from 'lucide-react-native/icons/trash-2';
 import { useTranslation } from 'react-i18next';
 
 import type { BondRule, ReceiptCheck } from '@/api/generated';
-import { RuleNotes } from '@/components/bond/bond-rule-section';
 import { BondSkeleton } from '@/components/bond/bond-skeleton';
+import { DeleteCheckButton } from '@/components/bond/delete-check-button';
 import { openOfficialWebsite } from '@/components/bond/open-official-website';
 import { ReceiptResultCard } from '@/components/bond/receipt-result-card';
+import { RuleNotes } from '@/components/bond/rule-notes';
 import { Button } from '@/components/ui/button';
-import { ConfirmSheet } from '@/components/ui/confirm-sheet';
 import { EmptyState } from '@/components/ui/empty-state';
 import { ErrorState } from '@/components/ui/error-state';
-import { IconButton } from '@/components/ui/icon-button';
 import { ScrollBody } from '@/components/ui/scroll-body';
 import { SectionHeading } from '@/components/ui/section-heading';
 import { Spinner } from '@/components/ui/spinner';
 import { Column } from '@/components/ui/stack';
 import { StackScreen } from '@/components/ui/stack-screen';
 import { Text } from '@/components/ui/text';
-import { useDisclosure } from '@/hooks/use-disclosure';
-import { getMutationErrorMessage } from '@/i18n/error-message';
 import { useBondRules } from '@/queries/use-bond-rules';
-import { useDeleteReceiptCheck, useReceiptCheck } from '@/queries/use-receipt-checks';
-import { showSnackbar } from '@/stores/snackbar-store';
+import { useReceiptCheck } from '@/queries/use-receipt-checks';
 import { hasErrorCode } from '@/utils/api-error';
-import { navigateBack } from '@/utils/navigate-back';
-
-function DeleteCheckButton({ id }: { id: string }) {
-  const { t } = useTranslation('bond');
-  const sheet = useDisclosure();
-  const deletion = useDeleteReceiptCheck(id);
-
-  function handleDeleted() {
-    sheet.close();
-    showSnackbar(t('deletion.done'));
-    navigateBack();
-  }
-
-  return (
-    <>
-      <IconButton icon={Trash} label={t('deletion.label')} onPress={sheet.open} />
-      <ConfirmSheet
-        isOpen={sheet.isOpen}
-        onClose={sheet.close}
-        title={t('deletion.title')}
-        message={t('deletion.message')}
-        confirmLabel={t('deletion.confirm')}
-        isDestructive
-        isLoading={deletion.isPending}
-        error={getMutationErrorMessage(deletion)}
-        onConfirm={() => deletion.mutate(undefined, { onSuccess: handleDeleted })}
-      />
-    </>
-  );
-}
 
 function NextSteps({ check, rule }: { check: ReceiptCheck; rule: BondRule }) {
   const { t } = useTranslation('bond');

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 
 import { zGender } from '@/api/generated/zod.gen';
-import { MultiSuburbPicker } from '@/components/geography/suburb-picker';
+import { MultiSuburbPicker } from '@/components/geography/multi-suburb-picker';
 import { LimitSlider } from '@/components/search/limit-slider';
 import { Button } from '@/components/ui/button';
 import { ChipGroup, MultiChipGroup } from '@/components/ui/chip-group';

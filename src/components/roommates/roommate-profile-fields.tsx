@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 
 import { AboutFields } from '@/components/account/about-fields';
 import { AvatarEditor } from '@/components/account/avatar-editor';
-import { MultiSuburbPicker } from '@/components/geography/suburb-picker';
+import { MultiSuburbPicker } from '@/components/geography/multi-suburb-picker';
 import { Card } from '@/components/ui/card';
 import { FormDateField, FormMultiChipGroup, FormTextField } from '@/components/ui/form-fields';
 import { SectionHeading } from '@/components/ui/section-heading';
