@@ -16,10 +16,10 @@ export function useCountdown(initialSeconds: number) {
     return () => clearInterval(timer);
   }, [deadline]);
 
-  const restart = useCallback((seconds: number) => {
+  const restartCountdown = useCallback((seconds: number) => {
     setDeadline(Date.now() + seconds * SECOND_MS);
     setRemainingSeconds(seconds);
   }, []);
 
-  return { remainingSeconds, restart };
+  return { remainingSeconds, restartCountdown };
 }

@@ -78,10 +78,10 @@ export function useSubmitId() {
     },
   });
 
-  function cancel() {
+  function cancelSubmission() {
     controllerRef.current?.abort();
     mutation.reset();
   }
 
-  return { mutation, progress, cancel };
+  return { mutation, progress, cancelSubmission };
 }

@@ -19,6 +19,8 @@ export const MODE_ICONS: Record<CommuteLeg['mode'], IconComponent> = {
 
 /** Returns the icon of the longest ride, or that of walking when there is no ride. */
 export function getMainModeIcon(legs: CommuteLeg[]): IconComponent {
-  const rides = legs.filter((leg) => leg.mode !== 'walk').sort((a, b) => b.minutes - a.minutes);
+  const rides = legs
+    .filter((leg) => leg.mode !== 'walk')
+    .sort((first, second) => second.minutes - first.minutes);
   return MODE_ICONS[rides[0]?.mode ?? 'walk'];
 }

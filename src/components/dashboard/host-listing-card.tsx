@@ -72,7 +72,7 @@ type HostListingCardProps = { item: DashboardItem; onOpenMenu: (item: DashboardI
 export function HostListingCard({ item, onOpenMenu }: HostListingCardProps) {
   const { t } = useTranslation(['dashboard', 'editor', 'listing']);
   const { id, draft } = item;
-  const published = item.listing?.status === 'draft' ? undefined : item.listing;
+  const publishedListing = item.listing?.status === 'draft' ? undefined : item.listing;
   const { photos = [], rentWeekly, suburb, ...content } = getDisplayedContent(item);
   const title = content.title || t('untitled');
   const details = [suburb?.name, rentWeekly && t('listing:weeklyRent', { amount: rentWeekly })]
@@ -82,7 +82,7 @@ export function HostListingCard({ item, onOpenMenu }: HostListingCardProps) {
   return (
     <Card testID="host-listing" style={styles.card}>
       <Touchable
-        onPress={() => (published ? openListing(id) : openEditor(id))}
+        onPress={() => (publishedListing ? openListing(id) : openEditor(id))}
         style={styles.summary}
       >
         <Thumbnail source={getThumbnailSource(photos[0])} size={76} />
@@ -93,9 +93,9 @@ export function HostListingCard({ item, onOpenMenu }: HostListingCardProps) {
           {details ? <Text color="gray600">{details}</Text> : null}
           <Row gap="xs" isWrapping style={styles.badges}>
             <ListingStatusBadge listing={item.listing} />
-            {published && <VideoBadge listing={published} />}
+            {publishedListing && <VideoBadge listing={publishedListing} />}
           </Row>
-          {published?.isInReview && (
+          {publishedListing?.isInReview && (
             <Text variant="caption" color="gray600">
               {t('editor:result.inReview.message')}
             </Text>
@@ -104,11 +104,11 @@ export function HostListingCard({ item, onOpenMenu }: HostListingCardProps) {
       </Touchable>
       <Row style={styles.footer}>
         <Row isFlexible isWrapping style={styles.links}>
-          {published && <ListingCounts listing={published} />}
-          {(!published || hasUnsavedChanges(draft)) && (
+          {publishedListing && <ListingCounts listing={publishedListing} />}
+          {(!publishedListing || hasUnsavedChanges(draft)) && (
             <TextLink
               label={
-                published
+                publishedListing
                   ? t('editor:saveStatus.unsaved')
                   : t('continueDraft', {
                       position: draft.stepIndex + 1,

@@ -35,7 +35,7 @@ function parseOptionalNumber(text: string, apiSchema: z.ZodOptional<z.ZodType<nu
   return text.trim() ? parseWholeNumber(apiSchema.unwrap()) : z.string();
 }
 
-function withErrorCode(code: string, parameters?: BondCap) {
+function createErrorOptions(code: string, parameters?: BondCap) {
   return { error: () => getErrorCodeMessage(code, parameters) };
 }
 
@@ -52,14 +52,14 @@ export function createListingSchema(values: ListingFormValues, bondRules?: BondR
     rentWeekly: parseWholeNumber(shape.rentWeekly.unwrap()),
     bondAmount: parseWholeNumber(shape.bondAmount.unwrap()).refine(
       () => !exceedsBondCap(values, bondRules),
-      withErrorCode('bond_exceeds_cap', getBondCap(values, bondRules)),
+      createErrorOptions('bond_exceeds_cap', getBondCap(values, bondRules)),
     ),
     availableFrom: shape.availableFrom.unwrap(),
     availableUntil: z
       .unknown()
       .refine(
         () => !availableFrom || !availableUntil || availableUntil > availableFrom,
-        withErrorCode('available_until_too_early'),
+        createErrorOptions('available_until_too_early'),
       ),
     minimumStayWeeks: parseOptionalNumber(values.minimumStayWeeks, shape.minimumStayWeeks),
     description: requireText(shape.description),
@@ -71,12 +71,12 @@ export function createListingSchema(values: ListingFormValues, bondRules?: BondR
     houseRules: z.string().refine((text) => shape.houseRules.safeParse(splitLines(text)).success, {
       error: () => i18n.t('editor:inclusions.otherRulesLimit'),
     }),
-    photos: shape.photos.unwrap().min(1, withErrorCode('photo_required')),
+    photos: shape.photos.unwrap().min(1, createErrorOptions('photo_required')),
     isVideoFilmedByHost: z
       .boolean()
       .refine(
         (isConfirmed) => isConfirmed || !values.videoKey,
-        withErrorCode('video_confirmation_required'),
+        createErrorOptions('video_confirmation_required'),
       ),
     addressLine: requireText(shape.addressLine),
     location: zCoordinates,

@@ -70,16 +70,17 @@ function BookedInspections() {
     );
   }
 
-  const booked = query.data.filter(
+  const bookedInspections = query.data.filter(
     ({ host, status }) => host.id === user.id && status !== 'requested',
   );
-  if (booked.length === 0) return <Notice icon={CalendarClock} message={t('dashboard.empty')} />;
+  if (bookedInspections.length === 0)
+    return <Notice icon={CalendarClock} message={t('dashboard.empty')} />;
   return (
     <>
-      {booked.slice(0, MAX_ROW_COUNT).map((inspection) => (
+      {bookedInspections.slice(0, MAX_ROW_COUNT).map((inspection) => (
         <InspectionRow key={inspection.id} inspection={inspection} />
       ))}
-      {booked.length > MAX_ROW_COUNT && (
+      {bookedInspections.length > MAX_ROW_COUNT && (
         <TextLink role="link" label={t('request.viewAll')} onPress={openInspections} />
       )}
     </>

@@ -29,7 +29,7 @@ type DecisionSheetProps = {
   consequence?: string;
   isDestructive?: boolean;
   options: DecisionOption[];
-  decide: DecisionMutation;
+  decisionMutation: DecisionMutation;
   onDecided?: () => void;
 };
 
@@ -41,7 +41,7 @@ export function DecisionSheet({
   consequence,
   isDestructive = false,
   options,
-  decide,
+  decisionMutation,
   onDecided,
   ...sheetProps
 }: DecisionSheetProps) {
@@ -74,7 +74,7 @@ export function DecisionSheet({
   }
 
   const submitDecision = form.handleSubmit((values) =>
-    decide.mutate(
+    decisionMutation.mutate(
       { id: decisionId, ...values },
       { onSuccess: handleSuccess, onError: (error) => applyFieldErrors(error, form) },
     ),
@@ -90,7 +90,7 @@ export function DecisionSheet({
           <Button
             label={t('decision.confirm')}
             variant={isSevere ? 'danger' : 'primary'}
-            isLoading={decide.isPending}
+            isLoading={decisionMutation.isPending}
             onPress={submitDecision}
           />
         </>

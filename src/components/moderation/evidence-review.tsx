@@ -31,7 +31,7 @@ export function EvidenceReview({ evidence, initialVerdict, onRefresh }: Evidence
   const { kind, id } = item;
   const [openVerdict, setOpenVerdict] = useState(initialVerdict);
   const reportIds = reports.map((report) => report.id);
-  const decide = useDecideItem({ kind, id }, reportIds);
+  const decisionMutation = useDecideItem({ kind, id }, reportIds);
 
   function renderSheet(verdict: Verdict) {
     const isRejection = verdict === 'reject';
@@ -48,7 +48,7 @@ export function EvidenceReview({ evidence, initialVerdict, onRefresh }: Evidence
         consequence={isListingRemoval ? t('consequences.remove_listing') : undefined}
         isDestructive={isListingRemoval}
         options={verdictOptions}
-        decide={decide}
+        decisionMutation={decisionMutation}
         onDecided={navigateBack}
       />
     );

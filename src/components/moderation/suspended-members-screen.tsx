@@ -47,7 +47,7 @@ type LiftSheetProps = { suspension: Suspension; isOpen: boolean; onClose: () => 
 
 function LiftSheet({ suspension: { user, liftOption }, ...sheetProps }: LiftSheetProps) {
   const { t } = useTranslation('moderation');
-  const lift = useLiftSuspension(user.id);
+  const liftMutation = useLiftSuspension(user.id);
 
   return (
     <DecisionSheet
@@ -55,7 +55,7 @@ function LiftSheet({ suspension: { user, liftOption }, ...sheetProps }: LiftShee
       title={t('suspended.lift')}
       consequence={t('suspended.liftConsequence', { name: user.displayName })}
       options={[liftOption]}
-      decide={lift}
+      decisionMutation={liftMutation}
     />
   );
 }

@@ -20,11 +20,11 @@ export function ResendCodeLink({
   onResend,
 }: ResendCodeLinkProps) {
   const { t } = useTranslation('onboarding');
-  const { remainingSeconds, restart } = useCountdown(initialDelaySeconds);
+  const { remainingSeconds, restartCountdown } = useCountdown(initialDelaySeconds);
   const resend = useMutation({
     mutationFn: onResend,
     onSuccess() {
-      restart(RESEND_DELAY_SECONDS);
+      restartCountdown(RESEND_DELAY_SECONDS);
       showSnackbar(t('code.resent'));
     },
   });

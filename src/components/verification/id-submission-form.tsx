@@ -30,7 +30,7 @@ export function IdSubmissionForm() {
   const { t } = useTranslation('verification');
   const user = useCurrentUser();
   const draft = useIdDraftStore();
-  const { mutation, progress, cancel } = useSubmitId();
+  const { mutation, progress, cancelSubmission } = useSubmitId();
   const [hasAttempted, setHasAttempted] = useState(false);
 
   const displayName = draft.displayName ?? user.displayName;
@@ -71,7 +71,7 @@ export function IdSubmissionForm() {
         {t('submission.sending', { percentage: Math.round(progress * 100) })}
       </Text>
       <ProgressBar progress={progress} label={t('submission.progress')} />
-      <Button label={t('submission.cancel')} variant="outline" onPress={cancel} />
+      <Button label={t('submission.cancel')} variant="outline" onPress={cancelSubmission} />
     </>
   ) : (
     <>
