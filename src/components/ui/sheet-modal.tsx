@@ -5,7 +5,7 @@ import {
   type BottomSheetBackgroundProps,
 } from '@gorhom/bottom-sheet';
 import { usePathname } from 'expo-router';
-import { useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
+import { memo, useEffect, useEffectEvent, useRef, useState, type ReactNode } from 'react';
 import { BackHandler, Keyboard, StyleSheet, View } from 'react-native';
 import { Easing } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -118,6 +118,12 @@ function PresentedModal({
   );
 }
 
+/**
+ * Skips renders while the sheet slides out. A render just before the library removes its portal
+ * adds the portal again, which leaves an invisible modal dialog that traps screen readers.
+ */
+const MemoizedModal = memo(PresentedModal, (previous, next) => !previous.isOpen && !next.isOpen);
+
 /** Drives the library's imperative modal from `isOpen`, and stays mounted until it has slid out. */
 export function SheetModal(props: SheetModalProps) {
   const { isOpen } = props;
@@ -154,7 +160,7 @@ export function SheetModal(props: SheetModalProps) {
   }
 
   if (!presentation.isMounted) return null;
-  return <PresentedModal key={presentation.key} {...props} onDismiss={handleDismiss} />;
+  return <MemoizedModal key={presentation.key} {...props} onDismiss={handleDismiss} />;
 }
 
 const styles = StyleSheet.create({
