@@ -15,7 +15,10 @@ export function hasStarted({ startsAt }: { startsAt: string }): boolean {
 /** Returns "Sydney time" for `Australia/Sydney`. */
 export function formatTimeZone(timeZone: string): string {
   const city = timeZone.slice(timeZone.indexOf('/') + 1).replaceAll('_', ' ');
-  return i18n.t('inspections:timeZone', { city });
+  const cityNames: Record<string, string> = i18n.t('inspections:timeZoneCities', {
+    returnObjects: true,
+  });
+  return i18n.t('inspections:timeZone', { city: cityNames[city] ?? city });
 }
 
 /** Returns undefined when the device's clock shows the same time. */
