@@ -2,6 +2,7 @@ import { useLocalSearchParams } from 'expo-router';
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 
+import { EditorTitle } from '@/components/editor/editor-title';
 import { ListingWizard } from '@/components/editor/listing-wizard';
 import { PublishResult } from '@/components/editor/publish-result';
 import { selectDraft } from '@/components/editor/select-draft';
@@ -23,7 +24,7 @@ function EditorFrame({ children = <SkeletonList variant="field" /> }: { children
   const { t } = useTranslation('editor');
 
   return (
-    <PanelScreen title={t('editTitle')} navigation="close">
+    <PanelScreen titleContent={<EditorTitle title={t('editTitle')} />} navigation="close">
       {children}
     </PanelScreen>
   );

@@ -12,6 +12,7 @@ import {
   findStepIndex,
   getStep,
 } from '@/components/editor/editor-steps';
+import { EditorTitle } from '@/components/editor/editor-title';
 import { InclusionsStep } from '@/components/editor/inclusions-step';
 import { PhotoGrid } from '@/components/editor/photo-grid';
 import { SaveStatus } from '@/components/editor/save-status';
@@ -121,11 +122,7 @@ export function ListingWizard({ id, openedDraft, listing, onSubmitted }: Listing
 
   return (
     <PanelScreen
-      titleContent={
-        <Text role="heading" variant="heading" color="white" maxFontSizeMultiplier={1.4}>
-          {draft.isPublished ? t('editTitle') : t('newTitle')}
-        </Text>
-      }
+      titleContent={<EditorTitle title={draft.isPublished ? t('editTitle') : t('newTitle')} />}
       navigation="close"
       onBack={requestLeave}
       actions={<SaveStatus draft={draft} hasSyncFailed={autosave.error !== null} />}

@@ -76,7 +76,7 @@ export function SuspendedMembersScreen() {
       <ModerationList
         query={suspensionsQuery}
         emptyState={{
-          illustration: 'empty-roommates',
+          illustration: 'account-suspended',
           title: t('suspended.emptyTitle'),
           message: t('suspended.emptyMessage'),
         }}

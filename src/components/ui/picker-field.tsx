@@ -50,6 +50,7 @@ export function PickerField({
             fieldBoxStyles.box,
             Boolean(fieldProps.error) && fieldBoxStyles.invalid,
             isClearable && styles.clearable,
+            disabled && [fieldBoxStyles.disabled, styles.disabled],
           ]}
         >
           <Text
@@ -77,6 +78,8 @@ export function PickerField({
 }
 
 const styles = StyleSheet.create({
+  // A locked value stays as legible as that of a read-only text field.
+  disabled: { opacity: 1 },
   value: { flex: 1 },
   clearable: { paddingRight: sizes.touchTarget },
   clearButton: { position: 'absolute', top: 0, right: spacing.xxs, bottom: 0 },

@@ -38,7 +38,7 @@ export function SwitchRow({ label, value, onChange, description, icon, disabled 
         playSelectionHaptic();
         onChange(!value);
       }}
-      style={styles.row}
+      style={[styles.row, Boolean(description) && styles.rowWithDescription]}
     >
       {icon && <Icon icon={icon} />}
       <View style={styles.labels}>
@@ -66,6 +66,7 @@ const styles = StyleSheet.create({
     minHeight: sizes.touchTarget,
     paddingVertical: spacing.sm,
   },
+  rowWithDescription: { paddingVertical: spacing.md },
   labels: { flex: 1 },
   track: {
     justifyContent: 'center',
