@@ -3,7 +3,7 @@ import type { Page } from '@playwright/test';
 import { blockUser, listThreads, type Message, type Thread } from '@/api/generated';
 import { createMessage, HOST } from '@/test/fixtures/chat';
 
-import { matchApiPath, overrideApiFields } from '../support/api-simulation';
+import { allowErrorResponse, matchApiPath, overrideApiFields } from '../support/api-simulation';
 import { getMessageRows, overrideMessages, sendMessage } from '../support/chat';
 import { saveScreenshot, SCREEN_VARIANTS } from '../support/screenshots';
 import { expect, test, type OpenApp } from '../support/test';
@@ -129,7 +129,9 @@ test('thread with a deleted member', async ({ openApp }) => {
 });
 
 test('unavailable thread', async ({ openApp }) => {
-  const page = await openApp(getTestLogin('host'), `/threads/${(await findScamThread()).id}`);
+  const page = await openApp(getTestLogin('host'), `/threads/${(await findScamThread()).id}`, {
+    beforeLoad: async (newPage) => allowErrorResponse(newPage, '/threads/{id}', 404),
+  });
   await expect(page.getByText('This chat isn’t available')).toBeVisible();
   await saveScreenshot(page, 'chat/thread-unavailable');
 });

@@ -1,3 +1,4 @@
+import { allowErrorResponse } from '../support/api-simulation';
 import { saveScreenshot, SCREEN_VARIANTS } from '../support/screenshots';
 import { expect, test } from '../support/test';
 import { createPhone, readCode } from '../support/users';
@@ -25,6 +26,8 @@ for (const { name, options } of [{ name: 'default', options: {} }, ...SCREEN_VAR
 
 test('onboarding: sheets and errors', async ({ openApp }) => {
   const page = await openApp(null);
+  allowErrorResponse(page, '/auth/phone', 422);
+  allowErrorResponse(page, '/auth/verify', 422);
 
   await page.getByRole('button', { name: 'Language: English' }).click();
   await saveScreenshot(page, 'onboarding/language-sheet');

@@ -4,6 +4,7 @@ import type { Page } from '@playwright/test';
 
 import { listRoommates } from '@/api/generated';
 
+import { allowErrorResponse } from '../support/api-simulation';
 import { saveScreenshot, saveWhenVisible, SCREEN_VARIANTS } from '../support/screenshots';
 import { test } from '../support/test';
 import { getTestLogin, registerUser } from '../support/users';
@@ -62,7 +63,9 @@ test('editor with a profile', async ({ openApp }) => {
 });
 
 test('unavailable member', async ({ openApp }) => {
-  const page = await openApp(getTestLogin('student'), `/members/${randomUUID()}`);
+  const page = await openApp(getTestLogin('student'), `/members/${randomUUID()}`, {
+    beforeLoad: async (newPage) => allowErrorResponse(newPage, '/members/{id}', 404),
+  });
   await saveWhenVisible(page, 'This profile isn’t available', 'roommates/member-unavailable');
 });
 

@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-import { simulateApiState } from '../support/api-simulation';
+import { allowErrorResponse, simulateApiState } from '../support/api-simulation';
 import { saveScreenshot, saveWhenVisible, SCREEN_VARIANTS } from '../support/screenshots';
 import { findSeededListing } from '../support/search';
 import { expect, test } from '../support/test';
@@ -26,6 +26,7 @@ test('verification: from new to pending', async ({ openApp }) => {
   await expect(page.getByTestId('id-step')).toBeVisible();
   await saveScreenshot(page, 'verification/steps');
 
+  allowErrorResponse(page, '/verify/email', 422);
   await page.getByText('Add student email').click();
   await page.getByRole('textbox').fill('sam@example.com');
   await pressButton('Send code');

@@ -30,7 +30,10 @@ export async function findSeededListing(
 
 export async function openFilters(page: Page): Promise<Locator> {
   await page.getByRole('button', { name: /^Filters/ }).click();
-  return page.getByRole('dialog', { name: 'Filters' });
+  const panel = page.getByRole('dialog', { name: 'Filters' });
+  // Playwright scrolls to a control that is still sliding in, which leaves the sheet displaced.
+  await expect(panel.getByRole('button', { name: /^Show/ })).toBeInViewport({ ratio: 1 });
+  return panel;
 }
 
 /** Taps the track at the position of `value`. */
