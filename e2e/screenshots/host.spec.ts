@@ -63,6 +63,7 @@ test('new listing', async ({ openApp }) => {
   await saveScreenshot(page, 'editor/live');
 
   // The listing would otherwise be the first result in the search screenshots.
+  await page.close();
   const { data } = await listHostListings({ client: host.client });
   for (const { id } of data.items) await removeHostListing({ client: host.client, path: { id } });
 });

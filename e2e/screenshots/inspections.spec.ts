@@ -88,6 +88,7 @@ test('inspections: first request', async ({ openApp }) => {
   await saveWhenVisible(page, 'Inspection cancelled.', 'inspections/request-cancelled');
 
   // The listing would otherwise be the first result in the search screenshots.
+  await page.close();
   await removeHostListing({ client: host.client, path: { id } });
 });
 
