@@ -15,12 +15,14 @@ export type MapPriceMarker = {
   id: string;
   coordinates: Coordinates;
   label: string;
+  /** The count of a marker that stands for several listings. */
+  badge?: string;
   accessibilityLabel: string;
   /** A dot replaces a label that would overlap another. */
   variant: 'dot' | 'label' | 'selected';
 };
 
-export type MapLabel = { coordinates: Coordinates; label: string };
+type MapLabel = { coordinates: Coordinates; label: string };
 
 export type MapProps = {
   accessibilityLabel: string;

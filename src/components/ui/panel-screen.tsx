@@ -1,9 +1,9 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import type { ReactNode } from 'react';
-import { StyleSheet, View, type StyleProp, type ViewStyle } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { StyleSheet, View } from 'react-native';
 
 import { colors, gradients, radii, sizes, spacing } from '@/constants/theme';
+import { useHeaderTopPadding } from '@/hooks/use-header-top-padding';
 import { useStatusBarStyle } from '@/hooks/use-status-bar-style';
 
 import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
@@ -11,31 +11,26 @@ import { ScreenHeader, type ScreenHeaderProps } from './screen-header';
 type PanelScreenProps = ScreenHeaderProps & {
   /** Content on the slate, below the title row. */
   headerContent?: ReactNode;
-  panelStyle?: StyleProp<ViewStyle>;
   children: ReactNode;
 };
 
 /** A slate header under a white, round-topped panel. The panel has no padding of its own. */
 export function PanelScreen({
   headerContent,
-  panelStyle,
   children,
   navigation = 'none',
   ...headerProps
 }: PanelScreenProps) {
-  const insets = useSafeAreaInsets();
+  const paddingTop = useHeaderTopPadding();
   useStatusBarStyle('light');
 
   return (
     <View style={styles.screen}>
-      <LinearGradient
-        {...gradients.slate}
-        style={[styles.header, { paddingTop: Math.max(insets.top + spacing.sm, spacing.lg) }]}
-      >
+      <LinearGradient {...gradients.slate} style={[styles.header, { paddingTop }]}>
         <ScreenHeader {...headerProps} navigation={navigation} isOnDark />
         {headerContent}
       </LinearGradient>
-      <View style={[styles.panel, panelStyle]}>{children}</View>
+      <View style={styles.panel}>{children}</View>
     </View>
   );
 }

@@ -1,23 +1,22 @@
-import { BottomSheetTextInput } from '@gorhom/bottom-sheet';
 import { use, useImperativeHandle, useRef, useState, type ReactNode, type Ref } from 'react';
 import { StyleSheet, TextInput, View, type TextInputProps } from 'react-native';
 
+import { useAdapters } from '@/adapters/adapters-context';
 import { colors, fontFamilies, sizes, spacing, typography } from '@/constants/theme';
 
 import { Field, fieldBoxStyles, type FieldProps } from './field';
 import { IsInSheetContext } from './sheet-context';
 import { Text } from './text';
 
-export type TextFieldHandle = Pick<TextInput, 'focus' | 'blur'>;
+type TextFieldHandle = Pick<TextInput, 'focus' | 'blur'>;
 
 export type TextFieldProps = TextInputProps &
   FieldProps & {
     prefix?: ReactNode;
-    suffix?: ReactNode;
     ref?: Ref<TextFieldHandle>;
   };
 
-function Affix({ children }: { children: ReactNode }) {
+function Prefix({ children }: { children: ReactNode }) {
   if (typeof children !== 'string') return children;
 
   return (
@@ -33,7 +32,6 @@ export function TextField({
   error,
   containerStyle,
   prefix,
-  suffix,
   ref,
   style,
   onFocus,
@@ -42,8 +40,8 @@ export function TextField({
 }: TextFieldProps) {
   const [isFocused, setIsFocused] = useState(false);
   const inputRef = useRef<TextFieldHandle>(null);
-  // A sheet moves above the keyboard only for its own input component.
-  const Input = use(IsInSheetContext) ? BottomSheetTextInput : TextInput;
+  const { SheetTextInput } = useAdapters();
+  const Input = use(IsInSheetContext) ? SheetTextInput : TextInput;
 
   useImperativeHandle(ref, () => ({
     focus: () => inputRef.current?.focus(),
@@ -60,7 +58,7 @@ export function TextField({
           inputProps.editable === false && fieldBoxStyles.disabled,
         ]}
       >
-        <Affix>{prefix}</Affix>
+        <Prefix>{prefix}</Prefix>
         <Input
           aria-label={label}
           accessibilityHint={error ?? hint}
@@ -81,7 +79,6 @@ export function TextField({
           }}
           style={[styles.input, inputProps.multiline && styles.multiline, style]}
         />
-        <Affix>{suffix}</Affix>
       </View>
     </Field>
   );
