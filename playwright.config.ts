@@ -34,7 +34,7 @@ export default defineConfig({
   },
   projects: [
     { name: 'flows', testDir: './e2e', testIgnore: '**/screenshots/**' },
-    { name: 'screenshots', testDir: './e2e/screenshots', use: { reducedMotion: 'reduce' } },
+    { name: 'screenshots', testDir: './e2e/screenshots' },
   ],
   webServer: [
     {

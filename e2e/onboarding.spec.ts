@@ -3,6 +3,7 @@ import type { Page } from '@playwright/test';
 import { signOut } from '@/api/generated';
 
 import { expectNoSeriousAxeViolations } from './support/accessibility';
+import { allowErrorResponse } from './support/api-simulation';
 import { createLiveListing } from './support/listings';
 import { expect, test } from './support/test';
 import { createPhone, readCode, registerUser } from './support/users';
@@ -52,7 +53,9 @@ test('the first screen follows the device language until the user picks another'
 test('a revoked session returns to sign-in, and signing in again resumes', async ({ openApp }) => {
   const student = await registerUser({ isVerified: false });
   await signOut({ client: student.client });
-  const page = await openApp(student);
+  const page = await openApp(student, '/', {
+    beforeLoad: async (newPage) => allowErrorResponse(newPage, '/me', 401),
+  });
 
   await expect(page.getByText('You’ve been signed out.')).toBeVisible();
   await signInWithCode(page, student.user.phone);

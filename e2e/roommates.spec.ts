@@ -23,6 +23,7 @@ async function publishProfileInEditor(page: Page, suburbName: string) {
   await page.getByPlaceholder('Suburb or postcode').fill(suburbName);
   await getVisibleText(page, new RegExp(`^${suburbName}$`)).click();
   await pressButton(page, 'Done');
+  await expect(page.getByRole('dialog')).toBeHidden();
   await page.getByRole('button', { name: /Move-in date/ }).click();
   await page.getByTestId('date-picker-input').fill(format(addDays(new Date(), 30), 'yyyy-MM-dd'));
   await pressButton(page, 'Done');

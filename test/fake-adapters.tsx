@@ -1,5 +1,5 @@
 import { useEffect, useImperativeHandle } from 'react';
-import { View } from 'react-native';
+import { TextInput, View } from 'react-native';
 
 import type { Adapters } from '@/adapters/adapters';
 import type { CameraViewProps } from '@/adapters/camera';
@@ -33,6 +33,7 @@ export function createFakeAdapters(overrides: Partial<Adapters> = {}): Adapters 
     DatePicker: (props) => <View testID="date-picker" {...props} />,
     LottieView: () => <View testID="lottie-view" />,
     Map: (props) => <View testID="map" {...props} />,
+    SheetTextInput: TextInput,
     camera: createFakePermission('granted'),
     network: { addConnectionListener: jest.fn(() => jest.fn()) },
     notifications: {

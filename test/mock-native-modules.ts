@@ -8,10 +8,12 @@ jest.mock('react-native-keyboard-controller', () =>
   jest.requireActual('react-native-keyboard-controller/jest'),
 );
 
-jest.mock('react-native-reanimated', () => ({
+// expo-router's testing library also installs the published mock, so the additions go into that.
+jest.mock('react-native-reanimated/mock', () => ({
   ...jest.requireActual('react-native-reanimated/mock'),
   ...jest.requireActual('./mocks/reanimated').reanimatedAdditions,
 }));
+jest.mock('react-native-reanimated', () => jest.requireMock('react-native-reanimated/mock'));
 
 jest.mock('@gorhom/bottom-sheet', () => ({
   __esModule: true,
