@@ -237,3 +237,23 @@ func TestEachRoomTypeAndHouseholdGenderOfTheContractHasFilterGroups(t *testing.T
 		assert.ElementsMatch(t, document.Components.Schemas[schemaName].Value.Enum, actual, column)
 	}
 }
+
+// Search scans its columns by position, and the saved list by name.
+func TestSearchResultEqualsTheSavedListingsCard(t *testing.T) {
+	for name, setFlag := range map[string]testserver.ListingOption{
+		"furnished":      func(listing *model.Listing) { listing.Furnished, listing.BillsIncluded = true, false },
+		"bills included": func(listing *model.Listing) { listing.Furnished, listing.BillsIncluded = false, true },
+	} {
+		t.Run(name, func(t *testing.T) {
+			server := testserver.New(t)
+			seeker := server.CreateVerifiedStudent(withCampus(server, "UNSW Kensington"))
+			listing := server.CreateLiveListing(server.CreateVerifiedHost(), setFlag)
+			seeker.Put("/saved/listings/"+listing.ID.String(), nil).RequireSuccess()
+
+			actual := testserver.Decode[api.ListingPage](seeker.Get("/listings?" + getCampusQuery(server))).Items
+
+			require.Len(t, actual, 1)
+			assert.Equal(t, testserver.Decode[api.ListingPage](seeker.Get("/saved/listings")).Items, actual)
+		})
+	}
+}

@@ -6,8 +6,6 @@ import (
 	"slices"
 	"strconv"
 
-	"github.com/google/uuid"
-	"github.com/jackc/pgx/v5/pgtype"
 	"gorm.io/gorm"
 )
 
@@ -39,10 +37,6 @@ func (s statement) queryRow(db *gorm.DB, arguments map[string]any) *sql.Row {
 		value, isFound := arguments[name]
 		if !isFound {
 			panic("arguments has no value for parameter " + name)
-		}
-		// pgx encodes a uuid.UUID by formatting it and parsing the result.
-		if id, isID := value.(uuid.UUID); isID {
-			value = pgtype.UUID{Bytes: id, Valid: true}
 		}
 		values[index] = value
 	}

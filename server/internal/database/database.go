@@ -12,6 +12,7 @@ import (
 	"github.com/jackc/pgx/v5"
 	"github.com/jackc/pgx/v5/pgconn"
 	"github.com/jackc/pgx/v5/stdlib"
+	pgxuuid "github.com/vgarvardt/pgx-google-uuid/v5"
 	"gorm.io/driver/postgres"
 	"gorm.io/gorm"
 	"gorm.io/gorm/clause"
@@ -46,7 +47,7 @@ func OpenConfig(connectionConfig *pgx.ConnConfig, connectionCount int, timeSourc
 	// Compiling a plan takes longer than any of the server's statements takes to run.
 	connectionConfig.RuntimeParams["jit"] = "off"
 
-	pool := stdlib.OpenDB(*connectionConfig)
+	pool := stdlib.OpenDB(*connectionConfig, stdlib.OptionAfterConnect(registerTypes))
 	pool.SetMaxOpenConns(connectionCount)
 	pool.SetMaxIdleConns(connectionCount)
 
@@ -59,6 +60,12 @@ func OpenConfig(connectionConfig *pgx.ConnConfig, connectionCount int, timeSourc
 		return nil, errors.Join(fmt.Errorf("connect to PostgreSQL: %w", err), pool.Close())
 	}
 	return db, nil
+}
+
+// registerTypes lets pgx send a uuid.UUID's bytes. It would otherwise format each one and parse the result.
+func registerTypes(_ context.Context, connection *pgx.Conn) error {
+	pgxuuid.Register(connection.TypeMap())
+	return nil
 }
 
 // Close closes db's connections.

@@ -65,12 +65,11 @@ func (s *Service) SearchListings(ctx context.Context, viewerID uuid.UUID, reques
 		return SearchPage{}, err
 	}
 
-	var results []SearchResult
 	pageRows := db.Table("(?) page", selectPage(db, matches, request, order)).
 		Joins("JOIN listings ON listings.id = page.listing_id")
-	err = JoinCommute(pageRows, request.Filter.CampusID).
-		Select(SummaryColumns + ", page.match_count, " + order.value + " AS sort_value").Order(order.getOrdering("page")).
-		Find(&results).Error
+	query := JoinCommute(pageRows, request.Filter.CampusID).
+		Select(SummaryColumns + ", page.match_count, " + order.value + " AS sort_value").Order(order.getOrdering("page"))
+	results, err := scanResults(query, request.Page.GetSize()+1)
 	if err != nil {
 		return SearchPage{}, fmt.Errorf("search listings: %w", err)
 	}
@@ -83,6 +82,27 @@ func (s *Service) SearchListings(ctx context.Context, viewerID uuid.UUID, reques
 		}
 	}
 	return page, nil
+}
+
+// scanResults replaces GORM's Find, whose reflection took an eighth of a search's CPU time.
+func scanResults(query *gorm.DB, maxRowCount int) ([]SearchResult, error) {
+	rows, err := query.Rows()
+	if err != nil {
+		return nil, err
+	}
+	defer rows.Close()
+
+	results := make([]SearchResult, 0, maxRowCount)
+	var result SearchResult
+	targets := append(result.listScanTargets(), &result.MatchCount, &result.SortValue)
+	for rows.Next() {
+		result = SearchResult{}
+		if err := rows.Scan(targets...); err != nil {
+			return nil, err
+		}
+		results = append(results, result)
+	}
+	return results, rows.Err()
 }
 
 // selectPage returns a subquery of listing_id, sort_key and match_count that has the first matches inside

@@ -36,6 +36,16 @@ type Summary struct {
 	CommuteSource  *string
 }
 
+// listScanTargets returns the fields in the order of SummaryColumns.
+func (s *Summary) listScanTargets() []any {
+	return []any{
+		&s.ID, &s.Title, &s.Suburb, &s.State, &s.Status, &s.RentWeekly,
+		&s.RoomType, &s.Furnished, &s.BillsIncluded, &s.AvailableFrom, &s.VerifiedBadge,
+		&s.Photos, &s.ApproximateLat, &s.ApproximateLng,
+		&s.CommuteMinutes, &s.CommuteSource,
+	}
+}
+
 // JoinCommute adds each listing's commute to campusID, as `commute`, to a query that includes the listings table.
 func JoinCommute(query *gorm.DB, campusID uuid.UUID) *gorm.DB {
 	return query.Joins("LEFT JOIN listing_commutes commute ON commute.listing_id = listings.id AND commute.campus_id = ?", campusID)
