@@ -8,11 +8,12 @@ import (
 	"io"
 	"os"
 	"os/signal"
-	"runtime/debug"
 	"strings"
 	"syscall"
 
 	"github.com/caarlos0/env/v11"
+
+	"verandah/server/internal/app"
 )
 
 const usage = `usage:
@@ -22,13 +23,8 @@ const usage = `usage:
 
 Settings come from environment variables; see docs/configuration.md`
 
-// defaultGCPercent replaces Go's 100. Most of the heap is idle sockets, whose memory that setting would double.
-const defaultGCPercent = 50
-
 func main() {
-	if os.Getenv("GOGC") == "" {
-		debug.SetGCPercent(defaultGCPercent)
-	}
+	app.ConfigureGarbageCollector()
 	ctx, stop := signal.NotifyContext(context.Background(), syscall.SIGINT, syscall.SIGTERM)
 	// Restoring the default handlers lets a second signal end a slow shutdown.
 	context.AfterFunc(ctx, stop)
