@@ -15,7 +15,7 @@ import { formatMoney } from '@/utils/money';
 
 import { WeeklyRent } from './weekly-rent';
 
-const NARROW_WINDOW_WIDTH = 375;
+const MIN_LARGE_FIGURES_WIDTH = 375;
 
 function Figure({ label, children }: { label: string; children: ReactNode }) {
   return (
@@ -29,7 +29,7 @@ function Figure({ label, children }: { label: string; children: ReactNode }) {
 export function ListingOverview({ listing, title }: { listing: Listing; title: string }) {
   const { t } = useTranslation('listing');
   const { width, fontScale } = useWindowDimensions();
-  const figureVariant = width / fontScale < NARROW_WINDOW_WIDTH ? 'heading' : 'title';
+  const figureVariant = width / fontScale < MIN_LARGE_FIGURES_WIDTH ? 'heading' : 'title';
   const isNarrowWindow = useIsNarrowWindow();
   const isFilled = listing.status === 'filled';
   const isAvailableNow = listing.availableFrom <= toCalendarDate(new Date(), listing.timeZone);
